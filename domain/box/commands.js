@@ -1,0 +1,188 @@
+import {
+  DOSE_HORIZON,
+  WINDOW_LONGEST,
+  isRecorded,
+  medicineDoses,
+  stateOf,
+} from '../doses/timeline.js';
+import {CLOCK_TOLERANCE, toSeconds} from '../time.js';
+import {COMPARTMENTS, heldIn, medicineIn} from './compartments.js';
+import {expectedCount} from './counts.js';
+import {
+  doseToRelease,
+  isAlertStale,
+  isFinished,
+  isRefilling,
+  isUnlockStale,
+} from './locks.js';
+import {dailyTimesFor, planFor} from './plan.js';
+
+// The box's queue is the difference between what the household wants in each
+// slot and what the box holds there. So it is stored before it is sent, it
+// survives a kill, and a command whose outcome is unknown is settled by looking.
+// A slot with no `value` is a one-time act, done once for each revision.
+
+const recentDoses = (household, no, now) => {
+  const medicine = medicineIn(household, no);
+  return medicine
+    ? medicineDoses(
+        household,
+        medicine,
+        now - WINDOW_LONGEST,
+        now + DOSE_HORIZON,
+      )
+    : [];
+};
+
+function planSlot(household, {no: c, planRev: rev}, held, now) {
+  const plan = planFor(household, c, now);
+  const message = {op: 'plan', c, rev, ...plan};
+  return {slot: `plan${c}`, rev, value: plan.id, message};
+}
+
+function dailyPlanSlot(household, {no: c, planRev: rev}, held, now) {
+  const times = dailyTimesFor(household, c, now);
+  const message = {op: 'setSchedule', c, times};
+  return {slot: `plan${c}`, rev, value: times.join(), message};
+}
+
+const doseSlots = (household, {no: c}, held, now) =>
+  recentDoses(household, c, now)
+    .filter(dose => dose.rev)
+    .map(dose => {
+      const {rev, ringsAgainAt, undoneAt} = dose;
+      const due = toSeconds(dose.dueAt);
+      const quiet = isRecorded(dose) ? 'quiet' : 'due';
+      const as = isFinished(dose) ? 'done' : quiet;
+      const message = {op: 'dose', c, rev, due, as};
+      if (ringsAgainAt) message.ringAt = toSeconds(ringsAgainAt);
+      if (undoneAt) message.undone = toSeconds(undoneAt);
+      return {slot: `dose${c}@${due}`, rev, value: as, message};
+    });
+
+/** The phone rings a basic box for what `setSchedule` could not say. */
+function ringSlots(household, {no: c}, held, now) {
+  const dailyTimes = String(heldIn(held, `plan${c}`).value).split(',');
+  return recentDoses(household, c, now)
+    .filter(dose => stateOf(dose, now) === 'due')
+    .filter(({ringsAgainAt, time}) =>
+      ringsAgainAt ? now >= ringsAgainAt : !dailyTimes.includes(time),
+    )
+    .map(dose => toSeconds(dose.ringsAgainAt ?? dose.dueAt))
+    .map(rev => ({slot: `ring${c}@${rev}`, rev, message: {op: 'alert', c}}));
+}
+
+/** The lock setting that the box should hold now. */
+export function wantedLock(household, compartment, held, now) {
+  const {no, lock} = compartment;
+  const isStale = isUnlockStale(compartment, held, now);
+  const heldOpen =
+    household.box.basic &&
+    (isRefilling(compartment, now) ||
+      doseToRelease(household, no, now)?.released);
+  return {
+    rev: isStale ? heldIn(held, `lock${no}`).rev : lock.rev,
+    value: (lock.on || isStale) && !heldOpen,
+  };
+}
+
+function lockSlot(household, compartment, held, now) {
+  const {no: c} = compartment;
+  const {rev, value} = wantedLock(household, compartment, held, now);
+  return {slot: `lock${c}`, rev, value, message: {op: 'lock', c, on: value}};
+}
+
+function refillSlot(household, compartment, held, now) {
+  const {no: c, refill} = compartment;
+  const slot = `refill${c}`;
+  const boxIsRefilling = heldIn(held, slot).value > toSeconds(now);
+  if (!refill || !(isRefilling(compartment, now) || boxIsRefilling)) return [];
+  const {rev, endsAt} = refill;
+  const until = toSeconds(endsAt);
+  return {slot, rev, value: until, message: {op: 'refill', c, rev, until}};
+}
+
+/** A basic box has no refill light, so its alert shows the compartment. */
+function refillLightSlot(household, compartment, held, now) {
+  if (!isRefilling(compartment, now)) return [];
+  const {no: c, refill} = compartment;
+  return {slot: `refill${c}`, rev: refill.rev, message: {op: 'alert', c}};
+}
+
+const countSlot = (household, {no: c, countRev: rev}, held, now) =>
+  rev > heldIn(held, `count${c}`).rev
+    ? {
+        slot: `count${c}`,
+        rev,
+        message: {op: 'setCount', c, n: expectedCount(household, c, now)},
+      }
+    : [];
+
+function alertSlot(household, compartment, held, now) {
+  const {no: c, alert} = compartment;
+  if (!alert || isAlertStale(compartment, now)) return [];
+  return {slot: `alert${c}`, rev: alert.rev, message: {op: 'alert', c}};
+}
+
+// Handled doses go before their plan, so a repaired box never rings for them.
+const FULL_BOX = [
+  doseSlots,
+  planSlot,
+  lockSlot,
+  refillSlot,
+  countSlot,
+  alertSlot,
+];
+const BASIC_BOX = [
+  ringSlots,
+  dailyPlanSlot,
+  lockSlot,
+  refillLightSlot,
+  countSlot,
+  alertSlot,
+];
+
+/** Whether the box holds a change from a phone that this one has not heard. */
+export const isNewerOnBox = (box, held, wantedRev, now) =>
+  held.rev > Math.max(wantedRev, box.pairedRev) &&
+  held.rev <= toSeconds(now + CLOCK_TOLERANCE);
+
+/**
+ * What to send to a box that holds `held`, oldest change first. `phone` is the
+ * number by which the box knows this phone: it may take back its own changes.
+ */
+export function commandsFor(household, held, now, phone) {
+  const {box} = household;
+  const isWaiting = ({slot, rev, value}) => {
+    const has = heldIn(held, slot);
+    if (value === undefined) return rev > has.rev;
+    if (has.by !== phone && isNewerOnBox(box, has, rev, now)) return false;
+    return has.rev !== rev || has.value !== value;
+  };
+  const commands = box.compartments
+    .flatMap(compartment =>
+      (box.basic ? BASIC_BOX : FULL_BOX).flatMap(slotsOf =>
+        slotsOf(household, compartment, held, now),
+      ),
+    )
+    .filter(isWaiting);
+  const rank = ({slot, rev}) => (/^(dose|ring)/.test(slot) ? -1 : rev);
+  return commands.sort((a, b) => rank(a) - rank(b));
+}
+
+/** The spec's messages have no room for a revision, so it is sent ahead. */
+export function messagesFor(commands) {
+  const revs = commands
+    .filter(({message}) => !('rev' in message))
+    .map(({slot, rev}) => [slot, rev]);
+  return [
+    ...(revs.length > 0 ? [{op: 'revs', of: Object.fromEntries(revs)}] : []),
+    ...commands.map(({message}) => message),
+  ];
+}
+
+/** Unlocks and silences a box that is being forgotten. */
+export const FAREWELL = [
+  ...COMPARTMENTS.map(c => ({op: 'lock', c, on: false})),
+  ...COMPARTMENTS.map(c => ({op: 'setSchedule', c, times: []})),
+];

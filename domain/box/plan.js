@@ -1,0 +1,138 @@
+import crc32 from 'crc-32';
+import {EVERY_DAY} from '../input/medicine.js';
+import {
+  dosesOn,
+  isRecorded,
+  medicineDoses,
+  nextDose,
+} from '../doses/timeline.js';
+import {perRecord} from '../household.js';
+import {
+  DAY,
+  MINUTE,
+  instantOf,
+  localDate,
+  localDay,
+  toSeconds,
+} from '../time.js';
+import {
+  changeCompartment,
+  compartmentOf,
+  heldIn,
+  medicineIn,
+  reviseSlot,
+} from './compartments.js';
+
+// A plan covers fixed weeks, so every phone makes the same one, and it is sent
+// again only weekly. It always reaches at least five weeks ahead.
+const WEEK = 7 * DAY;
+const PLAN_LENGTH = 6 * WEEK;
+export const PLAN_LASTS_AT_LEAST = PLAN_LENGTH - WEEK;
+
+const dueTimes = (household, medicine, from, to) =>
+  medicine
+    ? medicineDoses(household, medicine, from, to).map(({dueAt}) => dueAt)
+    : [];
+
+/** Groups due times into [first due, one hex bit for each following day]. */
+function toRuns(dues) {
+  const runs = new Map();
+  for (const dueAt of dues) {
+    if (!runs.has(dueAt % DAY)) runs.set(dueAt % DAY, {dueAt, digits: []});
+    const {dueAt: first, digits} = runs.get(dueAt % DAY);
+    const index = (dueAt - first) / DAY;
+    digits[index >> 2] |= 8 >> (index & 3);
+  }
+  return [...runs.values()].map(({dueAt, digits}) => [
+    toSeconds(dueAt),
+    Array.from(digits, digit => (digit ?? 0).toString(16)).join(''),
+  ]);
+}
+
+const lastPlanOf = perRecord(() => ({}));
+
+/** A compartment's due times as instants, so the box needs no calendar. */
+export function planFor(household, no, now) {
+  const medicine = medicineIn(household, no);
+  const weekStart = now - (now % WEEK);
+  const {planRev} = compartmentOf(household, no);
+  // Due times change only with the terms, the revision or the week.
+  const last = medicine ? lastPlanOf(medicine.terms) : {};
+  if (last.key !== `${weekStart} ${planRev}`) {
+    const endsAt = weekStart + PLAN_LENGTH;
+    const runs = toRuns(dueTimes(household, medicine, weekStart - DAY, endsAt));
+    const until = toSeconds(endsAt);
+    const id = crc32.str(JSON.stringify([until, runs])) >>> 0;
+    last.key = `${weekStart} ${planRev}`;
+    last.plan = {id, until, runs};
+  }
+  return last.plan;
+}
+
+export const runsEveryDay = ({schedule}, zone, now) =>
+  schedule.days.length === EVERY_DAY.length &&
+  !schedule.endDate &&
+  schedule.startDate <= localDate(now, zone);
+
+/**
+ * The times that a basic box may ring by itself. It rings them daily for ever,
+ * so a time is left out while its next ring would be wrong.
+ */
+export function dailyTimesFor(household, no, now) {
+  const medicine = medicineIn(household, no);
+  const zone = household.profile.timezone;
+  if (!medicine || !runsEveryDay(medicine, zone, now)) return [];
+  // The box's clock may run a little behind the phone's.
+  const from = now - 2 * MINUTE;
+  const today = localDay(from, zone);
+  const startsAt = medicine.terms.at(-1).firstDoseAt ?? 0;
+  return medicine.schedule.times.filter(time => {
+    const day = instantOf(today, time, zone) >= from ? today : today + 1;
+    return dosesOn(household, medicine, day).some(
+      dose => dose.time === time && dose.dueAt >= startsAt && !isRecorded(dose),
+    );
+  });
+}
+
+export const isPlanWaiting = (box, no) => {
+  const held = heldIn(box.held, `plan${no}`);
+  return held.value === null || held.rev < box.compartments[no - 1].planRev;
+};
+
+function firstDifference(before, after, no, at) {
+  const [old, now] = [before, after].map(household => {
+    const medicine = medicineIn(household, no);
+    const first = medicine && nextDose(household, medicine, at);
+    const dues = dueTimes(household, medicine, at, at + PLAN_LENGTH);
+    return {id: medicine?.id, dues: first ? [first.dueAt, ...dues] : dues};
+  });
+  const differing = [...old.dues, ...now.dues].filter(
+    dueAt =>
+      old.id !== now.id ||
+      old.dues.includes(dueAt) !== now.dues.includes(dueAt),
+  );
+  return Math.min(...differing);
+}
+
+/** Revises a plan, and notes from when the box is wrong until it hears. */
+export function notePlanChange(before, after, no, {at, rev, actorId}) {
+  if (!after.box || !no) return after;
+  const revised = reviseSlot(after, no, 'planRev', rev);
+  const earlier = isPlanWaiting(after.box, no)
+    ? compartmentOf(after, no).change
+    : null;
+  const affectsAt = Math.min(
+    firstDifference(before, after, no, at),
+    earlier?.affectsAt ?? Infinity,
+  );
+  const change = {by: actorId, at, affectsAt, told: false};
+  return changeCompartment(revised, no, {
+    change: affectsAt === Infinity ? null : change,
+  });
+}
+
+/** Changes to a schedule or a stop that the box has not confirmed. */
+export const undeliveredChanges = ({box}) =>
+  (box?.compartments ?? [])
+    .filter(({no, change}) => change && isPlanWaiting(box, no))
+    .map(({no, change}) => ({no, ...change}));

@@ -1,0 +1,63 @@
+import {DAY, localDay, startOfDay} from '../time.js';
+import {
+  WINDOW_LEAD,
+  WINDOW_LONGEST,
+  dosesBetween,
+  isRecorded,
+  nextDose,
+  outcomeOf,
+  windowOf,
+} from './timeline.js';
+
+/** The doses of the senior's today (0), tomorrow (1) or another day. */
+export function dosesOfDay(household, now, daysAhead) {
+  const zone = household.profile.timezone;
+  const day = localDay(now, zone) + daysAhead;
+  return dosesBetween(
+    household,
+    startOfDay(day, zone),
+    startOfDay(day + 1, zone),
+  );
+}
+
+function isInWindow(household, dose, now) {
+  const {opensAt, closesAt} = windowOf(household, dose);
+  return opensAt <= now && now < closesAt;
+}
+
+const dosesInWindow = (household, now) =>
+  dosesBetween(household, now - WINDOW_LONGEST, now + WINDOW_LEAD + 1).filter(
+    dose =>
+      household.medicines[dose.medicineId].active &&
+      isInWindow(household, dose, now),
+  );
+
+/** Unrecorded doses that can be taken now, late ones included. */
+export const dosesToTake = (household, now) =>
+  dosesInWindow(household, now).filter(dose => !isRecorded(dose));
+
+/** Those, and any just recorded, so that no row moves under a second tap. */
+export const dosesAtHand = (household, now) =>
+  dosesInWindow(household, now).filter(
+    ({report}) => !report || report.at > now - WINDOW_LEAD,
+  );
+
+/** The next dose to fall due, with any others at the same moment. */
+export function nextDoses(household, now) {
+  const firsts = Object.values(household.medicines)
+    .map(medicine => nextDose(household, medicine, now))
+    .filter(Boolean);
+  const soonest = Math.min(...firsts.map(({dueAt}) => dueAt));
+  return firsts.filter(({dueAt}) => dueAt === soonest);
+}
+
+export function lastSevenDays(household, now) {
+  const zone = household.profile.timezone;
+  const from = startOfDay(localDay(now, zone) - 6, zone);
+  const tally = {taken: 0, late: 0, skipped: 0, missed: 0};
+  for (const dose of dosesBetween(household, from, now + DAY)) {
+    const outcome = outcomeOf(dose, now);
+    if (outcome in tally) tally[outcome] += 1;
+  }
+  return tally;
+}

@@ -1,0 +1,147 @@
+import {isValid, parse} from 'date-fns';
+import * as z from 'zod';
+import {say} from '../wording/say.js';
+
+// Each field takes what a person types, and also its own clean result.
+
+/** A field made from a function that cleans a value or calls `refuse`. */
+export const typed = clean =>
+  z.any().transform((value, {issues}) =>
+    clean(value, (key, values) => {
+      issues.push({
+        code: 'custom',
+        input: value,
+        message: say(`input.${key}`, values),
+      });
+      return z.NEVER;
+    }),
+  );
+
+const isBlank = value =>
+  value == null || (typeof value === 'string' && value.trim() === '');
+
+/** What was typed, with full-width and spaced forms made plain. */
+export const plain = value =>
+  ['string', 'number'].includes(typeof value)
+    ? String(value).normalize('NFKC').trim().replace(/\s+/g, ' ')
+    : '';
+
+export const blankAsNull = field =>
+  z.preprocess(value => (isBlank(value) ? null : value), field.nullable());
+
+// PostgreSQL cannot store a NUL or half of a surrogate pair.
+const UNSHOWABLE = /[^\P{Cc}\s]|\p{Cs}/u;
+
+export const text = (most, {required = false, lines = false} = {}) =>
+  typed((value, refuse) => {
+    if (isBlank(value)) return required ? refuse('required') : '';
+    if (typeof value !== 'string') return refuse('text');
+    if (UNSHOWABLE.test(value)) return refuse('hiddenCharacters');
+    const clean = lines ? value.trim() : value.trim().replace(/\s+/g, ' ');
+    return clean.length > most ? refuse('tooLong', {most}) : clean;
+  });
+
+const FRACTION = /^\d* ?([.,]\d+|\d[/⁄]\d+)$|half/i;
+
+export const wholeNumber = (least, most, {fraction = 'wholeNumber'} = {}) =>
+  typed((value, refuse) => {
+    if (isBlank(value)) return refuse('required');
+    // "2.0" is 2, but "1.000" could be a thousand.
+    const digits = plain(value).replace(/[.,]00?$/, '');
+    const inRange = /^\d+$/.test(digits) && digits >= least && digits <= most;
+    if (inRange) return Number(digits);
+    return refuse(FRACTION.test(digits) ? fraction : 'wholeNumber', {
+      least,
+      most,
+    });
+  });
+
+export const pillNumber = (least, most) =>
+  wholeNumber(least, most, {fraction: 'wholePills'});
+
+// No comma: "8,15" could be two times.
+const TIME = /^(\d\d?)(?: ?[:.h]? ?(\d\d)(?::00)?)? ?(?:([ap])\.? ?m?\.?|h)?$/;
+const NAMED_TIMES = new Map([
+  ['noon', '12:00'],
+  ['midday', '12:00'],
+  ['midnight', '00:00'],
+]);
+
+export const timeOfDay = typed((value, refuse) => {
+  // A JSON number would lose the difference between 8.3 and 8.30.
+  const lower = typeof value === 'string' ? plain(value).toLowerCase() : '';
+  const [, hour, minute = '00', half] =
+    TIME.exec(NAMED_TIMES.get(lower) ?? lower) ?? [];
+  const isHour = half ? hour >= 1 && hour <= 12 : hour <= 23;
+  if (!isHour || minute > 59) return refuse('time');
+  const hour24 = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  return `${String(hour24).padStart(2, '0')}:${minute}`;
+});
+
+const DATE_FORMS = [
+  'yyyy M d',
+  'd M yyyy',
+  'M d yyyy',
+  'd MMMM yyyy',
+  'MMMM d yyyy',
+];
+
+export const calendarDate = typed((value, refuse) => {
+  const parts = plain(value)
+    .replace(/(\d)(st|nd|rd|th)\b/gi, '$1')
+    .replace(/[\s,./-]+/g, ' ');
+  const readings = new Set(
+    DATE_FORMS.map(form => parse(parts, form, 0))
+      .filter(date => isValid(date))
+      .filter(date => date.getFullYear() >= 2000 && date.getFullYear() <= 2100)
+      .map(date =>
+        new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()))
+          .toISOString()
+          .slice(0, 10),
+      ),
+  );
+  if (readings.size > 1) return refuse('dateAmbiguous', {text: plain(value)});
+  return [...readings][0] ?? refuse('date');
+});
+
+const instantError = {error: say('input.instant')};
+export const instant = z
+  .int(instantError)
+  .min(0, instantError)
+  .max(2 ** 43);
+
+export const timeZone = typed((value, refuse) => {
+  const name = plain(value).replaceAll(' ', '_');
+  if (!/^[a-z][\w+/-]{1,60}$/i.test(name)) return refuse('zone');
+  try {
+    const known = new Intl.DateTimeFormat('en-US', {
+      timeZone: name,
+      timeZoneName: 'longOffset',
+    }).resolvedOptions().timeZone;
+    // Intl swaps some current names for old ones, such as Kyiv for Kiev.
+    return known.toLowerCase() === name.toLowerCase() ? known : name;
+  } catch {
+    return refuse('zone');
+  }
+});
+
+const code = (pattern, message) =>
+  typed((value, refuse) => {
+    const clean = plain(value).replace(/[ -]/g, '').toUpperCase();
+    return pattern.test(clean) ? clean : refuse(message);
+  });
+
+export const sixDigits = code(/^\d{6}$/, 'code');
+export const invitationCode = code(/^[A-Z\d]{8}$/, 'invitation');
+export const drugCode = code(/^\d{1,10}$/, 'drugCode');
+
+export const recordId = z.string().regex(/^[a-zA-Z\d][\w.:-]{0,99}$/);
+
+/** For matching names: lower case, with no accents or punctuation. */
+export const folded = name =>
+  name
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]+/gu, ' ')
+    .trim();

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import {
+  blankAsNull,
+  invitationCode,
+  sixDigits,
+  text,
+  timeZone,
+  wholeNumber,
+} from './fields.js';
+import {say} from '../wording/say.js';
+
+export const TEXT_SCALES = [1, 1.3, 1.6];
+export const ROLES = ['senior', 'family', 'caretaker'];
+
+const personName = text(80, {required: true});
+
+export const newUser = z.object({
+  role: z.enum(ROLES, say('input.choose')),
+  displayName: personName,
+  timezone: timeZone,
+});
+
+export const DEFAULT_PREFERENCES = {
+  textScale: 1,
+  highContrast: false,
+  alertsByMessage: true,
+};
+
+export const preferenceChanges = z
+  .object({
+    textScale: z.literal(TEXT_SCALES),
+    highContrast: z.boolean(),
+    alertsByMessage: z.boolean(),
+  })
+  .partial();
+
+const profileFields = {
+  name: personName,
+  birthYear: blankAsNull(wholeNumber(1900, 2100)),
+  timezone: timeZone,
+  conditions: text(1000, {lines: true}),
+  emergencyNote: text(1000, {lines: true}),
+};
+
+export const profileChanges = z.object(profileFields).partial();
+
+export const newProfile = z.object({
+  ...profileFields,
+  birthYear: profileFields.birthYear.default(null),
+  conditions: profileFields.conditions.default(''),
+  emergencyNote: profileFields.emergencyNote.default(''),
+});
+
+export const codeEntry = z.looseObject({code: sixDigits});
+export const invitationEntry = z.object({code: invitationCode});

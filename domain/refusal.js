@@ -1,0 +1,36 @@
+import {say} from './wording/say.js';
+
+/** A request that the rules do not allow. Its message is fit to show. */
+export class Refusal extends Error {
+  constructor(code, {field, ...values} = {}) {
+    super(say(`refusal.${code}`, values));
+    this.code = code;
+    this.field = field;
+  }
+
+  static fromJSON({code, message, field}) {
+    return Object.assign(new Refusal(code, {field}), {message});
+  }
+
+  toJSON() {
+    return {code: this.code, message: this.message, field: this.field};
+  }
+}
+
+/** The clean value of some input, or a Refusal that names the first fault. */
+export function accept(schema, input) {
+  const {data, error} = schema.safeParse(input);
+  if (!error) return data;
+  const [{path, message}] = error.issues;
+  const field = path.join('.');
+  throw new Refusal('invalid', {
+    field: field || undefined,
+    reason: field ? `${field}: ${message}` : message,
+  });
+}
+
+/** Refuses to add to a list that has reached its limit. */
+export function refuseBeyond(most, list, things) {
+  if (list.length < most) return;
+  throw new Refusal('tooMany', {most, things: say(`things.${things}`)});
+}

@@ -1,0 +1,118 @@
+import {openQuestions} from './box/openings.js';
+import {MISSED_AFTER} from './doses/schedule.js';
+import {dosesAhead, stateOf} from './doses/timeline.js';
+import {dosesToTake} from './doses/today.js';
+import {SENIOR} from './notices.js';
+import {hasOwnAccount} from './circle.js';
+import {DAY, MINUTE} from './time.js';
+import {timeText} from './wording/clock.js';
+import {say} from './wording/say.js';
+
+// iOS keeps 64 pending notifications. Four are left for appointments.
+export const MOST_REMINDERS = 60;
+const FEWEST_REPEATS = 3;
+const REPEATS = [20 * MINUTE, 40 * MINUTE];
+
+/** Reminders ring for the senior, or for family if the senior has no phone. */
+export const remindsByDefault = (household, userId) =>
+  SENIOR(household.members[userId] ?? {}) || !hasOwnAccount(household);
+
+export const doseLabel = ({name, strength}) => `${name} ${strength}`.trim();
+
+function doseLine(household, dose, questions) {
+  const zone = household.profile.timezone;
+  const medicine = household.medicines[dose.medicineId];
+  const opening = questions.findLast(({doseId}) => doseId === dose.id);
+  const values = {
+    name: doseLabel(medicine),
+    pills: say('pills', {count: medicine.pillsPerDose}),
+    no: medicine.compartment,
+    time: opening && timeText(opening.at, zone),
+  };
+  if (opening) return say('reminder.opened', values);
+  const isBoxed = household.box && medicine.compartment;
+  return say(isBoxed ? 'reminder.boxed' : 'reminder.loose', values);
+}
+
+function toReminder({household, isOwn, at, doses}, now) {
+  const {id: seniorId, name: senior, timezone} = household.profile;
+  const questions = at < now + DAY ? openQuestions(household, now) : [];
+  const time = timeText(doses[0].dueAt, timezone);
+  return {
+    id: `dose-${seniorId}-${at}`,
+    at,
+    seniorId,
+    doseIds: doses.map(({id}) => id),
+    title: say(isOwn ? 'reminder.title' : 'reminder.titleFor', {senior, time}),
+    body: doses.map(dose => doseLine(household, dose, questions)).join('\n'),
+  };
+}
+
+/** Every moment at which a household's next doses should ring. */
+function ringsOf({household, isOwn}, now) {
+  const rings = new Map();
+  function add(at, dose, rank) {
+    if (at <= now) return;
+    const ring = rings.get(at) ?? {household, isOwn, at, rank, doses: []};
+    rings.set(at, {
+      ...ring,
+      rank: Math.min(rank, ring.rank),
+      doses: [...ring.doses, dose],
+    });
+  }
+  for (const medicine of Object.values(household.medicines)) {
+    let count = 0;
+    for (const dose of dosesAhead(
+      household,
+      medicine,
+      now - 2 * MISSED_AFTER,
+    )) {
+      if (!medicine.active || count++ > MOST_REMINDERS + 24) break;
+      const ringsAt = dose.ringsAgainAt ?? dose.dueAt;
+      add(ringsAt, dose, 0);
+      REPEATS.map(delay => dose.dueAt + delay)
+        .filter(at => at > ringsAt && at < now + DAY)
+        .forEach(at => add(at, dose, 1));
+    }
+  }
+  return [...rings.values()];
+}
+
+/**
+ * The reminders that a phone should have pending, soonest first. Doses at one
+ * time share a reminder. If there are more than fit, the last says so.
+ */
+export function planReminders(cared, now) {
+  const rings = cared
+    .flatMap(one => ringsOf(one, now))
+    .sort((a, b) => a.at - b.at);
+  const firsts = rings.filter(({rank}) => rank === 0);
+  const repeats = rings
+    .filter(({rank}) => rank === 1)
+    .slice(0, Math.max(FEWEST_REPEATS, MOST_REMINDERS - firsts.length));
+  const kept = firsts.slice(0, MOST_REMINDERS - repeats.length);
+  const reminders = [...kept, ...repeats]
+    .sort((a, b) => a.at - b.at)
+    .map(ring => toReminder(ring, now));
+  if (kept.length === firsts.length) return reminders;
+  const last = reminders.pop();
+  const title = say('reminder.lastTitle');
+  return [
+    ...reminders,
+    {...last, title, body: `${say('reminder.last')}\n${last.body}`},
+  ];
+}
+
+/** Doses whose reminder still stands: past their time, and not snoozed. */
+export const ringingDoses = (household, now) =>
+  dosesToTake(household, now).filter(
+    ({ringsAgainAt, dueAt}) => now >= (ringsAgainAt ?? dueAt),
+  );
+
+/** A restart loses the reminders that had passed, so one is made afresh. */
+export function restartReminder(cared, now) {
+  const doses = ringingDoses(cared.household, now).filter(
+    dose => stateOf(dose, now) === 'due',
+  );
+  return doses.length > 0 ? toReminder({...cared, at: now, doses}, now) : null;
+}

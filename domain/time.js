@@ -1,0 +1,64 @@
+import {tzOffset} from '@date-fns/tz/tzOffset';
+import QuickLRU from 'quick-lru';
+
+// Instants are epoch milliseconds. Dates are "YYYY-MM-DD" and times "HH:mm",
+// both in the senior's zone.
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** How far two honest clocks may differ. */
+export const CLOCK_TOLERANCE = 5 * MINUTE;
+
+export const toSeconds = at => Math.floor(at / SECOND);
+
+// Asking Intl for an offset is the slowest step in making a dose.
+const midnightOffsets = new QuickLRU({maxSize: 20000});
+
+const askOffset = (zone, at) => tzOffset(zone, new Date(at)) * MINUTE;
+
+function midnightOffset(zone, day) {
+  const key = zone + day;
+  let offset = midnightOffsets.get(key);
+  if (offset === undefined) {
+    offset = askOffset(zone, day * DAY);
+    midnightOffsets.set(key, offset);
+  }
+  return offset;
+}
+
+export function offsetAt(at, zone) {
+  const day = Math.floor(at / DAY);
+  const offset = midnightOffset(zone, day);
+  return offset === midnightOffset(zone, day + 1)
+    ? offset
+    : askOffset(zone, at);
+}
+
+/** Days since 1970-01-01: a date in a form that can be counted through. */
+export const dayOfDate = date => Date.parse(date) / DAY;
+export const dateOfDay = day => new Date(day * DAY).toISOString().slice(0, 10);
+export const weekdayOf = day => (day + 4) % 7;
+
+export const localDay = (at, zone) =>
+  Math.floor((at + offsetAt(at, zone)) / DAY);
+export const localDate = (at, zone) => dateOfDay(localDay(at, zone));
+
+/**
+ * The instant of a wall-clock time. A skipped time moves on by the gap, and a
+ * repeated one counts at its first occurrence. TZDate is not used here because
+ * its answer depends on the host's own zone.
+ */
+export function instantOf(day, time, zone) {
+  const wall = day * DAY + time.slice(0, 2) * HOUR + time.slice(3) * MINUTE;
+  const before = offsetAt(wall - DAY, zone);
+  const after = offsetAt(wall + DAY, zone);
+  const fits = offset => offsetAt(wall - offset, zone) === offset;
+  return wall - (fits(before) || !fits(after) ? before : after);
+}
+
+export const startOfDay = (day, zone) => instantOf(day, '00:00', zone);
+
+export const nearestTo = (at, doses) =>
+  [...doses].sort((a, b) => Math.abs(a.dueAt - at) - Math.abs(b.dueAt - at))[0];

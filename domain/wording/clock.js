@@ -1,0 +1,45 @@
+import {DAY, localDay, offsetAt} from '../time.js';
+import {say} from './say.js';
+
+const STYLES = {
+  time: {hour: 'numeric', minute: '2-digit'},
+  date: {weekday: 'long', day: 'numeric', month: 'long'},
+  weekday: {weekday: 'long'},
+};
+
+let formats;
+
+/** Chooses how times and dates are written for the reader. */
+export function setReaderLocale(locale, hour12) {
+  formats = Object.fromEntries(
+    Object.entries(STYLES).map(([name, style]) => [
+      name,
+      new Intl.DateTimeFormat(locale, {...style, hour12, timeZone: 'UTC'}),
+    ]),
+  );
+}
+setReaderLocale('en-US');
+
+// Wall times are formatted as UTC, so only time.js needs to know any zone.
+const write = (style, wall) =>
+  formats[style].format(wall).replace(/\s/g, style === 'time' ? '\u00a0' : ' ');
+
+export const timeText = (at, zone) => write('time', at + offsetAt(at, zone));
+export const wallTimeText = time =>
+  write('time', Date.parse(`1970-01-01T${time}Z`));
+export const dateText = day => write('date', day * DAY);
+export const weekdayText = weekday => write('weekday', (weekday + 3) * DAY);
+
+const NEARBY_DAYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
+
+/** "today at 8:00". Without `now` it gives the date, for text read later. */
+export function momentText(at, zone, now) {
+  const day = localDay(at, zone);
+  const nearby = now && NEARBY_DAYS[day - localDay(now, zone)];
+  return say(`clock.${nearby || 'dated'}`, {
+    date: dateText(day),
+    time: timeText(at, zone),
+  });
+}
+
+export const zoneText = zone => zone.split('/').at(-1).replaceAll('_', ' ');
