@@ -1,0 +1,96 @@
+import {sql} from 'kysely';
+
+const statements = text => ({
+  async up(db) {
+    for (const statement of text.split(';').filter(part => part.trim())) {
+      await sql.raw(statement).execute(db);
+    }
+  },
+});
+
+// Instants are epoch milliseconds from JavaScript's clock, never from SQL's.
+export const migrations = {
+  '001-first-release': statements(`
+    create table secrets (name text primary key, value text not null);
+
+    create table rate_limits (
+      key varchar(255) primary key,
+      points integer not null default 0,
+      expire bigint
+    );
+
+    create table users (
+      id text primary key,
+      role text not null,
+      display_name text not null,
+      email text unique,
+      phone text unique,
+      preferences jsonb not null,
+      created_at bigint not null
+    );
+
+    create table sign_in_codes (
+      address text primary key,
+      hash text not null,
+      tries integer not null,
+      expires_at bigint not null
+    );
+
+    create table sessions (
+      hash text primary key,
+      user_id text not null references users on delete cascade,
+      seen_at bigint not null
+    );
+    create index on sessions (user_id);
+
+    create table seniors (
+      id text primary key,
+      version bigint not null,
+      review_at bigint not null
+    );
+    create index on seniors (review_at);
+
+    create table records (
+      senior_id text not null references seniors on delete cascade,
+      kind text not null,
+      id text not null,
+      version bigint not null,
+      at bigint,
+      data jsonb,
+      primary key (senior_id, kind, id)
+    );
+    create index on records (senior_id, at);
+    create index on records (senior_id, version);
+    create index on records (kind, id) where kind in ('members', 'medicines');
+
+    create table writes (
+      senior_id text not null references seniors on delete cascade,
+      id text not null,
+      fingerprint text,
+      refusal jsonb,
+      at bigint not null,
+      primary key (senior_id, id)
+    );
+    create index on writes (at);
+
+    create table invitations (
+      hash text primary key,
+      senior_id text not null references seniors on delete cascade,
+      invited_by text not null references users on delete cascade,
+      role text not null,
+      expires_at bigint not null
+    );
+
+    create table messages (
+      id bigint generated always as identity primary key,
+      user_id text not null references users on delete cascade,
+      title text not null,
+      body text not null,
+      tries integer not null default 0,
+      created_at bigint not null,
+      send_at bigint not null
+    );
+    create index on messages (send_at);
+    create index on messages (user_id, id);
+  `),
+};

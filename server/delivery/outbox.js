@@ -1,0 +1,72 @@
+import {sql} from 'kysely';
+import {messageRecipients} from '../../domain/notices.js';
+import {DAY, MINUTE, SECOND} from '../../domain/time.js';
+import {noticeText} from '../../domain/wording/notices.js';
+
+const BATCH = 20;
+const LEASE = 2 * MINUTE;
+const GIVE_UP_AFTER = 3 * DAY;
+
+/** Stores messages in the transaction that stores their notices. */
+export async function queueMessages(trx, before, after, now) {
+  const messages = Object.values(after.notices)
+    .filter(({id}) => !before.notices[id])
+    .flatMap(notice =>
+      messageRecipients(after, notice).map(recipient => ({
+        recipient,
+        ...noticeText(notice, after.profile),
+      })),
+    );
+  if (messages.length === 0) return;
+  await sql`
+    insert into messages (user_id, title, body, created_at, send_at)
+    select users.id, title, body, ${now}, ${now}
+    from jsonb_to_recordset(${JSON.stringify(messages)})
+      as message (recipient text, title text, body text)
+    join users on users.id = recipient
+    where preferences -> 'alertsByMessage' = 'true'
+  `.execute(trx);
+}
+
+// Only a person's oldest message is taken, so a correction never comes first.
+const claim = (db, now) =>
+  sql`
+    with ready as materialized (
+      select id from messages oldest
+      where send_at <= ${now} and not exists (
+        select from messages where user_id = oldest.user_id and id < oldest.id
+      )
+      order by send_at limit ${BATCH} for update skip locked
+    )
+    update messages set send_at = ${now + LEASE}, tries = tries + 1
+    from ready, users
+    where messages.id = ready.id and users.id = user_id
+    returning messages.*, email, phone
+  `.execute(db);
+
+async function deliver({db, sender, now, log}, message) {
+  const {id, email, phone, tries, createdAt} = message;
+  const contact = {channel: email ? 'email' : 'phone', address: email ?? phone};
+  try {
+    await sender.send(contact, message);
+  } catch (error) {
+    const givesUp = now() > createdAt + GIVE_UP_AFTER;
+    log.warn({error, id, tries, givesUp}, 'a message could not be sent');
+    if (!givesUp) {
+      const sendAt = now() + Math.min(5 * SECOND * 2 ** tries, 5 * MINUTE);
+      await db
+        .updateTable('messages')
+        .set({sendAt})
+        .where('id', '=', id)
+        .execute();
+      return;
+    }
+  }
+  await db.deleteFrom('messages').where('id', '=', id).execute();
+}
+
+export async function deliverBatch(services) {
+  const {rows} = await claim(services.db, services.now());
+  await Promise.all(rows.map(message => deliver(services, message)));
+  return {more: rows.length > 0};
+}

@@ -1,0 +1,54 @@
+import {fileURLToPath} from 'node:url';
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import {Refusal} from '../../domain/refusal.js';
+import {fromWire, toWire} from '../../domain/wire.js';
+import {ROUTES} from '../routes/index.js';
+import {handleErrors} from './errors.js';
+
+const WEB_APP = fileURLToPath(new URL('../../dist', import.meta.url));
+const HASHED_FILE = /[-.][\da-f]{32}[.@]/;
+
+const serveWebApp = express.static(WEB_APP, {
+  setHeaders(response, path) {
+    const forever = 'public, max-age=31536000, immutable';
+    response.set(
+      'Cache-Control',
+      HASHED_FILE.test(path) ? forever : 'no-cache',
+    );
+  },
+});
+
+const handlerFor = (route, services) => async (request, response) => {
+  const token = request.get('Authorization')?.replace(/^Bearer +/i, '') ?? '';
+  const caller = route.isPublic ? {} : await services.sessions.identify(token);
+  const {params, query, body = {}} = request;
+  // No id holds such a character, and PostgreSQL fails on a NUL.
+  if (/\p{Cc}/u.test(params.id ?? '')) throw new Refusal('notFound');
+  const call = {...caller, params, query, body, request, response};
+  const reply = await route.answer(call, services);
+  response.set('Cache-Control', 'no-store');
+  response.status(route.status ?? 200).json(reply);
+};
+
+export function createApp(services) {
+  const app = express();
+  app.set('json replacer', toWire);
+  app.set('etag', false);
+  app.set('trust proxy', services.settings.trustedProxies);
+  // A local run is plain HTTP, also when a phone reaches it over the network.
+  const directives = {upgradeInsecureRequests: null};
+  app.use(helmet({contentSecurityPolicy: {directives}}));
+  app.use(compression());
+  app.use(express.json({limit: '1mb', reviver: fromWire}));
+  for (const route of ROUTES) {
+    app[route.method](route.path, handlerFor(route, services));
+  }
+  app.use(serveWebApp);
+  app.use(() => {
+    throw new Refusal('notFound');
+  });
+  app.use(handleErrors(services.log));
+  return app;
+}

@@ -1,0 +1,43 @@
+import {Refusal} from '../../domain/refusal.js';
+
+// Any other refusal conflicts with the state of the household: 409.
+const STATUS = {
+  invalid: 400,
+  unreadable: 400,
+  tooOld: 400,
+  rangeTooLong: 400,
+  rangeBackwards: 400,
+  profileNeeded: 400,
+  wrongInvitation: 400,
+  noSender: 400,
+  signedOut: 401,
+  wrongCode: 401,
+  notAllowed: 403,
+  notFound: 404,
+  tooLarge: 413,
+  keyReused: 422,
+  tooFast: 429,
+  sendFailed: 503,
+};
+
+export function sendRefusal(response, refusal) {
+  const [kind] = refusal.code.split('.');
+  response.status(STATUS[kind] ?? 409).json({error: refusal});
+}
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.status === 413) return new Refusal('tooLarge');
+  // Express and its body parser mark the faults that are the caller's.
+  if (error.status < 500) return new Refusal('unreadable');
+  return null;
+}
+
+export const handleErrors = log => (error, request, response, next) => {
+  if (response.headersSent) return next(error);
+  const refusal = asRefusal(error);
+  if (refusal) return sendRefusal(response, refusal);
+  log.error({error, route: request.route?.path}, 'a request failed');
+  const message = 'The server failed. Please try again.';
+  return response.status(500).json({error: {code: 'serverError', message}});
+};

@@ -1,0 +1,48 @@
+import {setTimeout as pause} from 'node:timers/promises';
+import {DAY, HOUR, SECOND} from '../domain/time.js';
+import {OLDEST_WRITE} from '../domain/writes.js';
+import {SESSION_IDLE_LIMIT} from './accounts/sessions.js';
+import {deliverBatch} from './delivery/outbox.js';
+import {createReviewer} from './households/reviewing.js';
+
+async function removeExpired({db, now}) {
+  const expired = [
+    ['signInCodes', 'expiresAt', 0],
+    ['invitations', 'expiresAt', 0],
+    ['rateLimits', 'expire', 2 * DAY],
+    ['sessions', 'seenAt', SESSION_IDLE_LIMIT],
+    ['writes', 'at', OLDEST_WRITE + DAY],
+  ];
+  for (const [table, column, age] of expired) {
+    await db
+      .deleteFrom(table)
+      .where(column, '<', now() - age)
+      .execute();
+  }
+}
+
+/** Starts the server's timed work. Returns a function that stops it. */
+export function startJobs(services) {
+  const stopping = new AbortController();
+  const {signal} = stopping;
+
+  async function repeat(every, job) {
+    while (!signal.aborted) {
+      const outcome = await job(services).catch(error =>
+        services.log.error({error}, `${job.name} failed`),
+      );
+      await pause(outcome?.more ? 0 : every, null, {signal}).catch(() => {});
+    }
+  }
+
+  const running = [
+    repeat(SECOND, createReviewer(services)),
+    repeat(SECOND, deliverBatch),
+    repeat(SECOND / 5, services.watcher.check),
+    repeat(HOUR, removeExpired),
+  ];
+  return () => {
+    stopping.abort();
+    return Promise.all(running);
+  };
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import {INVITABLE_ROLES} from '../../domain/circle.js';
+import {invitationEntry, newProfile} from '../../domain/input/people.js';
+import {accept} from '../../domain/refusal.js';
+import {acceptInvitation, addHousehold, invite} from '../households/circles.js';
+import {recordsVisibleTo} from '../households/records.js';
+import {householdOfCall, idOfCall} from '../http/calls.js';
+
+const invitation = z.object({role: z.enum(INVITABLE_ROLES).default('family')});
+
+export const circleRoutes = [
+  {
+    method: 'get',
+    path: '/seniors',
+    async answer({user}, {db}) {
+      const rows = await recordsVisibleTo(db, user.id, 'profile').execute();
+      return {items: rows.map(({data}) => data)};
+    },
+  },
+  {
+    method: 'post',
+    path: '/seniors',
+    status: 201,
+    async answer(call, services) {
+      const {db, now} = services;
+      const id = idOfCall(call, services);
+      const profile = {id, ...accept(newProfile, call.body)};
+      await db
+        .transaction()
+        .execute(trx => addHousehold(trx, profile, call.user, 'family', now()));
+      return (await householdOfCall({...call, params: {id}}, services)).profile;
+    },
+  },
+  {
+    method: 'post',
+    path: '/seniors/:id/invites',
+    status: 201,
+    async answer(call, services) {
+      const household = await householdOfCall(call, services);
+      const {role} = accept(invitation, call.body);
+      await services.spend('invitationsMade', call.user.id);
+      return invite(services, household, call.user, role);
+    },
+  },
+  {
+    method: 'post',
+    path: '/invites/accept',
+    async answer({user, body}, services) {
+      await services.spend('invitationTries', user.id);
+      return acceptInvitation(
+        services,
+        accept(invitationEntry, body).code,
+        user,
+      );
+    },
+  },
+];

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import {CONTEXT_NEEDED} from '../../domain/authority.js';
+import {readDoseId} from '../../domain/doses/schedule.js';
+import {
+  DOSE_HORIZON,
+  dosesBetween,
+  findDose,
+} from '../../domain/doses/timeline.js';
+import {instant} from '../../domain/input/fields.js';
+import {Refusal, accept} from '../../domain/refusal.js';
+import {DAY} from '../../domain/time.js';
+import {say} from '../../domain/wording/say.js';
+import {
+  cursorOfCall,
+  householdOfCall,
+  pageOf,
+  seniorOfMedicine,
+  writeForCall,
+} from '../http/calls.js';
+import {doseResource} from '../http/resources.js';
+
+const MOST_DAYS = 400;
+const PAGE = 1000;
+
+// An offset's "+" arrives as a space when the caller did not escape it.
+const queryInstant = z
+  .string()
+  .transform(text => text.replace(/ (\d\d:\d\d)$/, '+$1'))
+  .pipe(
+    z.union(
+      [z.iso.datetime({offset: true}), z.iso.date()],
+      say('input.instant'),
+    ),
+  )
+  .transform(Date.parse)
+  .optional();
+
+const range = z.object({from: queryInstant, to: queryInstant});
+const report = z.object({
+  state: z.enum(['taken', 'skipped']),
+  at: instant.optional(),
+});
+
+export const doseRoutes = [
+  {
+    method: 'get',
+    path: '/seniors/:id/doses',
+    async answer(call, services) {
+      const now = services.now();
+      const {from = now - DAY, to = Infinity} = accept(range, call.query);
+      const end = Math.min(to + 1, now + DOSE_HORIZON);
+      if (from > to) throw new Refusal('rangeBackwards');
+      if (end - from > MOST_DAYS * DAY) {
+        throw new Refusal('rangeTooLong', {most: MOST_DAYS});
+      }
+      const after = cursorOfCall(call) ?? {at: from, id: ''};
+      const since = Math.max(from, after.at);
+      const reach = {since, until: end + CONTEXT_NEEDED};
+      const household = await householdOfCall(call, services, reach);
+      const items = dosesBetween(household, since, end)
+        .filter(({dueAt, id}) => dueAt > after.at || id > after.id)
+        .slice(0, PAGE + 1)
+        .map(dose => doseResource(household, dose, now));
+      return pageOf(items, PAGE, ({dueAt}) => dueAt);
+    },
+  },
+  {
+    method: 'post',
+    path: '/doses/:id/reports',
+    async answer(call, services) {
+      const doseId = call.params.id;
+      const medicineId = readDoseId(doseId)?.medicineId;
+      const seniorId = await seniorOfMedicine(call, services, medicineId);
+      const {state, at = services.now()} = accept(report, call.body);
+      const write = {type: 'reportDose', doseId, state, at};
+      const household = await writeForCall(call, services, seniorId, write);
+      const dose = findDose(household, doseId);
+      return doseResource(household, dose, services.now());
+    },
+  },
+];

@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import {PHONE_HISTORY} from '../../domain/household.js';
+import {recordId} from '../../domain/input/fields.js';
+import {accept} from '../../domain/refusal.js';
+import {MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
+import {applyWrites} from '../households/changing.js';
+import {circlesOf} from '../households/circles.js';
+import {changesSince} from '../households/records.js';
+
+const syncRequest = z.object({
+  version: z.int().min(0),
+  writes: z.array(z.looseObject({id: recordId})).max(MOST_WRITES_AT_ONCE),
+});
+
+export const syncRoutes = [
+  {
+    method: 'get',
+    path: '/me',
+    async answer({user, query, response}, {db, watcher}) {
+      if (query.unless !== undefined) {
+        await watcher.wait(user.id, query.unless, response);
+      }
+      const circles = await circlesOf(db, [user.id]);
+      return {user, circles: circles.map(({id, version}) => ({id, version}))};
+    },
+  },
+  {
+    method: 'post',
+    path: '/seniors/:id/sync',
+    answer({user, params: {id: seniorId}, body}, {db, now}) {
+      const {version: known, writes} = accept(syncRequest, body);
+      return db.transaction().execute(async trx => {
+        const request = {seniorId, actorId: user.id, writes, now: now()};
+        const {version, results} = await applyWrites(trx, request);
+        // A phone is ahead of the server only after a restore from backup.
+        const from = known > version ? 0 : known;
+        const historyFrom = now() - PHONE_HISTORY;
+        const changes = await changesSince(trx, seniorId, from, historyFrom);
+        return {version, results, changes, isWhole: from === 0};
+      });
+    },
+  },
+];
