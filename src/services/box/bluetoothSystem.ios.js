@@ -1,0 +1,15 @@
+import {Linking} from 'react-native';
+
+/** A connection with no deadline stays pending, and wakes the app when made. */
+export const WAITS_FOR_BOX = true;
+
+/** iOS asks by itself, and reports a refusal as the adapter's state. */
+export const hasPermission = async () => true;
+
+/** No app can turn Bluetooth on. The screen gives instructions. */
+export const turnOn = null;
+
+export const openSettings = () => Linking.openSettings();
+
+/** The `central` background mode and state restoration already do this. */
+export const keepAlive = async () => {};

@@ -1,0 +1,95 @@
+import {HOUR, MINUTE, offsetAt, toSeconds} from '../../../domain/time.js';
+import {BoxError} from './boxLink.js';
+
+const HEARTBEAT = 5 * MINUTE;
+
+/** What a basic and a full box have in common, for one connection. */
+export class Visit {
+  /** The latest `status` message that the household has not had yet. */
+  status = null;
+  #clockSet = null;
+  #storing = Promise.resolve();
+
+  constructor({talk, pairing, copy, now, onNews}) {
+    Object.assign(this, {talk, pairing, copy, now});
+    talk.onNews = message => {
+      if (message.ev === 'status') this.status = message;
+      this.hear(message);
+      onNews();
+    };
+  }
+
+  get box() {
+    return this.copy.household.box;
+  }
+
+  get isHeartbeatDue() {
+    return this.now() >= this.box.lastSyncAt + HEARTBEAT;
+  }
+
+  get needsHello() {
+    const at = this.now();
+    return (
+      !this.#clockSet ||
+      Math.abs(at - this.#clockSet.at) >= HOUR ||
+      this.#offsetAt(at) !== this.#clockSet.offset
+    );
+  }
+
+  /** Proves this phone to the box, and sets the box's clock. */
+  async hello() {
+    const at = this.now();
+    const offset = this.#offsetAt(at);
+    const {key, serial} = this.pairing;
+    const welcome = await this.talk.ask(
+      {op: 'hello', key, t: toSeconds(at), off: offset / MINUTE},
+      ({ev}) => ev === 'welcome',
+    );
+    if (welcome.serial !== serial) throw new BoxError('needsCode');
+    this.#clockSet = {at, offset};
+    return welcome;
+  }
+
+  write(type, fields, options) {
+    const {serial} = this.pairing;
+    return this.copy.write(type, {serial, ...fields}, options);
+  }
+
+  /** Shows openings the moment they arrive, whatever else is under way. */
+  storeOpenings(events) {
+    const stored = this.write('hearBoxEvents', {events, caughtUp: false});
+    this.#storing = Promise.all([this.#storing, stored]);
+    this.#storing.catch(() => this.talk.close());
+  }
+
+  whenOpeningsStored() {
+    return this.#storing;
+  }
+
+  confirm(held) {
+    // Another phone's clock may run ahead, and this sighting is the latest.
+    const sightings = Object.values(this.box.held).map(({at}) => at);
+    const seenAt = Math.max(this.now(), ...sightings);
+    return this.write('confirmSlots', {held, seenAt});
+  }
+
+  /** Tells the household the box's status, and that it has been heard from. */
+  async checkIn() {
+    await this.#storing;
+    const {status, box} = this;
+    this.status = null;
+    const counts = box.compartments.map(({pillCount}) => pillCount);
+    const isNews =
+      status &&
+      (status.batt !== box.battery ||
+        `${status.counts}` !== `${counts}` ||
+        box.compartments.some(({countDiffers}) => countDiffers));
+    if (!isNews && !this.isHeartbeatDue) return;
+    const events = status ? [status] : [];
+    await this.write('hearBoxEvents', {events}, {passing: true});
+  }
+
+  #offsetAt(at) {
+    return offsetAt(at, this.copy.household.profile.timezone);
+  }
+}

@@ -1,0 +1,11 @@
+import {getCalendars, getLocales} from 'expo-localization';
+import {setReaderLocale} from '../../../domain/wording/clock.js';
+
+export const phoneZone = () => getCalendars()[0].timeZone;
+export const phoneRegion = () => getLocales()[0].regionCode ?? undefined;
+
+export function followPhoneLocale() {
+  const [{uses24hourClock}] = getCalendars();
+  const hour12 = uses24hourClock === true ? false : undefined;
+  setReaderLocale(getLocales()[0].languageTag, hour12);
+}

@@ -1,0 +1,156 @@
+import {Mutex} from 'async-mutex';
+import {signatureOf} from '../../domain/authority.js';
+import {BoxAgent} from './box/boxAgent.js';
+import {createShelf} from './shelf.js';
+import {createSignal} from './signal.js';
+import {Account} from './sync/account.js';
+import {LocalCopy} from './sync/localCopy.js';
+
+/**
+ * Everything the app does apart from drawing and keeping time: the account,
+ * and for each senior a local copy and a box. Its parts are passed in, so the
+ * tests and the fault simulation run this same code.
+ */
+export class Phone {
+  /** `link` is "online", "offline", or "expired" when sign-in is needed. */
+  state = createSignal({isOpen: false, seniors: [], link: 'online'});
+  #arranging = new Mutex();
+
+  constructor(parts) {
+    this.parts = parts;
+    this.account = new Account(parts);
+  }
+
+  get seniors() {
+    return this.state.get().seniors;
+  }
+
+  async open() {
+    await this.account.open();
+    const {seniorIds} = this.account.state.get();
+    const seniors = await Promise.all(
+      seniorIds.map(id => this.#openSenior(id)),
+    );
+    this.state.update({isOpen: true, seniors});
+  }
+
+  /** One exchange with the server. With `signal`, it first waits for news. */
+  refresh(signal) {
+    return this.#noteLink(async () => {
+      const {account, seniors} = this;
+      const userId = account.user.id;
+      await account.sendPreferences();
+      const isBusy = seniors.some(({copy}) => copy.hasQueue);
+      const waits = signal && !isBusy && this.state.get().link === 'online';
+      const known = seniors.map(({id, copy}) => ({id, version: copy.version}));
+      const unless = waits ? signatureOf(known) : undefined;
+      const {circles} = await account.call('me', {unless, signal});
+      await this.#arranging.runExclusive(
+        () => account.user?.id === userId && this.#follow(circles, known),
+      );
+      const isBehind = ({id, copy}) =>
+        copy.hasQueue ||
+        circles.some(
+          circle => circle.id === id && circle.version !== copy.version,
+        );
+      await Promise.all(
+        this.seniors.filter(isBehind).map(({copy}) => copy.sync()),
+      );
+    });
+  }
+
+  async signIn(details) {
+    await this.account.signIn(details);
+    this.state.update({link: 'online'});
+  }
+
+  async addSenior(profile, key) {
+    const {id} = await this.account.call('addSenior', profile, key);
+    await this.#turnTo(id);
+  }
+
+  invite(seniorId, role) {
+    return this.account.call('invite', seniorId, role);
+  }
+
+  async join(code) {
+    const {seniorId} = await this.account.call('acceptInvitation', code);
+    await this.#turnTo(seniorId);
+  }
+
+  signOut() {
+    return this.#arranging.runExclusive(async () => {
+      await this.#follow([], this.seniors);
+      await this.account.signOut();
+    });
+  }
+
+  async #turnTo(chosenId) {
+    await this.account.save({chosenId});
+    await this.refresh();
+  }
+
+  async #noteLink(exchange) {
+    try {
+      await exchange();
+      this.state.update({link: 'online'});
+    } catch (error) {
+      if (error.name !== 'CanceledError') {
+        this.state.update({
+          link: error.code === 'signedOut' ? 'expired' : 'offline',
+        });
+      }
+      throw error;
+    }
+  }
+
+  /** Only a circle known before the question can be missing from its answer. */
+  async #follow(circles, known) {
+    const has = (list, id) => list.some(item => item.id === id);
+    const gone = this.seniors.filter(
+      ({id}) => has(known, id) && !has(circles, id),
+    );
+    const added = await Promise.all(
+      circles
+        .filter(({id}) => !has(this.seniors, id))
+        .map(({id}) => this.#openSenior(id)),
+    );
+    if (gone.length + added.length === 0) return;
+    for (const {box, shelf} of gone) {
+      await box.abandon();
+      await shelf.clear();
+    }
+    const seniors = [
+      ...this.seniors.filter(one => !gone.includes(one)),
+      ...added,
+    ];
+    this.state.update({seniors});
+    await this.account.save({
+      seniorIds: seniors.map(({id}) => id),
+      leftCircleOf: gone[0]?.copy.household.profile?.name ?? null,
+    });
+  }
+
+  async #openSenior(id) {
+    const {storage, now, newId, sendsAtOnce} = this.parts;
+    const shelf = createShelf(storage, `senior/${id}`);
+    const copy = new LocalCopy({
+      userId: this.account.user.id,
+      shelf,
+      now,
+      newId,
+      exchange: request => this.account.call('sync', id, request),
+      onStored: () => sendsAtOnce && this.#sendSoon(copy),
+    });
+    await copy.open();
+    const box = new BoxAgent({...this.parts, seniorId: id, copy, shelf});
+    await box.open();
+    return {id, shelf, copy, box};
+  }
+
+  // While offline, the app's own retries take over, at their slower pace.
+  #sendSoon(copy) {
+    if (this.state.get().link !== 'online' || copy.isSyncing) return;
+    this.#noteLink(() => copy.sync()).catch(() => {});
+  }
+}

@@ -1,0 +1,148 @@
+import {Mutex} from 'async-mutex';
+import {canSnooze} from '../../../domain/doses/reports.js';
+import {dosesToTake} from '../../../domain/doses/today.js';
+import {SENIOR, noticesFor} from '../../../domain/notices.js';
+import {
+  planReminders,
+  remindsByDefault,
+  restartReminder,
+  ringingDoses,
+} from '../../../domain/reminders.js';
+import {SECOND} from '../../../domain/time.js';
+import {noticeText} from '../../../domain/wording/notices.js';
+import {say} from '../../../domain/wording/say.js';
+import {createSignal} from '../signal.js';
+
+const TEST_DELAY = 5 * SECOND;
+
+/** Keeps the phone's notifications in step with its households. */
+export class Reminders {
+  /** `problem` says why reminders cannot work; `shown` is one on the page. */
+  state = createSignal({problem: null, shown: null});
+  #turn = new Mutex();
+  #scheduled = new Map();
+
+  constructor({phone, notifier, now}) {
+    Object.assign(this, {phone, notifier, now});
+  }
+
+  get #seniors() {
+    return this.phone.seniors.filter(({copy}) => copy.household.profile);
+  }
+
+  get #cared() {
+    const {user, reminds} = this.phone.account.state.get();
+    return this.#seniors
+      .map(({copy: {household}}) => household)
+      .filter(one => reminds[one.profile.id] ?? remindsByDefault(one, user.id))
+      .map(household => ({
+        household,
+        isOwn: SENIOR(household.members[user.id] ?? {}),
+      }));
+  }
+
+  /** With `afresh` it trusts no earlier work: Android can drop alarms unseen. */
+  update({afresh = false} = {}) {
+    return this.#turn.runExclusive(async () => {
+      if (afresh) {
+        this.#scheduled.clear();
+        this.state.update({problem: await this.notifier.problem()});
+      }
+      await this.#schedule();
+      await this.#announceNotices();
+    });
+  }
+
+  async alertAfterRestart() {
+    for (const cared of this.#cared) {
+      const reminder = restartReminder(cared, this.now());
+      if (reminder) await this.notifier.scheduleLocal(reminder);
+    }
+  }
+
+  async mend() {
+    await this.notifier.mend(this.state.get().problem);
+    await this.update({afresh: true});
+  }
+
+  sendTest() {
+    return this.notifier.scheduleLocal({
+      id: 'test',
+      at: this.now() + TEST_DELAY,
+      title: say('reminders.testTitle'),
+      body: say('reminders.testBody'),
+    });
+  }
+
+  /** Handles what the Notifier reports: a reminder shown, tapped or answered. */
+  async receive({action, reminder}) {
+    this.state.update({shown: action === 'shown' ? reminder : null});
+    if (action === 'shown') return;
+    const senior = this.#seniors.find(({id}) => id === reminder.seniorId);
+    if (!senior) return;
+    await this.phone.account.save({chosenId: senior.id});
+    const {copy} = senior;
+    const now = this.now();
+    // A button on an old reminder must not record a dose that is long past.
+    const doses = dosesToTake(copy.household, now).filter(({id}) =>
+      reminder.doseIds?.includes(id),
+    );
+    for (const dose of doses) {
+      const doseId = dose.id;
+      if (action === 'taken')
+        await copy.write('reportDose', {doseId, state: action});
+      if (action === 'snooze' && canSnooze(dose, now))
+        await copy.write('snoozeDose', {doseId});
+    }
+  }
+
+  async #schedule() {
+    const now = this.now();
+    const cared = this.#cared;
+    const plan = new Map(planReminders(cared, now).map(one => [one.id, one]));
+    const ringing = cared.flatMap(({household}) =>
+      ringingDoses(household, now),
+    );
+    const isObsolete = ({id, at, seniorId, doseIds}) => {
+      if (!doseIds)
+        return (
+          Boolean(seniorId) && !this.#seniors.some(one => one.id === seniorId)
+        );
+      if (at > now) return !plan.has(id);
+      return !doseIds.every(doseId => ringing.some(dose => dose.id === doseId));
+    };
+    await this.notifier.withdraw(isObsolete);
+    const {shown} = this.state.get();
+    if (shown && isObsolete(shown)) this.state.update({shown: null});
+    const before = this.#scheduled;
+    this.#scheduled = new Map();
+    for (const [id, reminder] of plan) {
+      const json = JSON.stringify(reminder);
+      if (before.get(id) !== json) await this.notifier.scheduleLocal(reminder);
+      this.#scheduled.set(id, json);
+    }
+  }
+
+  async #announceNotices() {
+    const {user} = this.phone.account;
+    for (const {id: seniorId, copy, shelf} of this.#seniors) {
+      const notices = noticesFor(copy.household, user.id);
+      // A new phone announces nothing from before it had the household.
+      const announced = await shelf.read('announced');
+      const fresh = notices.filter(({id}) => !announced?.includes(id));
+      if (announced && fresh.length === 0) continue;
+      for (const notice of announced ? fresh.reverse() : []) {
+        await this.notifier.scheduleLocal({
+          id: `notice-${seniorId}-${notice.id}`,
+          at: this.now(),
+          seniorId,
+          ...noticeText(notice, copy.household.profile),
+        });
+      }
+      await shelf.save(
+        'announced',
+        notices.map(({id}) => id),
+      );
+    }
+  }
+}

@@ -1,0 +1,163 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {getRandomBytes} from 'expo-crypto';
+import {AppState} from 'react-native';
+import {SECOND} from '../../domain/time.js';
+import {createHttpApi} from './api/httpApi.js';
+import {createBleLink} from './box/bleLink';
+import {checkInBackground, serverUrl, whenAlone} from './device/host';
+import {secrets} from './device/secrets';
+import {Phone} from './phone.js';
+import {createPracticeBox} from './practiceBox/practiceBox.js';
+import {createPracticeLink} from './practiceBox/practiceLink.js';
+import {createNotifier} from './reminders/notifier';
+import {Reminders} from './reminders/reminders.js';
+import {createShelf} from './shelf.js';
+import {createSignal} from './signal.js';
+import {keepInSync} from './sync/keepInSync.js';
+
+const BOX_TICK = 5 * SECOND;
+// Lets the screen answer a tap before reminders are planned again.
+const REPLAN_DELAY = 150;
+
+// Not randomUUID, which a browser offers only on HTTPS and localhost.
+const newId = () =>
+  Array.from(getRandomBytes(12), byte =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+
+/** Puts the real parts together and keeps them running. */
+export function createRuntime({api = createHttpApi(serverUrl)} = {}) {
+  const parts = {
+    storage: AsyncStorage,
+    now: () => Date.now(),
+    log: console.warn,
+  };
+  const {log} = parts;
+  const practice = createPracticeBox(parts);
+  const links = {
+    radio: createBleLink(parts),
+    practice: createPracticeLink(practice.room, parts),
+  };
+  const phone = new Phone({
+    ...parts,
+    api,
+    secrets,
+    links,
+    newId,
+    sendsAtOnce: true,
+  });
+  const notifier = createNotifier(parts);
+  const reminders = new Reminders({...parts, phone, notifier});
+  const deviceShelf = createShelf(AsyncStorage, 'device');
+  const device = createSignal({
+    isDark: null,
+    isSecondTab: false,
+    failure: null,
+  });
+  const syncing = keepInSync(phone);
+  const watched = new WeakSet();
+  let replanning;
+
+  const boxes = () => phone.seniors.map(({box}) => box);
+  const retryBoxes = () => boxes().forEach(box => box.retryNow());
+
+  function replanSoon() {
+    // Timers stop in the background, where an opening must still silence a reminder.
+    if (AppState.currentState !== 'active')
+      return reminders.update().catch(log);
+    clearTimeout(replanning);
+    replanning = setTimeout(() => reminders.update().catch(log), REPLAN_DELAY);
+  }
+
+  function keepRadioAlive() {
+    const isNeeded = boxes().some(
+      box => box.state.get().pairing?.via === 'radio',
+    );
+    // Android lets a service start only from the foreground.
+    if (AppState.currentState === 'active')
+      links.radio.keepAlive(isNeeded).catch(log);
+  }
+
+  function watchSeniors() {
+    for (const {copy, box} of phone.seniors.filter(
+      one => !watched.has(one.box),
+    )) {
+      watched.add(box);
+      copy.state.subscribe(replanSoon);
+      box.state.subscribe(keepRadioAlive);
+    }
+    replanSoon();
+    keepRadioAlive();
+  }
+
+  function onForeground() {
+    syncing.hurry();
+    retryBoxes();
+    keepRadioAlive();
+    return reminders.update({afresh: true}).catch(log);
+  }
+
+  async function start() {
+    const notice = setTimeout(() => device.update({isSecondTab: true}), SECOND);
+    await whenAlone();
+    clearTimeout(notice);
+    device.update({...(await deviceShelf.read('look')), isSecondTab: false});
+    await practice.open();
+    await phone.open();
+    await notifier.onReceive(event => reminders.receive(event).catch(log));
+    watchSeniors();
+    phone.state.subscribe(watchSeniors);
+    phone.account.state.subscribe(replanSoon);
+    Object.values(links).forEach(link => link.onReadiness(retryBoxes));
+    setInterval(() => boxes().forEach(box => box.run()), BOX_TICK);
+    AppState.addEventListener(
+      'change',
+      state => state === 'active' && onForeground(),
+    );
+    syncing.start();
+    await onForeground();
+    if (AppState.currentState !== 'background')
+      await reminders.alertAfterRestart();
+  }
+
+  const started = start().catch(failure => {
+    log(failure);
+    device.update({failure});
+  });
+
+  checkInBackground(async () => {
+    await started;
+    if (!phone.account.user) return;
+    await phone.refresh().finally(() => reminders.update({afresh: true}));
+  }).catch(log);
+
+  return {
+    api,
+    phone,
+    links,
+    practice,
+    reminders,
+    device,
+    newId,
+    now: parts.now,
+    started,
+    chooseDark(isDark) {
+      device.update({isDark});
+      return deviceShelf.save('look', {isDark});
+    },
+    async signIn(details) {
+      await phone.signIn(details);
+      syncing.hurry();
+      await notifier.registerEndpoint();
+      await reminders.update({afresh: true});
+    },
+    async signOut() {
+      await phone.signOut();
+      syncing.hurry();
+    },
+    async choosePreferences(changes) {
+      await phone.account.choosePreferences(changes);
+      syncing.hurry();
+    },
+  };
+}
