@@ -1,0 +1,31 @@
+import './global.css';
+import {I18nextProvider} from 'react-i18next';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {words} from './domain/wording/say';
+import Stage from './src/components/practice/Stage';
+import {LookProvider} from './src/context/LookProvider';
+import {ProblemProvider} from './src/context/ProblemProvider';
+import {RuntimeProvider} from './src/context/RuntimeProvider';
+import RootStack from './src/navigation/RootStack';
+import {createRuntime} from './src/services/runtime';
+
+// Made outside React: the phone may start the app with no screen, for the box.
+const runtime = createRuntime();
+
+export default function App() {
+  return (
+    <SafeAreaProvider>
+      <I18nextProvider i18n={words}>
+        <RuntimeProvider value={runtime}>
+          <LookProvider>
+            <ProblemProvider>
+              <Stage>
+                <RootStack />
+              </Stage>
+            </ProblemProvider>
+          </LookProvider>
+        </RuntimeProvider>
+      </I18nextProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,20 @@
+const {AndroidConfig, withAndroidManifest} = require('expo/config-plugins');
+
+/** Android 14 needs the foreground service's type declared in the manifest. */
+module.exports = config =>
+  withAndroidManifest(config, mod => {
+    const app = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      mod.modResults,
+    );
+    const name = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+    app.service = [
+      ...(app.service ?? []).filter(({$}) => $['android:name'] !== name),
+      {
+        $: {
+          'android:name': name,
+          'android:foregroundServiceType': 'connectedDevice',
+        },
+      },
+    ];
+    return mod;
+  });

@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {codeEntry} from '../../../domain/input/people';
+import {useSenior} from '../../context/SeniorProvider';
+import {useEntry} from '../../hooks/useEntry';
+import CodeField from '../form/CodeField';
+import Submit from '../form/Submit';
+import PracticeDisplay from '../practice/PracticeDisplay';
+import Card from '../ui/Card';
+
+export default function CodeStep({via, found: {deviceId}, onPaired}) {
+  const {t} = useTranslation();
+  const {box} = useSenior();
+  const entry = useEntry(codeEntry, {code: ''}, async ({code}) => {
+    await box.pair({via, deviceId, code}).catch(error => {
+      throw Object.assign(error, {field: 'code'});
+    });
+    onPaired();
+  });
+  return (
+    <Card title={t('pairing.enterCode')}>
+      {via === 'practice' && <PracticeDisplay />}
+      <CodeField entry={entry} label={t('pairing.code')} />
+      <Submit entry={entry} label={t('pairing.submit')} />
+    </Card>
+  );
+}

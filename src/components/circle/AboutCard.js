@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSenior} from '../../context/SeniorProvider';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Row from '../ui/Row';
+
+export default function AboutCard() {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {profile} = useSenior().household;
+  return (
+    <Card title={t('profile.about', profile)}>
+      <Row
+        icon="clipboard-pulse"
+        title={t('profile.conditions')}
+        detail={profile.conditions || t('profile.none')}
+      />
+      <Row
+        icon="alert"
+        tone="bad"
+        title={t('profile.emergencyNote')}
+        detail={profile.emergencyNote || t('profile.none')}
+      />
+      <Button
+        tone="info"
+        icon="pencil"
+        label={t('profile.edit')}
+        onPress={() => navigate('Profile')}
+      />
+    </Card>
+  );
+}

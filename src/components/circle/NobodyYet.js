@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {useAccount} from '../../hooks/useAccount';
+import SyncCards from '../today/SyncCards';
+import Card from '../ui/Card';
+import Text from '../ui/Text';
+import AddSeniorButtons from './AddSeniorButtons';
+
+export default function NobodyYet() {
+  const {t} = useTranslation();
+  const {user, seniors} = useAccount();
+  const isLoading = user?.role === 'senior' || seniors.length > 0;
+  return (
+    <>
+      <SyncCards />
+      {isLoading && <Text>{t('common.loading')}</Text>}
+      {!isLoading && user?.role === 'family' && (
+        <Card title={t('circle.nobody.title')}>
+          <Text>{t('circle.nobody.text')}</Text>
+          <AddSeniorButtons isMain />
+        </Card>
+      )}
+      {user?.role === 'caretaker' && (
+        <Card title={t('circle.caretaker.title')}>
+          <Text>{t('circle.caretaker.text')}</Text>
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import {useWatch} from 'react-hook-form';
+import {View} from 'react-native';
+import {calendarDate} from '../../../domain/input/fields';
+import {dayOfDate} from '../../../domain/time';
+import {dateText} from '../../../domain/wording/clock';
+import DatePicker from './DatePicker';
+import Field from './Field';
+
+/** A date that is typed or picked, and read back in words. */
+export default function DateField({form, name, label, hint}) {
+  const date = calendarDate.safeParse(
+    useWatch({control: form.control, name}),
+  ).data;
+  const pick = value =>
+    form.setValue(name, value, {shouldDirty: true, shouldValidate: true});
+  return (
+    <View className="gap-2">
+      <Field
+        form={form}
+        name={name}
+        label={label}
+        hint={date ? dateText(dayOfDate(date)) : hint}
+      />
+      <DatePicker label={label} date={date} onPick={pick} />
+    </View>
+  );
+}

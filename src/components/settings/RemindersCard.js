@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {remindsByDefault} from '../../../domain/reminders';
+import {useShowProblem} from '../../context/ProblemProvider';
+import {useRuntime} from '../../context/RuntimeProvider';
+import {useAccount} from '../../hooks/useAccount';
+import ReminderProblem from '../today/ReminderProblem';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import SwitchRow from '../ui/SwitchRow';
+import Text from '../ui/Text';
+
+export default function RemindersCard() {
+  const {t} = useTranslation();
+  const {reminders, choosePreferences} = useRuntime();
+  const {user, seniors, reminds, remember} = useAccount();
+  const showProblem = useShowProblem();
+  const [isTesting, setTesting] = useState(false);
+  const households = seniors
+    .map(({copy}) => copy.household)
+    .filter(({profile}) => profile);
+  return (
+    <Card title={t('settings.notifications')}>
+      <ReminderProblem />
+      {households.map(household => {
+        const {id, name} = household.profile;
+        return (
+          <SwitchRow
+            key={id}
+            icon="bell"
+            title={t('settings.reminds', {name})}
+            value={reminds[id] ?? remindsByDefault(household, user?.id)}
+            onChange={on => remember({reminds: {...reminds, [id]: on}})}
+          />
+        );
+      })}
+      <SwitchRow
+        icon="email"
+        title={t(user?.email ? 'settings.byEmail' : 'settings.byText')}
+        value={Boolean(user?.alertsByMessage)}
+        onChange={alertsByMessage => choosePreferences({alertsByMessage})}
+      />
+      <Button
+        tone="info"
+        icon="bell-ring"
+        label={t('settings.test')}
+        onPress={() =>
+          reminders.sendTest().then(() => setTesting(true), showProblem)
+        }
+      />
+      {isTesting && <Text role="status">{t('settings.testSent')}</Text>}
+    </Card>
+  );
+}

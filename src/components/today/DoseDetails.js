@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {stateOf} from '../../../domain/doses/timeline';
+import {momentText} from '../../../domain/wording/clock';
+import {useSenior} from '../../context/SeniorProvider';
+import {useWrite} from '../../hooks/useWrite';
+import {
+  amountText,
+  capitalised,
+  doseBadge,
+  historyText,
+} from '../../utils/doseText';
+import Badge from '../ui/Badge';
+import Button from '../ui/Button';
+import Callout from '../ui/Callout';
+import Text from '../ui/Text';
+import DoseButtons from './DoseButtons';
+import DoseCautions from './DoseCautions';
+import ReleaseButton from './ReleaseButton';
+
+/** One dose, with all that can be done about it. */
+export default function DoseDetails({dose}) {
+  const {t} = useTranslation();
+  const {household, zone, now} = useSenior();
+  const write = useWrite();
+  const {label, ...look} = doseBadge(dose, now);
+  const history = historyText(household, dose, now);
+  const undo = () =>
+    write('undoReport', {doseId: dose.id, reportId: dose.report.id});
+  return (
+    <View className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="strong">
+          {capitalised(momentText(dose.dueAt, zone, now))}
+        </Text>
+        <Badge {...look} label={label} />
+      </View>
+      <Text>{amountText(household, dose)}</Text>
+      {dose.report ? (
+        <>
+          {/* It stands where Taken stood, so a second tap does not hit Undo. */}
+          <Callout
+            {...look}
+            title={t(`dose.state.${stateOf(dose, now)}`)}
+            text={history}
+          />
+          <Button
+            tone="plain"
+            icon="undo"
+            label={t('dose.action.undo')}
+            onPress={undo}
+          />
+        </>
+      ) : (
+        <DoseButtons dose={dose}>
+          {history && <Text variant="strong">{history}</Text>}
+          <DoseCautions dose={dose} />
+        </DoseButtons>
+      )}
+      <ReleaseButton dose={dose} />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useShowProblem} from '../../context/ProblemProvider';
+import {useSenior} from '../../context/SeniorProvider';
+import {useAccount} from '../../hooks/useAccount';
+import {useSignIn} from '../../hooks/useSignIn';
+import Button from '../ui/Button';
+import Callout from '../ui/Callout';
+
+export default function SyncCards() {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {link, user} = useAccount();
+  const {copy, waiting, refusals} = useSenior();
+  const {requestCode} = useSignIn();
+  const showProblem = useShowProblem();
+  const kept = t('sync.waiting', {count: waiting});
+  const signInAgain = () =>
+    requestCode(user.email ?? user.phone).then(
+      sent => navigate('SignInAgain', sent),
+      showProblem,
+    );
+  return (
+    <>
+      {refusals.length > 0 && (
+        <Callout
+          tone="bad"
+          title={t('sync.refused', {count: refusals.length})}
+          text={[...new Set(refusals.map(({message}) => message))].join('\n')}>
+          <Button
+            tone="plain"
+            label={t('common.ok')}
+            onPress={() => copy.dismissRefusals()}
+          />
+        </Callout>
+      )}
+      {link === 'offline' && (
+        <Callout
+          tone="plain"
+          icon="cloud-off-outline"
+          title={t('sync.offline')}
+          text={kept}
+        />
+      )}
+      {link === 'expired' && (
+        <Callout title={t('sync.expired')} text={kept}>
+          <Button label={t('welcome.send')} onPress={signInAgain} />
+        </Callout>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import {View} from 'react-native';
+import {useLook} from '../../context/LookProvider';
+import {CARD_RADIUS} from '../../theme/sizes';
+import Text from './Text';
+
+export default function Card({title, tone, children, ...rest}) {
+  const {colors, highContrast, isCramped} = useLook();
+  const style = {
+    padding: isCramped ? 14 : 20,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: tone ? colors[tone].tint : colors.card,
+    borderWidth: highContrast ? 2 : 0,
+    borderColor: colors.line,
+  };
+  return (
+    <View className="gap-3" style={style} {...rest}>
+      {title && <Text variant="heading">{title}</Text>}
+      {children}
+    </View>
+  );
+}
+
+export function Divider() {
+  const {colors} = useLook();
+  return <View className="h-px" style={{backgroundColor: colors.line}} />;
+}

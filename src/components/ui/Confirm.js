@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from './Button';
+import Sheet from './Sheet';
+import Text from './Text';
+
+export function ConfirmSheet({
+  title,
+  text,
+  action,
+  tone,
+  onConfirm,
+  onClose,
+  closeLabel,
+}) {
+  const {t} = useTranslation();
+  return (
+    <Sheet
+      title={title}
+      closeLabel={closeLabel ?? t('common.cancel')}
+      onClose={onClose}>
+      <Text>{text}</Text>
+      <Button
+        label={action}
+        tone={tone}
+        onPress={() => {
+          onClose();
+          onConfirm();
+        }}
+      />
+    </Sheet>
+  );
+}
+
+/** A button for something drastic, which asks first. */
+export default function ConfirmButton({label, icon, name, ...question}) {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        tone="bad"
+        label={label}
+        aria-label={name}
+        icon={icon}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmSheet
+          tone="bad"
+          {...question}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons';
+import {View} from 'react-native';
+import {useLook} from '../../context/LookProvider';
+
+/** Always goes with words, so screen readers skip it. */
+export default function Icon({name, color, size = 24}) {
+  const {colors, textScale} = useLook();
+  const side = Math.round(size * Math.min(textScale, 1.3));
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center"
+      style={{width: side, height: side}}>
+      <MaterialDesignIcons
+        name={name}
+        size={side}
+        color={color ?? colors.info.ink}
+      />
+    </View>
+  );
+}
+
+/** Left out where the words need its room. */
+export function IconCircle({name, tone = 'info'}) {
+  const {colors, isCramped} = useLook();
+  if (isCramped) return null;
+  return (
+    <View
+      className="h-12 w-12 items-center justify-center rounded-full"
+      style={{backgroundColor: colors[tone].tint}}>
+      <Icon name={name} color={colors[tone].ink} />
+    </View>
+  );
+}

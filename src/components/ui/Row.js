@@ -1,0 +1,31 @@
+import {View} from 'react-native';
+import {useLook} from '../../context/LookProvider';
+import Icon, {IconCircle} from './Icon';
+import Text from './Text';
+import Touch from './Touch';
+
+/** A row of a list: icon, title and detail. With `onPress` it leads on. */
+export default function Row({
+  icon,
+  tone,
+  title,
+  detail,
+  end,
+  children,
+  ...touch
+}) {
+  const {colors} = useLook();
+  const content = (
+    <View className="flex-row items-center gap-3 py-1">
+      {icon && <IconCircle name={icon} tone={tone} />}
+      <View className="flex-1 gap-1">
+        <Text variant="strong">{title}</Text>
+        {Boolean(detail) && <Text muted>{detail}</Text>}
+        {children}
+      </View>
+      {end ??
+        (touch.onPress && <Icon name="chevron-right" color={colors.muted} />)}
+    </View>
+  );
+  return touch.onPress ? <Touch {...touch}>{content}</Touch> : content;
+}

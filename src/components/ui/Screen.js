@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLook} from '../../context/LookProvider';
+import Icon from './Icon';
+import Text from './Text';
+import Touch from './Touch';
+
+function BackButton() {
+  const {t} = useTranslation();
+  const {colors} = useLook();
+  const navigation = useNavigation();
+  return (
+    <Touch style={{alignSelf: 'flex-start'}} onPress={navigation.goBack}>
+      <View className="flex-row items-center gap-2 px-4">
+        <Icon name="arrow-left" />
+        <Text variant="strong" color={colors.info.ink}>
+          {t('common.back')}
+        </Text>
+      </View>
+    </Touch>
+  );
+}
+
+/** The header scrolls with the page, so that large text leaves room to read. */
+export default function Screen({title, subtitle, isRoot, header, children}) {
+  const {colors, isCramped} = useLook();
+  const {top, bottom} = useSafeAreaInsets();
+  const white = {backgroundColor: colors.card};
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
+      <View style={[white, {paddingTop: top}]}>
+        {!isRoot && <BackButton />}
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <View
+          className={`gap-1 px-5 pb-4 ${isRoot ? 'pt-5' : ''}`}
+          style={white}>
+          <Text variant="title">{title}</Text>
+          {subtitle && <Text muted>{subtitle}</Text>}
+          {header}
+        </View>
+        <View
+          className="gap-4"
+          style={{padding: isCramped ? 10 : 16, marginBottom: bottom + 16}}>
+          {children}
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLook} from '../../context/LookProvider';
+import {PHONE_WIDTH} from '../../theme/sizes';
+import Button from './Button';
+import Text from './Text';
+
+/** A bottom sheet. It is shown for as long as it is rendered. */
+export default function Sheet({title, closeLabel, onClose, children}) {
+  const {t} = useTranslation();
+  const {colors} = useLook();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      avoidKeyboard
+      aria-label={title}
+      animationInTiming={150}
+      backdropOpacity={0.6}
+      onBackButtonPress={onClose}
+      style={{margin: 0, justifyContent: 'flex-end', alignItems: 'center'}}>
+      <View
+        className="w-full rounded-t-3xl border-t-2"
+        style={{
+          maxHeight: '92%',
+          maxWidth: PHONE_WIDTH,
+          backgroundColor: colors.card,
+          borderColor: colors.line,
+        }}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 p-5" style={{marginBottom: bottom}}>
+            <Text variant="heading">{title}</Text>
+            {children}
+            <Button
+              tone="plain"
+              label={closeLabel ?? t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

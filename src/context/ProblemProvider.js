@@ -1,0 +1,25 @@
+import {createContext, useContext, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Sheet from '../components/ui/Sheet';
+import Text from '../components/ui/Text';
+import {problemText} from '../utils/problemText';
+
+const ShowProblem = createContext(null);
+
+/** Shows why something that has no form of its own did not work. */
+export const useShowProblem = () => useContext(ShowProblem);
+
+export function ProblemProvider({children}) {
+  const {t} = useTranslation();
+  const [problem, setProblem] = useState(null);
+  return (
+    <ShowProblem value={setProblem}>
+      {children}
+      {problem && (
+        <Sheet title={t('problem.title')} onClose={() => setProblem(null)}>
+          <Text>{problemText(problem)}</Text>
+        </Sheet>
+      )}
+    </ShowProblem>
+  );
+}

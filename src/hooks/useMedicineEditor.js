@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {EVERY_DAY, newMedicine} from '../../domain/input/medicine';
+import {formerOccupant} from '../../domain/medicines/editing';
+import {startChoices} from '../../domain/medicines/terms';
+import {useRuntime} from '../context/RuntimeProvider';
+import {useSenior} from '../context/SeniorProvider';
+import {changedFields} from '../utils/changedFields';
+import {useEntry} from './useEntry';
+
+const BLANK = {
+  name: '',
+  pillsPerDose: 1,
+  stock: '',
+  refillAt: 7,
+  compartment: null,
+  schedule: {times: [''], days: EVERY_DAY, startDate: '', endDate: ''},
+};
+
+/** The editor's form, for a new medicine or the one with `id`. */
+export function useMedicineEditor(id) {
+  const {newId, now} = useRuntime();
+  const {copy} = useSenior();
+  const [medicineId] = useState(id ?? newId);
+  const [opened] = useState(
+    () => id && newMedicine.parse(copy.household.medicines[id]),
+  );
+  const [asked, setAsked] = useState(null);
+  const [isSaved, setSaved] = useState(false);
+
+  function questionFor(changes, answers) {
+    const {household} = copy;
+    const no = changes.compartment;
+    const start =
+      id &&
+      !answers.firstDoseAt &&
+      startChoices(household, household.medicines[id], changes, now());
+    const occupant =
+      no && !answers.emptied && formerOccupant(household, no, medicineId);
+    return (start && {start}) || (occupant && {occupant, no});
+  }
+
+  async function save(changes, answers = {}) {
+    const question = questionFor(changes, answers);
+    setAsked(question && {question, changes, answers});
+    if (question) return;
+    if (id) await copy.write('editMedicine', {medicineId, changes, ...answers});
+    else
+      await copy.write('addMedicine', {
+        medicineId,
+        medicine: changes,
+        ...answers,
+      });
+    setSaved(true);
+  }
+
+  const entry = useEntry(
+    newMedicine,
+    opened ? {...opened, active: true} : BLANK,
+    values => save(opened ? changedFields(opened, values) : values),
+  );
+  return {
+    entry,
+    opened,
+    isSaved,
+    question: asked?.question,
+    answer: answer =>
+      entry.attempt(() => save(asked.changes, {...asked.answers, ...answer})),
+    dropQuestion: () => setAsked(null),
+    stop: () => entry.attempt(() => save({active: false})),
+  };
+}

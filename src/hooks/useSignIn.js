@@ -1,0 +1,16 @@
+import {useRuntime} from '../context/RuntimeProvider';
+import {phoneRegion} from '../services/device/locale';
+
+export function useSignIn() {
+  const runtime = useRuntime();
+  const region = phoneRegion();
+  return {
+    /** Resolves to what the code screen needs to know. */
+    async requestCode(contact) {
+      const {codesInTerminal} = await runtime.api.about();
+      await runtime.api.requestCode({contact, region});
+      return {contact, codesInTerminal};
+    },
+    signIn: details => runtime.signIn({...details, region}),
+  };
+}

@@ -1,0 +1,4 @@
+import {useSyncExternalStore} from 'react';
+
+export const useSignal = ({subscribe, get}) =>
+  useSyncExternalStore(subscribe, get);

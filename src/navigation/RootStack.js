@@ -1,0 +1,78 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useTranslation} from 'react-i18next';
+import ReminderBanner from '../components/today/ReminderBanner';
+import {useLook} from '../context/LookProvider';
+import {SeniorProvider, useSenior} from '../context/SeniorProvider';
+import {useAccount} from '../hooks/useAccount';
+import BoxScreen from '../screens/box/BoxScreen';
+import PairingScreen from '../screens/box/PairingScreen';
+import PracticeBoxScreen from '../screens/box/PracticeBoxScreen';
+import RefillScreen from '../screens/box/RefillScreen';
+import JoinScreen from '../screens/care/JoinScreen';
+import MedicineEditorScreen from '../screens/medicines/MedicineEditorScreen';
+import MedicinesScreen from '../screens/medicines/MedicinesScreen';
+import ProfileScreen from '../screens/settings/ProfileScreen';
+import CodeScreen from '../screens/signIn/CodeScreen';
+import RoleScreen from '../screens/signIn/RoleScreen';
+import StartingScreen from '../screens/signIn/StartingScreen';
+import WelcomeScreen from '../screens/signIn/WelcomeScreen';
+import {navigationTheme} from '../theme/libraries';
+import TabStack from './TabStack';
+
+const Stack = createNativeStackNavigator();
+
+const SIGN_IN = {Welcome: WelcomeScreen, Code: CodeScreen, Role: RoleScreen};
+const ACCOUNT = {
+  Tabs: TabStack,
+  Join: JoinScreen,
+  NewProfile: ProfileScreen,
+  PracticeBox: PracticeBoxScreen,
+};
+const SENIOR = {
+  Profile: ProfileScreen,
+  Medicines: MedicinesScreen,
+  MedicineEditor: MedicineEditorScreen,
+  Box: BoxScreen,
+  Pairing: PairingScreen,
+  Refill: RefillScreen,
+};
+
+const screensOf = (table, navigationKey) =>
+  Object.entries(table).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      navigationKey={navigationKey}
+    />
+  ));
+
+function Screens() {
+  const {user, link} = useAccount();
+  const {profile} = useSenior().household;
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      {screensOf(user ? ACCOUNT : SIGN_IN)}
+      {/* A change of senior closes these, so nothing is saved to the wrong one. */}
+      {user && profile && screensOf(SENIOR, profile.id)}
+      {user && link === 'expired' && screensOf({SignInAgain: CodeScreen})}
+    </Stack.Navigator>
+  );
+}
+
+export default function RootStack() {
+  const {t} = useTranslation();
+  const look = useLook();
+  if (!useAccount().isOpen) return <StartingScreen />;
+  return (
+    <SeniorProvider>
+      <NavigationContainer
+        theme={navigationTheme(look)}
+        documentTitle={{formatter: () => t('appName')}}>
+        <ReminderBanner />
+        <Screens />
+      </NavigationContainer>
+    </SeniorProvider>
+  );
+}

@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {newProfile} from '../../../domain/input/people';
+import Field from '../../components/form/Field';
+import LeaveGuard from '../../components/form/LeaveGuard';
+import Submit from '../../components/form/Submit';
+import ZoneField from '../../components/form/ZoneField';
+import Card from '../../components/ui/Card';
+import Screen from '../../components/ui/Screen';
+import {useRuntime} from '../../context/RuntimeProvider';
+import {useSenior} from '../../context/SeniorProvider';
+import {useEntry} from '../../hooks/useEntry';
+import {phoneZone} from '../../services/device/locale';
+import {changedFields} from '../../utils/changedFields';
+
+export default function ProfileScreen({route}) {
+  const {t} = useTranslation();
+  const {phone, newId} = useRuntime();
+  const {household, copy} = useSenior();
+  const isNew = route.name === 'NewProfile';
+  const [key] = useState(newId);
+  const [opened] = useState(
+    isNew ? {name: '', timezone: phoneZone()} : household.profile,
+  );
+  const [isSaved, setSaved] = useState(false);
+  const entry = useEntry(newProfile, opened, async profile => {
+    if (isNew) await phone.addSenior(profile, key);
+    else
+      await copy.write('editProfile', {
+        changes: changedFields(opened, profile),
+      });
+    setSaved(true);
+  });
+  const {form} = entry;
+  return (
+    <Screen
+      title={t(isNew ? 'circle.addSenior' : 'profile.title')}
+      subtitle={t('profile.subtitle')}>
+      <Card>
+        <Field form={form} name="name" label={t('profile.name')} />
+        <Field
+          form={form}
+          name="birthYear"
+          label={t('profile.birthYear')}
+          inputMode="numeric"
+        />
+        <ZoneField form={form} name="timezone" />
+        <Field
+          form={form}
+          name="conditions"
+          label={t('profile.conditions')}
+          multiline
+        />
+        <Field
+          form={form}
+          name="emergencyNote"
+          label={t('profile.emergencyNote')}
+          hint={t('profile.emergencyHint')}
+          multiline
+        />
+      </Card>
+      <Submit entry={entry} isLong label={t('profile.save')} />
+      <LeaveGuard form={form} isSaved={isSaved} />
+    </Screen>
+  );
+}

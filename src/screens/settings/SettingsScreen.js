@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import AccountCard from '../../components/settings/AccountCard';
+import DisplayCard from '../../components/settings/DisplayCard';
+import RemindersCard from '../../components/settings/RemindersCard';
+import SignOutButton from '../../components/settings/SignOutButton';
+import Screen from '../../components/ui/Screen';
+
+export default function SettingsScreen() {
+  const {t} = useTranslation();
+  return (
+    <Screen isRoot title={t('tab.Settings')} subtitle={t('settings.subtitle')}>
+      <DisplayCard />
+      <RemindersCard />
+      <AccountCard />
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {localDay} from '../../../domain/time';
+import {dateText} from '../../../domain/wording/clock';
+import BoxWarnings from '../../components/box/BoxWarnings';
+import SeniorScreen from '../../components/circle/SeniorScreen';
+import BoxCard from '../../components/today/BoxCard';
+import DayCard from '../../components/today/DayCard';
+import NextDoseCard from '../../components/today/NextDoseCard';
+import NoticeCards from '../../components/today/NoticeCards';
+import OpeningQuestions from '../../components/today/OpeningQuestions';
+import RefillCards from '../../components/today/RefillCards';
+import ReminderProblem from '../../components/today/ReminderProblem';
+import Shortcuts from '../../components/today/Shortcuts';
+import SyncCards from '../../components/today/SyncCards';
+import WeekCard from '../../components/today/WeekCard';
+import ZoneCard from '../../components/today/ZoneCard';
+import {useSenior} from '../../context/SeniorProvider';
+
+export default function TodayScreen() {
+  const {t} = useTranslation();
+  const {zone, now} = useSenior();
+  return (
+    <SeniorScreen
+      title={t('tab.Today')}
+      subtitle={zone && dateText(localDay(now, zone))}>
+      <OpeningQuestions />
+      <NextDoseCard />
+      <NoticeCards />
+      <ReminderProblem />
+      <BoxWarnings />
+      <RefillCards />
+      <SyncCards />
+      <ZoneCard />
+      <Shortcuts />
+      <DayCard daysAhead={0} />
+      <DayCard daysAhead={1} />
+      <BoxCard />
+      <WeekCard />
+    </SeniorScreen>
+  );
+}

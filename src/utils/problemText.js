@@ -1,0 +1,10 @@
+import {Refusal} from '../../domain/refusal';
+import {say} from '../../domain/wording/say';
+import {BoxError} from '../services/box/boxLink';
+
+export function problemText(error) {
+  if (error instanceof Refusal) return error.message;
+  if (error instanceof BoxError)
+    return say(`box.problem.${error.code}`, error.values);
+  return say(error.isAxiosError ? 'problem.offline' : 'problem.failed');
+}
