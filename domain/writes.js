@@ -68,7 +68,11 @@ const RULES = {
   acknowledgeDropped: [locks.acknowledgeDropped, {no}],
   answerOpening: [
     answerOpening,
-    {openingId: recordId, answer: z.enum(['yes', 'no', 'seen'])},
+    {
+      openingId: recordId,
+      answer: z.enum(['yes', 'no', 'seen']),
+      doseId: doseId.nullish(),
+    },
   ],
   greetBox: [box.greetBox, {serial, memory: messages.memoryName}],
   hearBoxEvents: [

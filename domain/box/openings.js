@@ -150,14 +150,20 @@ export function hearOpening(household, event, context) {
   return EFFECTS[opening.verdict]?.(next, opening, dose, context) ?? next;
 }
 
-/** `answer` is yes or no for a question, and seen for a warning. */
-export function answerOpening(household, {openingId: id, answer}, context) {
+/**
+ * `answer` is yes or no for a question, and seen for a warning. `doseId` is the
+ * dose that the person was asked about, which the server may have judged apart.
+ */
+export function answerOpening(household, write, context) {
+  const {openingId: id, answer, doseId} = write;
   const opening = mustFind(household, 'openings', id);
   if (opening.answer) return household;
   const next = put(household, 'openings', {...opening, answer});
-  const asksAboutDose = ['unclear', 'refill'].includes(opening.verdict);
-  if (answer !== 'yes' || !asksAboutDose || !opening.doseId) return next;
-  const dose = findDose(next, opening.doseId);
+  const isAccountedFor = ['dose', 'confirms', 'again'].includes(
+    opening.verdict,
+  );
+  if (answer !== 'yes' || !doseId || isAccountedFor) return next;
+  const dose = findDose(next, doseId);
   if (isRecorded(dose)) return next;
   const {at} = opening;
   const report = {id, state: 'taken', at, by: context.actorId, source: 'app'};

@@ -16,6 +16,7 @@ import {
   toSeconds,
 } from '../time.js';
 import {
+  ONE_STEP,
   changeCompartment,
   compartmentOf,
   heldIn,
@@ -117,14 +118,17 @@ function firstDifference(before, after, no, at) {
 /** Revises a plan, and notes from when the box is wrong until it hears. */
 export function notePlanChange(before, after, no, {at, rev, actorId}) {
   if (!after.box || !no) return after;
-  const revised = reviseSlot(after, no, 'planRev', rev);
+  const differsAt = firstDifference(before, after, no, at);
+  const revised = reviseSlot(
+    after,
+    no,
+    'planRev',
+    differsAt < Infinity ? rev : ONE_STEP,
+  );
   const earlier = isPlanWaiting(after.box, no)
     ? compartmentOf(after, no).change
     : null;
-  const affectsAt = Math.min(
-    firstDifference(before, after, no, at),
-    earlier?.affectsAt ?? Infinity,
-  );
+  const affectsAt = Math.min(differsAt, earlier?.affectsAt ?? Infinity);
   const change = {by: actorId, at, affectsAt, told: false};
   return changeCompartment(revised, no, {
     change: affectsAt === Infinity ? null : change,

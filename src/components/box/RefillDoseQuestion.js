@@ -16,7 +16,11 @@ export default function RefillDoseQuestion({dose, onAnswered}) {
       opening => opening.doseId === dose.id && !opening.answer,
     );
     for (const {id} of asking)
-      await copy.write('answerOpening', {openingId: id, answer: reply});
+      await copy.write('answerOpening', {
+        openingId: id,
+        doseId: dose.id,
+        answer: reply,
+      });
     if (reply === 'yes')
       await copy.write('reportDose', {doseId: dose.id, state: 'taken'});
     await onAnswered();

@@ -1,15 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {stateOf} from '../../../domain/doses/timeline';
-import {momentText} from '../../../domain/wording/clock';
+import {localDay} from '../../../domain/time';
+import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWrite} from '../../hooks/useWrite';
-import {
-  amountText,
-  capitalised,
-  doseBadge,
-  historyText,
-} from '../../utils/doseText';
+import {amountText, doseBadge, historyText} from '../../utils/doseText';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
@@ -24,18 +20,17 @@ export default function DoseDetails({dose}) {
   const {household, zone, now} = useSenior();
   const write = useWrite();
   const {label, ...look} = doseBadge(dose, now);
+  const isToday = localDay(dose.dueAt, zone) === localDay(now, zone);
   const history = historyText(household, dose, now);
   const undo = () =>
     write('undoReport', {doseId: dose.id, reportId: dose.report.id});
   return (
-    <View className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="strong">
-          {capitalised(momentText(dose.dueAt, zone, now))}
-        </Text>
-        <Badge {...look} label={label} />
-      </View>
-      <Text>{amountText(household, dose)}</Text>
+    <View className="gap-2">
+      <Badge
+        {...look}
+        label={`${label} · ${isToday ? timeText(dose.dueAt, zone) : momentText(dose.dueAt, zone, now)}`}
+      />
+      <Text variant="strong">{amountText(household, dose)}</Text>
       {dose.report ? (
         <>
           {/* It stands where Taken stood, so a second tap does not hit Undo. */}

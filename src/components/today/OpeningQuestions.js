@@ -27,7 +27,11 @@ export default function OpeningQuestions() {
               tone="plain"
               label={t(`opening.answer.${answer}`)}
               onPress={() =>
-                write('answerOpening', {openingId: opening.id, answer})
+                write('answerOpening', {
+                  openingId: opening.id,
+                  doseId: opening.doseId,
+                  answer,
+                })
               }
             />
           ))}

@@ -35,10 +35,14 @@ export default function Screen({title, subtitle, isRoot, header, children}) {
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
         <View
-          className={`gap-1 px-5 pb-4 ${isRoot ? 'pt-5' : ''}`}
+          className={`gap-1 px-5 pb-4 ${isRoot ? 'pt-4' : ''}`}
           style={white}>
           <Text variant="title">{title}</Text>
-          {subtitle && <Text muted>{subtitle}</Text>}
+          {subtitle && (
+            <Text muted variant={isCramped ? 'small' : 'body'}>
+              {subtitle}
+            </Text>
+          )}
           {header}
         </View>
         <View

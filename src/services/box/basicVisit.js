@@ -8,6 +8,8 @@ export class BasicVisit extends Visit {
 
   hear(message) {
     if (message.ev === 'opened') this.storeOpenings([message]);
+    // It may have been an opening. Connecting afresh shows that as a gap.
+    if (message.ev === 'unreadable') this.talk.close();
   }
 
   async work() {

@@ -12,6 +12,7 @@ import {MessageReader, toPackets} from '../../../domain/box/packets.js';
  *   scan({onFound, onError})               returns a stop
  *   connect(deviceId, {onMessage, onClose, signal, isPatient})
  *                         resolves to {send(message), close()}
+ *                         a damaged message arrives as {ev: 'unreadable'}
  *   keepAlive(on)         keeps the link up while the app is in the background
  */
 
@@ -29,7 +30,10 @@ export function createChannel({packetSize, writePacket, onMessage, log}) {
   const writing = new Mutex();
   const reader = new MessageReader({
     onMessage,
-    onDropped: reason => log(`Pill box: dropped a message (${reason})`),
+    onDropped(reason) {
+      log(`Pill box: dropped a message (${reason})`);
+      if (reason !== 'unknown') onMessage({ev: 'unreadable'});
+    },
   });
   return {
     receive: packet => reader.read(packet),

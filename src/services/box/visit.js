@@ -84,7 +84,7 @@ export class Visit {
       (status.batt !== box.battery ||
         `${status.counts}` !== `${counts}` ||
         box.compartments.some(({countDiffers}) => countDiffers));
-    if (!isNews && !this.isHeartbeatDue) return;
+    if (!this.talk.isOpen || (!isNews && !this.isHeartbeatDue)) return;
     const events = status ? [status] : [];
     await this.write('hearBoxEvents', {events}, {passing: true});
   }

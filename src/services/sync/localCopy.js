@@ -123,7 +123,7 @@ export class LocalCopy {
     const before = this.#copy;
     const base = isWhole ? EMPTY_HOUSEHOLD : before.household;
     const refused = results.flatMap(({id, refusal}, index) =>
-      refusal ? {id, type: batch[index].write.type, ...refusal} : [],
+      refusal ? {id, at: batch[index].write.at, ...refusal} : [],
     );
     const copy = {
       version,

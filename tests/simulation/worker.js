@@ -1,0 +1,31 @@
+import {parentPort, workerData} from 'node:worker_threads';
+import {createHttpApi} from '../../src/services/api/httpApi.js';
+import {createMemoryServer} from '../../src/services/api/memoryApi.js';
+import {createClock} from '../support/clock.js';
+import {simulate} from './world.js';
+
+function memoryBackend() {
+  const clock = createClock(0);
+  return {
+    clock,
+    api: createMemoryServer(clock),
+    codeFor: () => '123456',
+    stop() {},
+  };
+}
+
+async function realBackend() {
+  const {startTestServer} = await import('../support/server.js');
+  const server = await startTestServer();
+  return {...server, api: createHttpApi(server.url)};
+}
+
+for (const seed of workerData.seeds) {
+  const backend = await (workerData.server ? realBackend() : memoryBackend());
+  const {violations, tally} = await simulate(seed, backend).catch(error => ({
+    violations: [error.stack],
+    tally: {},
+  }));
+  await backend.stop();
+  parentPort.postMessage({seed, violations, tally});
+}
