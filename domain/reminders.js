@@ -109,10 +109,13 @@ export const ringingDoses = (household, now) =>
     ({ringsAgainAt, dueAt}) => now >= (ringsAgainAt ?? dueAt),
   );
 
-/** A restart loses the reminders that had passed, so one is made afresh. */
-export function restartReminder(cared, now) {
+/**
+ * A reminder for now, for due doses that have had none: a restart lost it, or
+ * the phone heard of them only after their time.
+ */
+export function catchUpReminder(cared, reminded, now) {
   const doses = ringingDoses(cared.household, now).filter(
-    dose => stateOf(dose, now) === 'due',
+    dose => stateOf(dose, now) === 'due' && !reminded.has(dose.id),
   );
-  return doses.length > 0 ? toReminder({...cared, at: now, doses}, now) : null;
+  return doses.length > 0 ? [toReminder({...cared, at: now, doses}, now)] : [];
 }

@@ -83,14 +83,14 @@ export function hearBoxEvents(household, write, context) {
 }
 
 /** A connection has begun. Shows the gap if openings may have been lost. */
-export function greetBox(household, {serial, memory}, {at}) {
+export function greetBox(household, {serial, memory}, {at, writeId}) {
   const box = requireSameBox(household, serial);
   if (at < box.lastSyncAt) return household;
   const forgot = box.memory !== null && box.memory !== memory;
   const next = changeBox(household, {memory, held: forgot ? {} : box.held});
   if (!forgot && !(box.basic && box.memory)) return next;
   return put(next, 'openings', {
-    id: `gap-${at}`,
+    id: `gap-${writeId}`,
     verdict: 'gap',
     cause: forgot ? 'reset' : 'away',
     fromAt: box.lastSyncAt ?? box.pairedAt,

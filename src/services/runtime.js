@@ -116,8 +116,6 @@ export function createRuntime({api = createHttpApi(serverUrl)} = {}) {
     );
     syncing.start();
     await onForeground();
-    if (AppState.currentState !== 'background')
-      await reminders.alertAfterRestart();
   }
 
   const started = start().catch(failure => {

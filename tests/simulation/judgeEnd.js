@@ -48,29 +48,31 @@ function judgeDoses({record}, truth, c, medicine, taken) {
   const crowded = new Set(
     dates.filter(date => dates.filter(other => other === date).length > most),
   );
-  const unrecorded = record.openings.filter(({c: no, t, due, at}) => {
-    const stored = truth.openings[`${no}-${t}`];
-    if (
-      no !== c ||
-      !due ||
-      !stored?.trusted ||
-      ['ignored', 'refill'].includes(stored.verdict)
-    )
-      return false;
-    const inForce = schedules.findLast(one => one.at <= at);
-    const isPlain = schedules.every(
-      one => record.dateOf(one.at) !== record.dateOf(due),
+  const unrecorded = record.openings
+    .filter(({c: no, t}) => {
+      const {trusted, verdict} = truth.openings[`${no}-${t}`] ?? {};
+      return no === c && trusted && !['ignored', 'refill'].includes(verdict);
+    })
+    .flatMap(({at, boxAt, due: rangFor}) => {
+      const inForce = schedules.findLast(one => one.at <= at);
+      return inForce.doses.filter(
+        ({opens, closes, date, due}) =>
+          due === rangFor &&
+          opens <= boxAt &&
+          boxAt < closes &&
+          !isMixedDay(record, c, inForce, date) &&
+          schedules.every(one => record.dateOf(one.at) !== date),
+      );
+    })
+    .filter(
+      ({due}) =>
+        !Object.values(truth.doses).some(
+          dose =>
+            dose.medicineId === medicine.id &&
+            dose.dueAt === due &&
+            (dose.report || dose.undoneAt),
+        ),
     );
-    const dose = Object.values(truth.doses).find(
-      one => one.medicineId === medicine.id && one.dueAt === due,
-    );
-    return (
-      isPlain &&
-      !isMixedDay(record, c, inForce, record.dateOf(due)) &&
-      !dose?.report &&
-      !dose?.undoneAt
-    );
-  });
   return [
     ...uncaused.map(
       ({id}) => `${id} is taken, but nothing of its own happened`,

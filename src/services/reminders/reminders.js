@@ -3,9 +3,9 @@ import {canSnooze} from '../../../domain/doses/reports.js';
 import {dosesToTake} from '../../../domain/doses/today.js';
 import {SENIOR, noticesFor} from '../../../domain/notices.js';
 import {
+  catchUpReminder,
   planReminders,
   remindsByDefault,
-  restartReminder,
   ringingDoses,
 } from '../../../domain/reminders.js';
 import {SECOND} from '../../../domain/time.js';
@@ -21,6 +21,8 @@ export class Reminders {
   state = createSignal({problem: null, shown: null});
   #turn = new Mutex();
   #scheduled = new Map();
+  /** The doses that have had a reminder scheduled since the app started. */
+  #reminded = new Set();
 
   constructor({phone, notifier, now}) {
     Object.assign(this, {phone, notifier, now});
@@ -53,13 +55,6 @@ export class Reminders {
     });
   }
 
-  async alertAfterRestart() {
-    for (const cared of this.#cared) {
-      const reminder = restartReminder(cared, this.now());
-      if (reminder) await this.notifier.scheduleLocal(reminder);
-    }
-  }
-
   async mend() {
     await this.notifier.mend(this.state.get().problem);
     await this.update({afresh: true});
@@ -78,6 +73,7 @@ export class Reminders {
   async receive({action, reminder}) {
     this.state.update({shown: action === 'shown' ? reminder : null});
     if (action === 'shown') return;
+    this.#noteReminded(reminder);
     const senior = this.#seniors.find(({id}) => id === reminder.seniorId);
     if (!senior) return;
     await this.phone.account.save({chosenId: senior.id});
@@ -96,10 +92,18 @@ export class Reminders {
     }
   }
 
+  #noteReminded({doseIds = []}) {
+    doseIds.forEach(id => this.#reminded.add(id));
+  }
+
   async #schedule() {
     const now = this.now();
     const cared = this.#cared;
-    const plan = new Map(planReminders(cared, now).map(one => [one.id, one]));
+    const wanted = [
+      ...cared.flatMap(one => catchUpReminder(one, this.#reminded, now)),
+      ...planReminders(cared, now),
+    ];
+    const plan = new Map(wanted.map(one => [one.id, one]));
     const ringing = cared.flatMap(({household}) =>
       ringingDoses(household, now),
     );
@@ -120,6 +124,7 @@ export class Reminders {
       const json = JSON.stringify(reminder);
       if (before.get(id) !== json) await this.notifier.scheduleLocal(reminder);
       this.#scheduled.set(id, json);
+      this.#noteReminded(reminder);
     }
   }
 

@@ -1,0 +1,27 @@
+// Jest runs the code that only a phone would: the .native, .ios and .android files.
+const project = platform => {
+  const preset = `jest-expo/${platform}`;
+  const {transformIgnorePatterns} = require(`${preset}/jest-preset`);
+  const alsoTransformed = [
+    'p-timeout',
+    'quick-lru',
+    '@formatjs',
+    'nativewind',
+    '@hookform',
+    'temporal-',
+  ];
+  return {
+    preset,
+    testMatch: ['<rootDir>/tests/native/*.test.js'],
+    setupFiles: ['<rootDir>/tests/native/setup.js'],
+    moduleNameMapper: {'\\.css$': '<rootDir>/tests/native/fakes/stylesheet.js'},
+    transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
+      pattern.replace('(?!(', `(?!(${alsoTransformed.join('|')}|`),
+    ),
+  };
+};
+
+module.exports = {
+  projects: ['android', 'ios'].map(project),
+  testTimeout: 60_000,
+};

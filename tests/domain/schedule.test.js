@@ -1,0 +1,186 @@
+import {test} from 'node:test';
+import {expect} from 'expect';
+import fc from 'fast-check';
+import {nextDose, windowOf} from '../../domain/doses/timeline.js';
+import {startChoices} from '../../domain/medicines/terms.js';
+import {toSeconds} from '../../domain/time.js';
+import {Home} from '../support/home.js';
+
+test('days count from Sunday, and both end dates are included', () => {
+  const home = new Home().add('a', {
+    days: [0, 2],
+    startDate: '2027-02-02',
+    endDate: '2027-02-09',
+  });
+  const days = [...Array(17).keys()].filter(day => home.doses(day).length > 0);
+  expect(days).toEqual([1, 6, 8]);
+});
+
+test('no dose is made for a time before its schedule was saved', () => {
+  const home = new Home({time: '12:00'}).add('a', {
+    times: ['08:00', '20:00'],
+    startDate: '2027-01-01',
+  });
+  expect([home.times(-1), home.times(0), home.times(1)]).toEqual([
+    [],
+    ['20:00'],
+    ['08:00', '20:00'],
+  ]);
+});
+
+test('a start far ahead is found, and an ended course has no next dose', () => {
+  const home = new Home()
+    .add('a', {startDate: '2090-01-01'})
+    .add('b', {endDate: '2027-02-01'})
+    .go('09:00');
+  expect(nextDose(home.household, home.medicine('a'), home.now).id).toBe(
+    'a_2090-01-01_0800',
+  );
+  expect(
+    nextDose(home.household, home.medicine('b'), home.now),
+  ).toBeUndefined();
+});
+
+test('a skipped time that lands on another makes one dose', () => {
+  const home = new Home({date: '2027-03-27'}).add('a', {
+    times: ['02:30', '03:30'],
+  });
+  expect(home.doses(1)).toHaveLength(1);
+});
+
+test('moving a dose that the day already had gives no second one', () => {
+  const home = new Home()
+    .add('a')
+    .go('08:05')
+    .take()
+    .go('08:30')
+    .reschedule('a', {times: ['09:00']});
+  expect([home.times(0), home.times(1)]).toEqual([['08:00'], ['09:00']]);
+});
+
+test('a dose taken early still counts when its time is then moved', () => {
+  const home = new Home()
+    .add('a')
+    .go('07:40')
+    .take()
+    .go('07:45')
+    .reschedule('a', {times: ['09:00']});
+  expect(home.states()).toEqual(['taken']);
+});
+
+test('a dose taken under an old schedule replaces the moved one, and counts once', () => {
+  const home = new Home().add('a', {times: ['08:00', '20:00']});
+  const [old] = home.doses();
+  home.go('07:00').reschedule('a', {times: ['09:00', '21:00']});
+  const [moved] = home.doses();
+  home.go('09:05').take(old).take(moved);
+  expect(home.times()).toEqual(['08:00', '21:00']);
+  expect(home.medicine('a').stock).toBe(29);
+});
+
+test('a box that still follows the old schedule has its opening recorded', () => {
+  const home = new Home()
+    .add('a', {compartment: 1})
+    .withBox()
+    .go('07:00')
+    .reschedule('a', {times: ['12:00']});
+  home.go('08:02').open(1, {due: toSeconds(home.at('08:00'))});
+  expect([home.times(), home.states()]).toEqual([['08:00'], ['taken']]);
+});
+
+test('a change of zone moves later doses, and repeats none that day', () => {
+  const home = new Home()
+    .add('a')
+    .go('09:00')
+    .write('editProfile', {changes: {timezone: 'America/New_York'}});
+  expect(
+    [...home.doses(0), ...home.doses(1)].map(({dueAt}) =>
+      new Date(dueAt).toISOString(),
+    ),
+  ).toEqual(['2027-02-01T07:00:00.000Z', '2027-02-02T13:00:00.000Z']);
+});
+
+test('moving a weekly dose closer offers the later start first', () => {
+  const home = new Home()
+    .add('a', {days: [1]})
+    .go('08:00')
+    .take()
+    .go('10:00');
+  const choicesFor = schedule =>
+    startChoices(
+      home.household,
+      home.medicine('a'),
+      {schedule: {...home.medicine('a').schedule, ...schedule}},
+      home.now,
+    );
+  expect(choicesFor({times: ['07:00']})).toBeNull();
+  const {sooner, later} = choicesFor({days: [3]});
+  expect([sooner.dueAt, later.dueAt]).toEqual([
+    home.at('08:00', 2),
+    home.at('08:00', 9),
+  ]);
+
+  home.reschedule('a', {days: [3]}, {firstDoseAt: later.dueAt});
+  home.write('editMedicine', {medicineId: 'a', changes: {pillsPerDose: 2}});
+  expect([home.times(2), home.times(9)]).toEqual([[], ['08:00']]);
+});
+
+test('a compartment holds one medicine, unless it is emptied first', () => {
+  const home = new Home().add('a', {compartment: 3}).add('b');
+  const move = {medicineId: 'b', changes: {compartment: 3}};
+  expect(() => home.write('editMedicine', move)).toThrow(
+    'Compartment 3 holds a.',
+  );
+  home.write('editMedicine', {...move, emptied: true});
+  expect([
+    home.medicine('a').compartment,
+    home.medicine('b').compartment,
+  ]).toEqual([null, 3]);
+});
+
+const time = fc
+  .integer({min: 0, max: 95})
+  .map(n => new Date(n * 900_000).toISOString().slice(11, 16));
+const times = fc.uniqueArray(time, {minLength: 1, maxLength: 5});
+
+test('edits never rewrite the past, or add doses beyond the new schedule’s times', () => {
+  const edits = fc.uniqueArray(fc.tuple(time, times), {
+    selector: ([at]) => at,
+    maxLength: 4,
+  });
+  fc.assert(
+    fc.property(times, edits, (first, later) => {
+      const home = new Home({time: '00:00'}).add('a', {times: first});
+      for (const [at, newTimes] of later.sort()) {
+        const past = () =>
+          home.doses().filter(({dueAt}) => dueAt < home.at(at));
+        const before = past();
+        home.go(at).reschedule('a', {times: newTimes});
+        expect(past()).toEqual(before);
+        expect(home.doses().length).toBeLessThanOrEqual(
+          Math.max(before.length, newTimes.length),
+        );
+      }
+    }),
+    {seed: 1, numRuns: 300},
+  );
+});
+
+test('windows hold their dose and never overlap', () => {
+  fc.assert(
+    fc.property(times, list => {
+      const home = new Home({time: '00:00', date: '2027-03-27'}).add('a', {
+        times: list,
+      });
+      let closedAt = 0;
+      for (const dose of [...home.doses(0), ...home.doses(1)]) {
+        const {opensAt, closesAt} = windowOf(home.household, dose);
+        expect(
+          closedAt <= opensAt && opensAt < dose.dueAt && dose.dueAt < closesAt,
+        ).toBe(true);
+        closedAt = closesAt;
+      }
+    }),
+    {seed: 2, numRuns: 200},
+  );
+});

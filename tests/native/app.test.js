@@ -1,0 +1,97 @@
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {AppState, Platform} from 'react-native';
+import {Hardware} from '../../src/services/practiceBox/hardware';
+import {Room} from '../../src/services/practiceBox/room';
+import '../../src/text';
+import {blePlx} from './fakes/blePlx';
+import {notifications} from './fakes/notifications';
+import {system} from './fakes/system';
+
+jest.mock('../../src/services/api/httpApi', () => {
+  const {
+    createMemoryServer,
+    createStandInApi,
+  } = require('../../src/services/api/memoryApi');
+  return {
+    createHttpApi: () =>
+      createStandInApi(createMemoryServer({now: () => Date.now()})),
+  };
+});
+
+const pass = length => act(() => jest.advanceTimersByTimeAsync(length));
+
+async function tap(name) {
+  fireEvent.press((await screen.findAllByText(name)).at(-1));
+  await pass(300);
+}
+
+async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await pass(300);
+}
+
+test('the main job runs on the phone’s own modules, from sign-in to an opening', async () => {
+  jest.useFakeTimers({now: Date.parse('2027-02-01T06:55:00Z')});
+  AppState.currentState = 'active';
+  notifications.reset(() => Date.now());
+  const box = new Hardware({now: () => Date.now(), random: Math.random});
+  const room = new Room(box);
+  blePlx.attach(room);
+  const App = require('../../App').default;
+  render(<App />);
+
+  await type('E-mail or phone number', 'rose@example.com');
+  await tap('Send me a code');
+  await type('6-digit code', '123456');
+  await tap('I take medicines');
+  await type('Your name', 'Rose');
+  await tap('Start');
+  expect([...system.keychain.keys()]).toEqual(['token']);
+
+  await tap('Add schedule');
+  await type('Name', 'Aspirin');
+  await type('Time', '8');
+  await type('Pills in stock', '28');
+  await tap('Choose on a calendar');
+  fireEvent(
+    screen.getByTestId('date-picker'),
+    'valueChange',
+    {},
+    new Date(2027, 1, 20),
+  );
+  await screen.findByText('Saturday, February 20');
+  await tap('3');
+  await tap('Save medicine');
+
+  await tap('Pill box');
+  await tap(box.data.serial);
+  await type('Box code', box.data.code);
+  await screen.findByText('Connected');
+  expect([blePlx.isScanning, Boolean(system.service)]).toEqual([
+    false,
+    Platform.OS === 'android',
+  ]);
+  await tap('Back');
+
+  await pass(5 * 60_000);
+  notifications.deliver();
+  expect([box.isRinging(3), notifications.presented.size]).toEqual([true, 1]);
+
+  // Away and back: the link must come up again by itself.
+  await act(async () => room.state.update({isNear: false}));
+  box.openLid(3);
+  await pass(60_000);
+  await act(async () => room.state.update({isNear: true}));
+  await pass(35_000);
+  await screen.findAllByText(/Box opened today at 8:00/);
+  await waitFor(() => expect(notifications.presented.size).toBe(0));
+
+  const [backgroundCheck] = system.tasks.values();
+  expect(await act(backgroundCheck)).toBe(1);
+});

@@ -1,0 +1,2 @@
+// NativeWind's classes are compiled by Metro, and change only the layout.
+export default {};

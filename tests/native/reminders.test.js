@@ -1,0 +1,197 @@
+import {Platform} from 'react-native';
+import {MINUTE} from '../../domain/time';
+import {createNotifier} from '../../src/services/reminders/notifier';
+import {Reminders} from '../../src/services/reminders/reminders';
+import '../../src/text';
+import {createFamily} from '../support/family';
+import {notifications} from './fakes/notifications';
+import {resetSystem, system} from './fakes/system';
+
+let family;
+let reminders;
+
+/** What the app does as it starts. */
+async function launch(handset = family.rose) {
+  const {now} = family.clock;
+  const notifier = createNotifier({now});
+  reminders = new Reminders({phone: handset.app, notifier, now});
+  await notifier.registerEndpoint();
+  await notifier.onReceive(event => reminders.receive(event));
+  await reminders.update({afresh: true});
+}
+
+/** Lets time pass, and returns what rang meanwhile. */
+function ringsUntil(time, days) {
+  family.clock.set(family.at(time, days));
+  notifications.deliver();
+  return notifications.rung.splice(0);
+}
+
+const minutesPastEight = rings =>
+  rings.map(({at}) => (at - family.at('08:00')) / MINUTE);
+
+beforeEach(async () => {
+  resetSystem();
+  family = await createFamily();
+  notifications.reset(family.clock.now);
+});
+
+test('doses at one time share a reminder, which is repeated before they are missed', async () => {
+  await family.add('Aspirin', {strength: '75 mg'});
+  await family.add('Digoxin', {pillsPerDose: 2});
+  await launch();
+  const rings = ringsUntil('12:00');
+  expect(minutesPastEight(rings)).toEqual([0, 20, 40]);
+  expect(rings[0]).toMatchObject({
+    title: 'Time for your 8:00\u00a0AM medicine',
+    body: 'Aspirin 75 mg: 1 pill.\nDigoxin: 2 pills.',
+  });
+  expect(await notifications.handler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  });
+});
+
+test('four dose times a day ring for 14 days unopened, and the last says to open the app', async () => {
+  const times = ['08:00', '12:00', '16:00', '20:00'];
+  for (const name of ['A', 'B', 'C']) await family.add(name, {times});
+  await launch();
+  expect(notifications.pending.size).toBeLessThanOrEqual(60);
+  const rings = ringsUntil('00:00', 30);
+  const fortnight = [...Array(14).keys()].flatMap(day =>
+    times.map(time => family.at(time, day)),
+  );
+  expect(rings.map(({at}) => at)).toEqual(expect.arrayContaining(fortnight));
+  expect(rings.filter(({title}) => /open the app/.test(title))).toEqual([
+    rings.at(-1),
+  ]);
+});
+
+test('Snooze and Taken work from the reminder', async () => {
+  await family.add('A');
+  await launch();
+  ringsUntil('08:02');
+  await notifications.press('Snooze 10 min');
+  await reminders.update();
+  expect(minutesPastEight(ringsUntil('08:15'))).toEqual([12]);
+  await notifications.press('Taken');
+  await reminders.update();
+  expect([
+    family.rose.household.medicines.A.stock,
+    notifications.presented.size,
+    ringsUntil('23:00'),
+  ]).toEqual([29, 0, []]);
+});
+
+test('an answer that launched the app is acted on once', async () => {
+  await family.add('A');
+  await launch();
+  ringsUntil('08:02');
+  notifications.listeners = [];
+  await notifications.press('Snooze 10 min');
+  await launch();
+  await launch();
+  expect(family.doses()[0].snoozes).toBe(1);
+});
+
+test('Taken on yesterday’s reminder records nothing', async () => {
+  await family.add('A');
+  await launch();
+  ringsUntil('08:00');
+  const [old] = notifications.presented.values();
+  ringsUntil('08:05', 1);
+  await notifications.press('Taken', old);
+  expect(family.rose.household.medicines.A.stock).toBe(30);
+});
+
+test('reminders are withdrawn when the box or another phone records the dose', async () => {
+  await family.add('A', {compartment: 1});
+  await family.rose.pair();
+  const tom = await family.addTom();
+  await launch();
+  expect(ringsUntil('08:01')[0].body).toMatch(
+    /compartment 1. If it was already opened, do not take more/,
+  );
+  await family.takeFromBox(1);
+  await reminders.update();
+  expect([notifications.presented.size, ringsUntil('07:50', 1)]).toEqual([
+    0,
+    [],
+  ]);
+
+  await tom.write('reportDose', {
+    doseId: family.doses(1)[0].id,
+    state: 'taken',
+  });
+  for (const handset of [tom, family.rose]) await handset.sync();
+  await reminders.update();
+  expect(ringsUntil('23:00', 1)).toEqual([]);
+});
+
+test('Reboot or force-stop: due 08:00, restarted at 08:05, it alerts again once', async () => {
+  await family.add('A');
+  await launch();
+  ringsUntil('08:05');
+  notifications.reboot();
+  await family.rose.restart();
+  await launch();
+  await reminders.update({afresh: true});
+  expect(minutesPastEight(ringsUntil('08:19'))).toEqual([5]);
+});
+
+test('a dose that the phone hears of after its time rings at once', async () => {
+  const tom = await family.addTom();
+  await launch();
+  const medicine = {name: 'A', stock: 9, schedule: {times: ['8']}};
+  await tom.write('addMedicine', {medicineId: 'a', medicine});
+  await tom.sync();
+  ringsUntil('08:07');
+  await family.rose.sync();
+  await reminders.update();
+  expect(minutesPastEight(ringsUntil('08:19'))).toEqual([7]);
+});
+
+test('family is told of a missed dose once, and is not rung for the doses', async () => {
+  await family.add('A');
+  const tom = await family.addTom();
+  await launch(tom);
+  expect(ringsUntil('09:00')).toEqual([]);
+  await tom.sync();
+  await reminders.update();
+  await tom.restart();
+  await launch(tom);
+  expect(ringsUntil('10:00')).toMatchObject([
+    {title: 'Rose may have missed a dose'},
+  ]);
+});
+
+test('signing out clears every reminder', async () => {
+  await family.add('A');
+  await launch();
+  ringsUntil('08:00');
+  await family.rose.app.signOut();
+  await reminders.update();
+  expect([notifications.pending.size, notifications.presented.size]).toEqual([
+    0, 0,
+  ]);
+});
+
+test('a denied permission is reported, and mended in the phone’s settings', async () => {
+  notifications.isWilling = false;
+  await launch();
+  expect(reminders.state.get().problem).toBe('denied');
+  system.onOpen = () => (notifications.permission = {granted: true});
+  await reminders.mend();
+  expect([system.opened, reminders.state.get().problem]).toEqual([
+    ['app settings'],
+    null,
+  ]);
+});
+
+test('exact alarms being off is a problem on Android alone', async () => {
+  system.hasExactAlarms = false;
+  await launch();
+  expect(reminders.state.get().problem).toBe(
+    Platform.select({android: 'inexact', ios: null}),
+  );
+});

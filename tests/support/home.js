@@ -1,0 +1,139 @@
+import {addMember, newHousehold} from '../../domain/circle.js';
+import {dosesBetween, stateOf} from '../../domain/doses/timeline.js';
+import {review} from '../../domain/review.js';
+import {DAY, dayOfDate, instantOf, toSeconds} from '../../domain/time.js';
+import {applyWrite, readWrite} from '../../domain/writes.js';
+
+/** A household with Rose and her son Tom, changed by the rules alone. */
+export class Home {
+  #writes = 0;
+
+  constructor({
+    zone = 'Europe/Berlin',
+    date = '2027-02-01',
+    time = '06:00',
+  } = {}) {
+    Object.assign(this, {zone, date});
+    this.go(time);
+    const profile = {id: 's', name: 'Rose', timezone: zone};
+    const rose = {id: 'rose', role: 'senior', displayName: 'Rose'};
+    const tom = {id: 'tom', role: 'family', displayName: 'Tom'};
+    this.household = addMember(
+      newHousehold(profile, rose, 'self', this.now),
+      tom,
+      'family',
+      this.now,
+    );
+    this.reviewAt = this.now;
+  }
+
+  /** A wall time on the first day, or `days` after it. */
+  at(time, days = 0) {
+    return instantOf(dayOfDate(this.date) + days, time, this.zone);
+  }
+
+  go(time, days) {
+    this.now = this.at(time, days);
+    return this;
+  }
+
+  /** `fields.at` makes it a write that waited on an offline phone. */
+  write(type, fields, actorId = 'rose') {
+    const write = readWrite({
+      id: `w${++this.#writes}`,
+      type,
+      at: this.now,
+      ...fields,
+    });
+    this.household = applyWrite(this.household, write, {
+      actorId,
+      now: this.now,
+    });
+    return this;
+  }
+
+  add(
+    medicineId,
+    {times = ['08:00'], days, startDate, endDate, ...fields} = {},
+  ) {
+    const schedule = {times, days, startDate, endDate};
+    return this.write('addMedicine', {
+      medicineId,
+      medicine: {name: medicineId, stock: 30, schedule, ...fields},
+    });
+  }
+
+  reschedule(medicineId, schedule, fields, actorId) {
+    const changes = {
+      schedule: {...this.medicine(medicineId).schedule, ...schedule},
+    };
+    return this.write(
+      'editMedicine',
+      {medicineId, changes, ...fields},
+      actorId,
+    );
+  }
+
+  withBox(basic = false) {
+    return this.write('pairBox', {serial: 'PB-1', firmware: '1', basic});
+  }
+
+  medicine(id) {
+    return this.household.medicines[id];
+  }
+
+  doses(days = 0) {
+    return dosesBetween(
+      this.household,
+      this.at('00:00', days),
+      this.at('00:00', days + 1),
+    );
+  }
+
+  times(days) {
+    return this.doses(days).map(({time}) => time);
+  }
+
+  states(days) {
+    return this.doses(days).map(dose => stateOf(dose, this.now));
+  }
+
+  take(dose = this.doses()[0], fields) {
+    return this.write('reportDose', {
+      doseId: dose.id,
+      state: 'taken',
+      ...fields,
+    });
+  }
+
+  skip(dose = this.doses()[0]) {
+    return this.take(dose, {state: 'skipped'});
+  }
+
+  undo(dose = this.doses()[0]) {
+    return this.write('undoReport', {
+      doseId: dose.id,
+      reportId: dose.report.id,
+    });
+  }
+
+  /** Opens a lid now, or at `event.t`. Returns how the opening was judged. */
+  open(c, event) {
+    const before = this.household.openings;
+    this.write('hearBoxEvents', {
+      events: [{ev: 'opened', c, t: toSeconds(this.now), ...event}],
+    });
+    return Object.values(this.household.openings).find(({id}) => !before[id]);
+  }
+
+  /** Does the server's timed work, and returns every notice so far. */
+  notices() {
+    const since = Math.min(this.reviewAt, this.now - DAY);
+    const {household, nextReviewAt} = review(this.household, {
+      now: this.now,
+      since,
+    });
+    Object.assign(this, {household, reviewAt: nextReviewAt});
+    return Object.values(household.notices);
+  }
+}
