@@ -6,6 +6,7 @@ import Stage from './src/components/practice/Stage';
 import {LookProvider} from './src/context/LookProvider';
 import {ProblemProvider} from './src/context/ProblemProvider';
 import {RuntimeProvider} from './src/context/RuntimeProvider';
+import {ServerDataProvider} from './src/context/ServerDataProvider';
 import RootStack from './src/navigation/RootStack';
 import {createRuntime} from './src/services/runtime';
 
@@ -17,13 +18,15 @@ export default function App() {
     <SafeAreaProvider>
       <I18nextProvider i18n={words}>
         <RuntimeProvider value={runtime}>
-          <LookProvider>
-            <ProblemProvider>
-              <Stage>
-                <RootStack />
-              </Stage>
-            </ProblemProvider>
-          </LookProvider>
+          <ServerDataProvider>
+            <LookProvider>
+              <ProblemProvider>
+                <Stage>
+                  <RootStack />
+                </Stage>
+              </ProblemProvider>
+            </LookProvider>
+          </ServerDataProvider>
         </RuntimeProvider>
       </I18nextProvider>
     </SafeAreaProvider>

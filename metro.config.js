@@ -1,7 +1,10 @@
 const {getDefaultConfig} = require('expo/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
   input: './global.css',
   // NativeWind's default of 14 would make every size smaller on a phone.
   inlineRem: 16,

@@ -29,7 +29,7 @@ export function readBatch(inputs, now) {
   return {
     entries,
     since: Math.min(now, ...reaches.map(({since}) => since)),
-    openingIds: reaches.flatMap(({openingIds}) => openingIds),
+    ids: reaches.flatMap(({ids}) => ids),
   };
 }
 
@@ -55,9 +55,9 @@ export function settleBatch(start, {entries}, {settled, actorId, now}) {
   return {household, results, fresh};
 }
 
-/** Changes whenever a user's circles do, or anything in their households. */
-export const signatureOf = circles =>
-  circles
-    .map(({id, version}) => `${id}:${version}`)
-    .sort()
-    .join();
+/** Changes whenever a user's circles, their households or their bookings do. */
+export const signatureOf = ({circles, newsVersion}) =>
+  [
+    newsVersion,
+    ...circles.map(({id, version}) => `${id}:${version}`).sort(),
+  ].join();

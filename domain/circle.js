@@ -1,4 +1,4 @@
-import {EMPTY_HOUSEHOLD, mustFind, put, withChanges} from './household.js';
+import {EMPTY_HOUSEHOLD, mustFind, put, remove} from './household.js';
 import {saveMedicine} from './medicines/editing.js';
 import {EVERYONE, SENIOR, membersWho} from './notices.js';
 import {Refusal, refuseBeyond} from './refusal.js';
@@ -9,11 +9,33 @@ export const MOST_CIRCLES = 20;
 export const INVITATION_LIFE = 2 * DAY;
 export const INVITABLE_ROLES = ['family', 'self'];
 
-/** A stranger gets the same answer as for a senior who does not exist. */
-export function requireAccess(household, userId) {
-  if (!EVERYONE(mustFind(household, 'members', userId))) {
-    throw new Refusal('notAllowed');
-  }
+/**
+ * A stranger gets the same answer as for a senior who does not exist. A
+ * caretaker may look and log, but `manages` is for the senior and family.
+ */
+export function requireAccess(household, userId, now, {manages} = {}) {
+  const member = mustFind(household, 'members', userId);
+  if (now > member.accessEndsAt) throw new Refusal('bookingOver');
+  if (manages && !EVERYONE(member)) throw new Refusal('notAllowed');
+}
+
+export const canManage = (household, userId) =>
+  EVERYONE(household.members[userId] ?? {});
+
+/** Gives a caretaker access for the bookings in `access`: id to its end. */
+export function withCaretaker(household, {id, displayName}, access, now) {
+  const [[bookingId, accessEndsAt] = []] = Object.entries(access).sort(
+    (a, b) => b[1] - a[1],
+  );
+  if (!(accessEndsAt >= now)) return remove(household, 'members', id);
+  const addedAt = household.members[id]?.addedAt ?? now;
+  const member = {id, displayName, role: 'caretaker', addedAt};
+  return put(household, 'members', {
+    ...member,
+    bookingId,
+    accessEndsAt,
+    access,
+  });
 }
 
 export const hasOwnAccount = household =>
@@ -47,14 +69,19 @@ export const newHousehold = (profile, user, role, now) =>
     now,
   );
 
+const isLastMember = (household, userId) =>
+  membersWho(household, EVERYONE).every(id => id === userId);
+
+/** A deleted account takes its own household, and any that nobody else has. */
+export const goesWithAccount = (household, userId) =>
+  SENIOR(household.members[userId] ?? {}) || isLastMember(household, userId);
+
 export function removeMember(household, {userId: id}) {
   if (SENIOR(mustFind(household, 'members', id))) {
     throw new Refusal('seniorStays');
   }
-  if (membersWho(household, EVERYONE).every(other => other === id)) {
-    throw new Refusal('lastMember');
-  }
-  return withChanges(household, [{kind: 'members', id, data: null}]);
+  if (isLastMember(household, id)) throw new Refusal('lastMember');
+  return remove(household, 'members', id);
 }
 
 export function editProfile(household, {changes}, context) {

@@ -5,10 +5,18 @@ import {DAY} from './time.js';
 // the records that a rule touched are the ones with a new identity.
 const SINGLES = ['profile', 'box'];
 const STANDING = ['members', 'medicines'];
-const HISTORY = ['doses', 'openings', 'moves', 'notices'];
 
-/** A phone keeps this much history, which bounds its storage and start time. */
-export const PHONE_HISTORY = 15 * DAY;
+/** How much of each history a phone keeps. This bounds its storage and start time. */
+export const PHONE_HISTORY = {
+  doses: 15 * DAY,
+  openings: 15 * DAY,
+  moves: 15 * DAY,
+  notices: 15 * DAY,
+  appointments: 15 * DAY,
+  readings: 90 * DAY,
+  milestones: 730 * DAY,
+};
+const HISTORY = Object.keys(PHONE_HISTORY);
 
 export const EMPTY_HOUSEHOLD = Object.fromEntries([
   ...SINGLES.map(kind => [kind, null]),
@@ -19,6 +27,9 @@ export const put = (household, kind, record) => ({
   ...household,
   [kind]: {...household[kind], [record.id]: record},
 });
+
+export const remove = (household, kind, id) =>
+  withChanges(household, [{kind, id, data: null}]);
 
 /** A record by an id that came from outside, which may be "constructor". */
 export const lookUp = (household, kind, id) =>
@@ -63,12 +74,14 @@ export function withChanges(household, changes) {
   return next;
 }
 
-export const withoutHistoryBefore = (household, cutoff) =>
+export const withoutOldHistory = (household, now) =>
   withChanges(
     household,
     HISTORY.flatMap(kind =>
       Object.values(household[kind])
-        .filter(data => instantOfRecord({kind, data}) < cutoff)
+        .filter(
+          data => instantOfRecord({kind, data}) < now - PHONE_HISTORY[kind],
+        )
         .map(({id}) => ({kind, id, data: null})),
     ),
   );

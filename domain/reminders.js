@@ -3,19 +3,21 @@ import {MISSED_AFTER} from './doses/schedule.js';
 import {dosesAhead, stateOf} from './doses/timeline.js';
 import {dosesToTake} from './doses/today.js';
 import {SENIOR} from './notices.js';
-import {hasOwnAccount} from './circle.js';
+import {canManage, hasOwnAccount} from './circle.js';
 import {DAY, MINUTE} from './time.js';
-import {timeText} from './wording/clock.js';
+import {momentText, timeText} from './wording/clock.js';
 import {say} from './wording/say.js';
 
 // iOS keeps 64 pending notifications. Four are left for appointments.
 export const MOST_REMINDERS = 60;
+const MOST_APPOINTMENTS = 4;
 const FEWEST_REPEATS = 3;
 const REPEATS = [20 * MINUTE, 40 * MINUTE];
 
 /** Reminders ring for the senior, or for family if the senior has no phone. */
 export const remindsByDefault = (household, userId) =>
-  SENIOR(household.members[userId] ?? {}) || !hasOwnAccount(household);
+  SENIOR(household.members[userId] ?? {}) ||
+  (canManage(household, userId) && !hasOwnAccount(household));
 
 export const doseLabel = ({name, strength}) => `${name} ${strength}`.trim();
 
@@ -42,6 +44,7 @@ function toReminder({household, isOwn, at, doses}, now) {
     id: `dose-${seniorId}-${at}`,
     at,
     seniorId,
+    isLoud: true,
     doseIds: doses.map(({id}) => id),
     title: say(isOwn ? 'reminder.title' : 'reminder.titleFor', {senior, time}),
     body: doses.map(dose => doseLine(household, dose, questions)).join('\n'),
@@ -102,6 +105,29 @@ export function planReminders(cared, now) {
     {...last, title, body: `${say('reminder.last')}\n${last.body}`},
   ];
 }
+
+export const appointmentReminders = (cared, now) =>
+  cared
+    .flatMap(({household: {appointments, profile}, isOwn}) =>
+      Object.values(appointments).map(({id, at, remindMin, title, place}) => {
+        const remindAt = at - remindMin * MINUTE;
+        const when = momentText(at, profile.timezone, remindAt);
+        return {
+          id: `appointment-${id}-${remindAt}`,
+          at: remindAt,
+          seniorId: profile.id,
+          isLoud: true,
+          title: say(
+            isOwn ? 'reminder.appointment' : 'reminder.appointmentFor',
+            {senior: profile.name, when},
+          ),
+          body: `${title}\n${place}`.trim(),
+        };
+      }),
+    )
+    .filter(({at}) => at > now)
+    .sort((a, b) => a.at - b.at)
+    .slice(0, MOST_APPOINTMENTS);
 
 /** Doses whose reminder still stands: past their time, and not snoozed. */
 export const ringingDoses = (household, now) =>

@@ -3,7 +3,7 @@ import {WRONG_LID_PATIENCE} from './box/openings.js';
 import {undeliveredChanges} from './box/plan.js';
 import {MISSED_AFTER} from './doses/schedule.js';
 import {DOSE_HORIZON, dosesBetween, isRecorded} from './doses/timeline.js';
-import {withChanges, put} from './household.js';
+import {put, remove, withChanges} from './household.js';
 import {FAMILY, SENIOR, addNotice, membersWho} from './notices.js';
 import {HOUR, MINUTE} from './time.js';
 
@@ -72,7 +72,7 @@ const wrongLidWarnings = household =>
     .filter(({answer}) => answer !== 'no')
     .map(opening => ({
       at: opening.at + (opening.answer ? 0 : WRONG_LID_PATIENCE),
-      tell: (next, now) =>
+      run: (next, now) =>
         addNotice(put(next, 'openings', {...opening, told: true}), FAMILY, {
           id: `wrong-${opening.id}`,
           kind: 'wrongCompartment',
@@ -94,7 +94,7 @@ const boxBehindWarnings = household =>
           (change.at + change.affectsAt) / 2,
         ),
       ),
-      tell: (next, now) =>
+      run: (next, now) =>
         addNotice(
           changeCompartment(next, no, {change: {...change, told: true}}),
           member => SENIOR(member) || member.id === change.by,
@@ -106,6 +106,14 @@ const boxBehindWarnings = household =>
             no,
           },
         ),
+    }));
+
+const accessEndings = household =>
+  Object.values(household.members)
+    .filter(({accessEndsAt}) => accessEndsAt)
+    .map(({id, accessEndsAt}) => ({
+      at: accessEndsAt + 1,
+      run: next => remove(next, 'members', id),
     }));
 
 /** `since` is the earliest moment that may have changed or gone unreviewed. */
@@ -121,21 +129,22 @@ export function review(household, context) {
     .filter(dose => isRecorded(dose) || !scheduled.has(dose.id))
     .sort((a, b) => a.dueAt - b.dueAt);
   const missed = untold.filter(dose => missedAt(dose) <= now);
-  const warnings = [
+  const tasks = [
     ...wrongLidWarnings(household),
     ...boxBehindWarnings(household),
+    ...accessEndings(household),
   ];
-  const told = warnings
+  const told = tasks
     .filter(({at}) => at <= now)
     .reduce(
-      (next, {tell}) => tell(next, now),
+      (next, {run}) => run(next, now),
       tellMissed(
         tellCorrections(household, disproved, context),
         missed,
         context,
       ),
     );
-  const ahead = [...untold.map(missedAt), ...warnings.map(({at}) => at)];
+  const ahead = [...untold.map(missedAt), ...tasks.map(({at}) => at)];
   const nextReviewAt = Math.ceil(
     Math.min(now + DOSE_HORIZON, ...ahead.filter(at => at > now)),
   );

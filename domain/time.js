@@ -45,6 +45,12 @@ export const localDay = (at, zone) =>
   Math.floor((at + offsetAt(at, zone)) / DAY);
 export const localDate = (at, zone) => dateOfDay(localDay(at, zone));
 
+/** An instant as a form shows it. */
+export const toWall = (at, zone) => ({
+  date: localDate(at, zone),
+  time: new Date(at + offsetAt(at, zone)).toISOString().slice(11, 16),
+});
+
 /**
  * The instant of a wall-clock time. A skipped time moves on by the gap, and a
  * repeated one counts at its first occurrence. TZDate is not used here because

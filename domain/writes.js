@@ -6,6 +6,8 @@ import * as box from './box/reports.js';
 import {editProfile, removeMember, requireAccess} from './circle.js';
 import {reportDose, snoozeDose, undoReport} from './doses/reports.js';
 import {readDoseId} from './doses/schedule.js';
+import * as log from './health/log.js';
+import * as health from './input/health.js';
 import {instant, recordId} from './input/fields.js';
 import * as medicine from './input/medicine.js';
 import {profileChanges} from './input/people.js';
@@ -51,6 +53,20 @@ const RULES = {
   reportDose: [reportDose, {doseId, state: z.enum(['taken', 'skipped'])}],
   snoozeDose: [snoozeDose, {doseId}],
   undoReport: [undoReport, {doseId, reportId: recordId}],
+  saveReading: [log.saveReading, {entryId: recordId, reading: health.reading}],
+  saveMilestone: [
+    log.saveMilestone,
+    {entryId: recordId, milestone: health.milestone},
+  ],
+  deleteEntry: [
+    log.deleteEntry,
+    {entryId: recordId, kind: z.enum(['readings', 'milestones'])},
+  ],
+  saveAppointment: [
+    log.saveAppointment,
+    {entryId: recordId, appointment: health.appointment},
+  ],
+  deleteAppointment: [log.deleteAppointment, {entryId: recordId}],
   pairBox: [
     box.pairBox,
     {serial, firmware: messages.boxName, basic: z.boolean().default(false)},
@@ -98,6 +114,15 @@ const RULES = {
   ],
 };
 
+const OPEN_TO_CARETAKERS = [
+  'reportDose',
+  'snoozeDose',
+  'undoReport',
+  'saveReading',
+  'saveMilestone',
+  'deleteEntry',
+];
+
 const anyWrite = z.discriminatedUnion(
   'type',
   Object.entries(RULES).map(([type, [, fields]]) =>
@@ -110,7 +135,8 @@ export const readWrite = input => accept(anyWrite, input);
 
 /** Applies a write that readWrite has passed, or throws a Refusal. */
 export function applyWrite(household, write, {actorId, now}) {
-  requireAccess(household, actorId);
+  const manages = !OPEN_TO_CARETAKERS.includes(write.type);
+  requireAccess(household, actorId, now, {manages});
   if (write.at < now - OLDEST_WRITE) throw new Refusal('tooOld');
   const [rule] = RULES[write.type];
   return rule(household, write, {
@@ -138,8 +164,10 @@ export function reachOf(write, now) {
   ];
   return {
     since: Math.max(Math.min(...moments), now - 2 * OLDEST_WRITE),
-    openingIds: write.openingId
-      ? [write.openingId]
-      : openings.map(event => openingId(event, at)),
+    ids: [
+      write.openingId,
+      write.entryId,
+      ...openings.map(event => openingId(event, at)),
+    ].filter(Boolean),
   };
 }

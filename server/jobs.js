@@ -2,6 +2,7 @@ import {setTimeout as pause} from 'node:timers/promises';
 import {DAY, HOUR, SECOND} from '../domain/time.js';
 import {OLDEST_WRITE} from '../domain/writes.js';
 import {SESSION_IDLE_LIMIT} from './accounts/sessions.js';
+import {expireRequests} from './care/bookingChanges.js';
 import {deliverBatch} from './delivery/outbox.js';
 import {createReviewer} from './households/reviewing.js';
 
@@ -9,6 +10,7 @@ async function removeExpired({db, now}) {
   const expired = [
     ['signInCodes', 'expiresAt', 0],
     ['invitations', 'expiresAt', 0],
+    ['staffSessions', 'expiresAt', 0],
     ['rateLimits', 'expire', 2 * DAY],
     ['sessions', 'seenAt', SESSION_IDLE_LIMIT],
     ['writes', 'at', OLDEST_WRITE + DAY],
@@ -38,6 +40,7 @@ export function startJobs(services) {
   const running = [
     repeat(SECOND, createReviewer(services)),
     repeat(SECOND, deliverBatch),
+    repeat(SECOND, expireRequests),
     repeat(SECOND / 5, services.watcher.check),
     repeat(HOUR, removeExpired),
   ];

@@ -14,6 +14,16 @@ const environment = z.object({
     .string()
     .default('Senior Medicine Reminder <reminder@localhost>'),
   SMS_WEBHOOK_URL: url(/^https?$/),
+  STAFF_EMAILS: z
+    .string()
+    .transform(list =>
+      list
+        .toLowerCase()
+        .split(/[\s,;]+/)
+        .filter(Boolean),
+    )
+    .pipe(z.array(z.email()))
+    .default([]),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -40,6 +50,7 @@ export function readSettings(variables) {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     smsWebhookUrl: env.SMS_WEBHOOK_URL,
+    staffEmails: env.STAFF_EMAILS,
     trustedProxies: env.TRUSTED_PROXIES,
     logLevel: env.LOG_LEVEL,
     practiceBox: isLocal,

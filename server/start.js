@@ -28,7 +28,7 @@ export async function startServer(settings, {now = Date.now, print}) {
     sender: createSender(settings, print),
     sessions: await createSessions({db, secret, now}),
     spend: createLimits({pool, secret}),
-    watcher: createWatcher({db}),
+    watcher: createWatcher({db, now}),
   };
   const {host, port} = settings;
   const server = createApp(services).listen(port, host);

@@ -1,3 +1,4 @@
+import {appointmentsBetween} from '../health/log.js';
 import {DAY, localDay, startOfDay} from '../time.js';
 import {
   WINDOW_LEAD,
@@ -9,15 +10,15 @@ import {
   windowOf,
 } from './timeline.js';
 
-/** The doses of the senior's today (0), tomorrow (1) or another day. */
-export function dosesOfDay(household, now, daysAhead) {
+/** The doses and appointments of the senior's today (0) or tomorrow (1). */
+export function eventsOfDay(household, now, daysAhead) {
   const zone = household.profile.timezone;
   const day = localDay(now, zone) + daysAhead;
-  return dosesBetween(
-    household,
-    startOfDay(day, zone),
-    startOfDay(day + 1, zone),
-  );
+  const span = [startOfDay(day, zone), startOfDay(day + 1, zone)];
+  return [
+    ...dosesBetween(household, ...span),
+    ...appointmentsBetween(household, ...span),
+  ].sort((a, b) => (a.dueAt ?? a.at) - (b.dueAt ?? b.at));
 }
 
 function isInWindow(household, dose, now) {

@@ -1,5 +1,7 @@
 import {isValid, parse} from 'date-fns';
+import deburr from 'lodash.deburr';
 import * as z from 'zod';
+import {dayOfDate, instantOf} from '../time.js';
 import {say} from '../wording/say.js';
 
 // Each field takes what a person types, and also its own clean result.
@@ -137,11 +139,32 @@ export const drugCode = code(/^\d{1,10}$/, 'drugCode');
 
 export const recordId = z.string().regex(/^[a-zA-Z\d][\w.:-]{0,99}$/);
 
+/** A number with a decimal point or comma. "1,234" could be either, so is refused. */
+export const decimal = typed((value, refuse) => {
+  if (isBlank(value)) return refuse('required');
+  if (Number.isFinite(value)) return value;
+  const digits = plain(value).replace(',', '.');
+  return /^\d{1,9}(\.\d{0,2})?$/.test(digits)
+    ? Number(digits)
+    : refuse('decimal');
+});
+
+/** Reports a fault in one field, from a check of a whole form. */
+export function fault({issues}, path, key, values) {
+  const message = say(`input.${key}`, values);
+  issues.push({code: 'custom', input: null, path, message});
+  return z.NEVER;
+}
+
+/** A form's {date, time}, as an instant in a zone. */
+export const wallMoment = zone =>
+  z
+    .object({date: calendarDate, time: timeOfDay})
+    .transform(({date, time}) => instantOf(dayOfDate(date), time, zone));
+
 /** For matching names: lower case, with no accents or punctuation. */
 export const folded = name =>
-  name
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
+  deburr(name.normalize('NFKD').replace(/\p{M}/gu, ''))
     .toLowerCase()
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();

@@ -5,6 +5,7 @@ import {
   blankAsNull,
   calendarDate,
   drugCode,
+  fault,
   pillNumber,
   text,
   timeOfDay,
@@ -23,16 +24,15 @@ const times = z
   .array(timeOfDay, timesCount)
   .min(1, timesCount)
   .max(MOST_TIMES, timesCount)
-  .check(({value, issues}) => {
+  .check(context => {
     // "8" twice is more likely a forgotten "pm" than a repeat to drop.
+    const {value} = context;
     const repeat = value.findIndex((time, i) => value.indexOf(time) < i);
-    if (repeat < 0) return;
-    const message = say('input.timeRepeated');
-    issues.push({code: 'custom', input: value, path: [repeat], message});
+    if (repeat >= 0) fault(context, [repeat], 'timeRepeated');
   })
   .transform(list => [...list].sort());
 
-const days = z
+export const weekdays = z
   .array(z.literal(EVERY_DAY, say('input.weekday')), say('input.days'))
   .min(1, say('input.days'))
   .transform(list => EVERY_DAY.filter(day => list.includes(day)));
@@ -40,7 +40,7 @@ const days = z
 const schedule = z
   .object({
     times,
-    days: days.default(EVERY_DAY),
+    days: weekdays.default(EVERY_DAY),
     startDate: blankAsNull(calendarDate).default(null),
     endDate: blankAsNull(calendarDate).default(null),
   })

@@ -34,6 +34,15 @@ export const preferenceChanges = z
   })
   .partial();
 
+/** A place no finer than a geohash 5 cell, about 5 km across. */
+export const area = z.object(
+  {
+    geohash: z.string().regex(/^[\db-hjkmnp-z]{5}$/, say('input.geohash')),
+    name: text(200).default(''),
+  },
+  say('input.area'),
+);
+
 const profileFields = {
   name: personName,
   birthYear: blankAsNull(wholeNumber(1900, 2100)),
@@ -42,7 +51,7 @@ const profileFields = {
   emergencyNote: text(1000, {lines: true}),
 };
 
-export const profileChanges = z.object(profileFields).partial();
+export const profileChanges = z.object({...profileFields, area}).partial();
 
 export const newProfile = z.object({
   ...profileFields,

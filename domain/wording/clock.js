@@ -5,6 +5,7 @@ const STYLES = {
   time: {hour: 'numeric', minute: '2-digit'},
   date: {weekday: 'long', day: 'numeric', month: 'long'},
   weekday: {weekday: 'long'},
+  shortDate: {day: 'numeric', month: 'short'},
 };
 
 let formats;
@@ -28,6 +29,7 @@ export const timeText = (at, zone) => write('time', at + offsetAt(at, zone));
 export const wallTimeText = time =>
   write('time', Date.parse(`1970-01-01T${time}Z`));
 export const dateText = day => write('date', day * DAY);
+export const shortDateText = day => write('shortDate', day * DAY);
 export const weekdayText = weekday => write('weekday', (weekday + 3) * DAY);
 
 const NEARBY_DAYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};

@@ -40,3 +40,12 @@ export function noticeText(notice, {name: senior, timezone: zone}) {
   }
   return {title: say(`notice.${kind}.title`, values), body: lines.join('\n')};
 }
+
+export const bookingNoticeText = ({state, start, end, timezone: zone}) => ({
+  title: say(`bookingNotice.${state}`),
+  body: say('bookingNotice.body', {
+    start: momentText(start, zone),
+    end: momentText(end, zone),
+    place: zoneText(zone),
+  }),
+});

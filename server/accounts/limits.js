@@ -10,6 +10,8 @@ const LIMITS = {
   triesFromAddress: [1000, 60],
   invitationsMade: [30, 60],
   invitationTries: [10, 15],
+  bookingRequests: [30, 60],
+  photos: [20, 60],
 };
 
 export function createLimits({pool, secret}) {

@@ -26,6 +26,7 @@ export const migrations = {
       email text unique,
       phone text unique,
       preferences jsonb not null,
+      news_version bigint not null default 0,
       created_at bigint not null
     );
 
@@ -60,6 +61,7 @@ export const migrations = {
       primary key (senior_id, kind, id)
     );
     create index on records (senior_id, at);
+    create index on records (senior_id, at, id) where kind = 'readings';
     create index on records (senior_id, version);
     create index on records (kind, id) where kind in ('members', 'medicines');
 
@@ -92,5 +94,59 @@ export const migrations = {
     );
     create index on messages (send_at);
     create index on messages (user_id, id);
+
+    create table user_notices (
+      user_id text not null references users on delete cascade,
+      id text not null,
+      at bigint not null,
+      data jsonb not null,
+      primary key (user_id, id)
+    );
+
+    create table caretakers (
+      user_id text primary key references users on delete cascade,
+      status text not null,
+      revision integer not null,
+      geohash text not null,
+      profile jsonb not null,
+      photo text,
+      rating_sum integer not null default 0,
+      rating_count integer not null default 0,
+      changed_at bigint not null
+    );
+    create index on caretakers (geohash, user_id) where status = 'approved';
+    create index on caretakers (status, changed_at);
+
+    create table vettings (
+      caretaker_id text not null references caretakers on delete cascade,
+      staff_email text not null,
+      status text not null,
+      at bigint not null
+    );
+    create index on vettings (caretaker_id);
+
+    create table staff_sessions (
+      hash text primary key,
+      email text not null,
+      expires_at bigint not null
+    );
+
+    create table bookings (
+      id text primary key,
+      senior_id text not null references seniors on delete cascade,
+      requester_id text references users on delete set null,
+      caretaker_id text references users on delete set null,
+      state text not null,
+      "start" bigint not null,
+      "end" bigint not null,
+      expires_at bigint not null,
+      terms jsonb not null,
+      rating integer,
+      review text
+    );
+    create index on bookings (senior_id, "start");
+    create index on bookings (caretaker_id, "start");
+    create index on bookings (requester_id);
+    create index on bookings (expires_at) where state = 'requested';
   `),
 };

@@ -7,9 +7,8 @@ const BATCH = 20;
 const LEASE = 2 * MINUTE;
 const GIVE_UP_AFTER = 3 * DAY;
 
-/** Stores messages in the transaction that stores their notices. */
-export async function queueMessages(trx, before, after, now) {
-  const messages = Object.values(after.notices)
+export const messagesForNewNotices = (before, after) =>
+  Object.values(after.notices)
     .filter(({id}) => !before.notices[id])
     .flatMap(notice =>
       messageRecipients(after, notice).map(recipient => ({
@@ -17,6 +16,9 @@ export async function queueMessages(trx, before, after, now) {
         ...noticeText(notice, after.profile),
       })),
     );
+
+/** Stores messages in the transaction that stores their notices. */
+export async function queueMessages(trx, messages, now) {
   if (messages.length === 0) return;
   await sql`
     insert into messages (user_id, title, body, created_at, send_at)

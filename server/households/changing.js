@@ -3,7 +3,7 @@ import {readBatch, settleBatch} from '../../domain/authority.js';
 import {requireAccess} from '../../domain/circle.js';
 import {Refusal} from '../../domain/refusal.js';
 import {review} from '../../domain/review.js';
-import {queueMessages} from '../delivery/outbox.js';
+import {messagesForNewNotices, queueMessages} from '../delivery/outbox.js';
 import {loadHousehold, saveChanges} from './records.js';
 
 const phoneHeardAt = sql`(
@@ -37,8 +37,14 @@ export async function changeHousehold(trx, senior, {now, ...reach}, change) {
     household,
     nextReviewAt,
   );
-  await queueMessages(trx, before, household, now);
+  await queueMessages(trx, messagesForNewNotices(before, household), now);
   return {household, version};
+}
+
+/** As changeHousehold, for a change that is not one of a phone's writes. */
+export async function changeHouseholdOf(trx, seniorId, now, change) {
+  const senior = await lockSenior(trx, seniorId).executeTakeFirst();
+  return changeHousehold(trx, senior, {now}, change);
 }
 
 async function settledWrites(trx, seniorId, ids, fingerprint) {
@@ -59,10 +65,9 @@ export async function applyWrites(trx, request) {
   const {seniorId, actorId, writes, now, fingerprint = null} = request;
   const batch = readBatch(writes, now);
   const senior = await lockSenior(trx, seniorId).executeTakeFirst();
-  const {since, openingIds} = batch;
   let results;
   const settle = async household => {
-    requireAccess(household, actorId);
+    requireAccess(household, actorId, now);
     const ids = writes.map(({id}) => id);
     const settled = await settledWrites(trx, seniorId, ids, fingerprint);
     const outcome = settleBatch(household, batch, {settled, actorId, now});
@@ -77,12 +82,15 @@ export async function applyWrites(trx, request) {
     ({results} = outcome);
     return outcome.household;
   };
-  const reach = {now, since, openingIds};
+  const reach = {now, since: batch.since, ids: batch.ids};
   return {...(await changeHousehold(trx, senior, reach, settle)), results};
 }
 
-export async function readHousehold(db, {seniorId, actorId, ...reach}) {
+export async function readHousehold(
+  db,
+  {seniorId, actorId, now, manages, ...reach},
+) {
   const household = await loadHousehold(db, seniorId, reach);
-  requireAccess(household, actorId);
+  requireAccess(household, actorId, now, {manages});
   return household;
 }

@@ -8,22 +8,22 @@ import {
 } from '../../domain/circle.js';
 import {EMPTY_HOUSEHOLD} from '../../domain/household.js';
 import {Refusal, refuseBeyond} from '../../domain/refusal.js';
-import {changeHousehold, lockSenior} from './changing.js';
+import {changeHouseholdOf} from './changing.js';
 import {memberships, saveChanges} from './records.js';
 
 // No letter or digit that could be misread as another.
 const INVITATION_LETTERS = 'ACDEFHJKMNPRTUVWXY3479';
 
 /** Each of these users' circles, with the version of its household. */
-export const circlesOf = (db, userIds) =>
-  memberships(db, userIds)
+export const circlesOf = (db, userIds, now) =>
+  memberships(db, userIds, now)
     .innerJoin('seniors', 'seniors.id', 'member.seniorId')
     .select(['member.id as userId', 'seniors.id', 'seniors.version'])
     .orderBy('seniors.id')
     .execute();
 
-const requireRoomForCircle = async (db, user) =>
-  refuseBeyond(MOST_CIRCLES, await circlesOf(db, [user.id]), 'seniors');
+const requireRoomForCircle = async (db, user, now) =>
+  refuseBeyond(MOST_CIRCLES, await circlesOf(db, [user.id], now), 'seniors');
 
 /** Does nothing if a household with this profile's id was already made. */
 export async function addHousehold(trx, profile, user, role, now) {
@@ -35,7 +35,7 @@ export async function addHousehold(trx, profile, user, role, now) {
     .returningAll()
     .executeTakeFirst();
   if (!senior) return;
-  await requireRoomForCircle(trx, user);
+  await requireRoomForCircle(trx, user, now);
   await saveChanges(trx, senior, EMPTY_HOUSEHOLD, household, now);
 }
 
@@ -69,10 +69,9 @@ export const acceptInvitation = ({db, secret, now}, code, user) =>
       .returningAll()
       .executeTakeFirst();
     if (!invitation) throw wrong;
-    await requireRoomForCircle(trx, user);
+    await requireRoomForCircle(trx, user, now());
     const {seniorId, invitedBy, role} = invitation;
-    const senior = await lockSenior(trx, seniorId).executeTakeFirst();
-    await changeHousehold(trx, senior, {now: now()}, household => {
+    await changeHouseholdOf(trx, seniorId, now(), household => {
       // Someone who was removed must not come back on a code of their own.
       const inviter = household.members[invitedBy];
       if (!inviter) throw wrong;

@@ -1,13 +1,32 @@
+import {sql} from 'kysely';
 import {signatureOf} from '../../domain/authority.js';
 import {circlesOf} from './circles.js';
 
 const LONGEST_WAIT = 25_000;
 
+/** For each user, the versions of their circles and of their own news. */
+export async function versionsOf(db, userIds, now) {
+  const versions = new Map(
+    userIds.map(id => [id, {circles: [], newsVersion: null}]),
+  );
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'newsVersion'])
+    .where('id', '=', sql`any(${userIds})`)
+    .execute();
+  for (const {id, newsVersion} of users)
+    versions.get(id).newsVersion = newsVersion;
+  for (const {userId, ...circle} of await circlesOf(db, userIds, now)) {
+    versions.get(userId).circles.push(circle);
+  }
+  return versions;
+}
+
 /**
  * Holds requests until one of the caller's households changes. It looks in the
  * database, one query for all who wait, so it sees other processes' changes.
  */
-export function createWatcher({db}) {
+export function createWatcher({db, now}) {
   const waiters = new Set();
   let closed = false;
   return {
@@ -29,14 +48,13 @@ export function createWatcher({db}) {
     async check() {
       const waiting = [...waiters];
       if (waiting.length === 0) return;
-      const circles = new Map(waiting.map(({userId}) => [userId, []]));
-      for (const circle of await circlesOf(db, [...circles.keys()])) {
-        circles.get(circle.userId).push(circle);
-      }
+      const userIds = waiting.map(({userId}) => userId);
+      const versions = await versionsOf(db, userIds, now());
       waiting
-        .filter(({userId, signature}) => {
-          return signatureOf(circles.get(userId)) !== signature;
-        })
+        .filter(
+          ({userId, signature}) =>
+            signatureOf(versions.get(userId)) !== signature,
+        )
         .forEach(({release}) => release());
     },
 

@@ -4,6 +4,7 @@ import express from 'express';
 import helmet from 'helmet';
 import {Refusal} from '../../domain/refusal.js';
 import {fromWire, toWire} from '../../domain/wire.js';
+import {addConsole} from '../console/pages.js';
 import {ROUTES} from '../routes/index.js';
 import {handleErrors} from './errors.js';
 
@@ -38,13 +39,18 @@ export function createApp(services) {
   app.set('etag', false);
   app.set('trust proxy', services.settings.trustedProxies);
   // A local run is plain HTTP, also when a phone reaches it over the network.
-  const directives = {upgradeInsecureRequests: null};
+  const directives = {
+    upgradeInsecureRequests: null,
+    // The chart draws with WebAssembly.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  };
   app.use(helmet({contentSecurityPolicy: {directives}}));
   app.use(compression());
   app.use(express.json({limit: '1mb', reviver: fromWire}));
   for (const route of ROUTES) {
     app[route.method](route.path, handlerFor(route, services));
   }
+  addConsole(app, services);
   app.use(serveWebApp);
   app.use(() => {
     throw new Refusal('notFound');

@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {sql} from 'kysely';
 import * as z from 'zod';
 import {Refusal, accept} from '../../domain/refusal.js';
+import {say} from '../../domain/wording/say.js';
 import {applyWrites, readHousehold} from '../households/changing.js';
 import {recordsVisibleTo} from '../households/records.js';
 
@@ -32,12 +34,13 @@ export const householdOfCall = ({params, user}, {db, now}, reach) =>
   readHousehold(db, {
     seniorId: params.id,
     actorId: user.id,
+    now: now(),
     since: now(),
     ...reach,
   });
 
-export async function seniorOfMedicine({user}, {db}, medicineId) {
-  const row = await recordsVisibleTo(db, user.id, 'medicines')
+export async function seniorOfMedicine({user}, services, medicineId) {
+  const row = await recordsVisibleTo(services, user.id, 'medicines')
     .where('records.id', '=', medicineId ?? '')
     .executeTakeFirst();
   if (!row) throw new Refusal('notFound');
@@ -54,6 +57,33 @@ const paging = z.object({
 });
 
 export const cursorOfCall = ({query}) => accept(paging, query).cursor;
+
+/** Rows newest first, from the call's cursor on, one more than fit a page. */
+export function newestRows(query, call, size, [at, id] = ['at', 'id']) {
+  const before = cursorOfCall(call);
+  return query
+    .$if(Boolean(before), rows =>
+      rows.where(
+        sql`(${sql.ref(at)}, ${sql.ref(id)}) < (${before.at}, ${before.id})`,
+      ),
+    )
+    .orderBy(at, 'desc')
+    .orderBy(id, 'desc')
+    .limit(size + 1)
+    .execute();
+}
+
+// An offset's "+" arrives as a space when the caller did not escape it.
+export const queryInstant = z
+  .string()
+  .transform(text => text.replace(/ (\d\d:\d\d)$/, '+$1'))
+  .pipe(
+    z.union(
+      [z.iso.datetime({offset: true}), z.iso.date()],
+      say('input.instant'),
+    ),
+  )
+  .transform(Date.parse);
 
 /** The first `size` items, with a cursor if there are more. */
 export function pageOf(items, size, instantOf) {

@@ -10,20 +10,25 @@ const STATUS = {
   profileNeeded: 400,
   wrongInvitation: 400,
   noSender: 400,
+  inFuture: 400,
+  badPhoto: 400,
+  bookingLength: 400,
+  bookingTooSoon: 400,
+  bookingTooFar: 400,
   signedOut: 401,
   wrongCode: 401,
   notAllowed: 403,
+  notYours: 403,
+  bookingOver: 403,
   notFound: 404,
+  noInformation: 404,
   tooLarge: 413,
   keyReused: 422,
   tooFast: 429,
   sendFailed: 503,
 };
 
-export function sendRefusal(response, refusal) {
-  const [kind] = refusal.code.split('.');
-  response.status(STATUS[kind] ?? 409).json({error: refusal});
-}
+export const statusOf = ({code}) => STATUS[code.split('.')[0]] ?? 409;
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
@@ -36,7 +41,7 @@ function asRefusal(error) {
 export const handleErrors = log => (error, request, response, next) => {
   if (response.headersSent) return next(error);
   const refusal = asRefusal(error);
-  if (refusal) return sendRefusal(response, refusal);
+  if (refusal) return response.status(statusOf(refusal)).json({error: refusal});
   log.error({error, route: request.route?.path}, 'a request failed');
   const message = 'The server failed. Please try again.';
   return response.status(500).json({error: {code: 'serverError', message}});

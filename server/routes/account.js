@@ -2,7 +2,9 @@ import {sql} from 'kysely';
 import {readContact} from '../../domain/input/contact.js';
 import {codeEntry, preferenceChanges} from '../../domain/input/people.js';
 import {accept} from '../../domain/refusal.js';
-import {redeemCode, sendCode} from '../accounts/signIn.js';
+import {sendCode} from '../accounts/codes.js';
+import {deleteAccount} from '../accounts/deleting.js';
+import {signIn} from '../accounts/signIn.js';
 import {savePreferences} from '../accounts/users.js';
 
 const contactOf = ({contact, region}) =>
@@ -23,11 +25,7 @@ export const accountRoutes = [
     path: '/auth/code',
     isPublic: true,
     async answer({body, request}, services) {
-      const contact = contactOf(body);
-      await services.spend('codesFromAddress', request.ip);
-      await services.spend('codesToContact', contact.address);
-      await services.spend('codesToContactDaily', contact.address);
-      await sendCode(services, contact);
+      await sendCode(services, contactOf(body), {from: request.ip});
       return {sent: true};
     },
   },
@@ -36,8 +34,12 @@ export const accountRoutes = [
     path: '/auth/verify',
     isPublic: true,
     async answer({body, request}, services) {
-      await services.spend('triesFromAddress', request.ip);
-      return redeemCode(services, contactOf(body), accept(codeEntry, body));
+      return signIn(
+        services,
+        contactOf(body),
+        accept(codeEntry, body),
+        request.ip,
+      );
     },
   },
   {
@@ -53,5 +55,13 @@ export const accountRoutes = [
     path: '/me',
     answer: ({user, body}, {db}) =>
       savePreferences(db, user.id, accept(preferenceChanges, body)),
+  },
+  {
+    method: 'delete',
+    path: '/me',
+    async answer({user}, services) {
+      await deleteAccount(services, user);
+      return {deleted: true};
+    },
   },
 ];

@@ -12,8 +12,12 @@ export const circleRoutes = [
   {
     method: 'get',
     path: '/seniors',
-    async answer({user}, {db}) {
-      const rows = await recordsVisibleTo(db, user.id, 'profile').execute();
+    async answer({user}, services) {
+      const rows = await recordsVisibleTo(
+        services,
+        user.id,
+        'profile',
+      ).execute();
       return {items: rows.map(({data}) => data)};
     },
   },
@@ -36,7 +40,7 @@ export const circleRoutes = [
     path: '/seniors/:id/invites',
     status: 201,
     async answer(call, services) {
-      const household = await householdOfCall(call, services);
+      const household = await householdOfCall(call, services, {manages: true});
       const {role} = accept(invitation, call.body);
       await services.spend('invitationsMade', call.user.id);
       return invite(services, household, call.user, role);

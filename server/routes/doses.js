@@ -9,11 +9,11 @@ import {
 import {instant} from '../../domain/input/fields.js';
 import {Refusal, accept} from '../../domain/refusal.js';
 import {DAY} from '../../domain/time.js';
-import {say} from '../../domain/wording/say.js';
 import {
   cursorOfCall,
   householdOfCall,
   pageOf,
+  queryInstant,
   seniorOfMedicine,
   writeForCall,
 } from '../http/calls.js';
@@ -22,20 +22,7 @@ import {doseResource} from '../http/resources.js';
 const MOST_DAYS = 400;
 const PAGE = 1000;
 
-// An offset's "+" arrives as a space when the caller did not escape it.
-const queryInstant = z
-  .string()
-  .transform(text => text.replace(/ (\d\d:\d\d)$/, '+$1'))
-  .pipe(
-    z.union(
-      [z.iso.datetime({offset: true}), z.iso.date()],
-      say('input.instant'),
-    ),
-  )
-  .transform(Date.parse)
-  .optional();
-
-const range = z.object({from: queryInstant, to: queryInstant});
+const range = z.object({from: queryInstant, to: queryInstant}).partial();
 const report = z.object({
   state: z.enum(['taken', 'skipped']),
   at: instant.optional(),

@@ -1,9 +1,13 @@
 import {accountRoutes} from './account.js';
+import {bookingRoutes} from './bookings.js';
 import {boxRoutes} from './box.js';
+import {caretakerRoutes} from './caretakers.js';
 import {circleRoutes} from './circle.js';
 import {doseRoutes} from './doses.js';
 import {medicineRoutes} from './medicines.js';
 import {noticeRoutes} from './notices.js';
+import {readingRoutes} from './readings.js';
+import {referenceRoutes} from './reference.js';
 import {syncRoutes} from './sync.js';
 
 /** Every route needs a token unless it says `isPublic`. */
@@ -13,6 +17,10 @@ export const ROUTES = [
   ...medicineRoutes,
   ...doseRoutes,
   ...boxRoutes,
+  ...readingRoutes,
+  ...referenceRoutes,
+  ...caretakerRoutes,
+  ...bookingRoutes,
   ...noticeRoutes,
   ...syncRoutes,
 ];

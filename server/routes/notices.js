@@ -1,34 +1,47 @@
 import {sql} from 'kysely';
 import {recordsVisibleTo} from '../households/records.js';
-import {cursorOfCall, pageOf} from '../http/calls.js';
+import {newestRows, pageOf} from '../http/calls.js';
 import {noticeResource} from '../http/resources.js';
 
 const PAGE = 100;
+
+async function householdNotices(call, services) {
+  const notices = recordsVisibleTo(services, call.user.id, 'notices')
+    .innerJoin('records as profile', 'profile.seniorId', 'member.seniorId')
+    .select('profile.data as profile')
+    .where('profile.kind', '=', 'profile')
+    .where(sql`records.data -> 'to' ? ${call.user.id}`);
+  const rows = await newestRows(notices, call, PAGE, [
+    'records.at',
+    'records.id',
+  ]);
+  return rows.map(({profile, data}) => noticeResource(profile, data));
+}
+
+async function bookingNotices(call, {db}) {
+  const notices = db
+    .selectFrom('userNotices')
+    .select('data')
+    .where('userId', '=', call.user.id);
+  return (await newestRows(notices, call, PAGE)).map(({data}) => data);
+}
 
 export const noticeRoutes = [
   {
     method: 'get',
     path: '/notices',
-    async answer(call, {db}) {
-      const {id: userId} = call.user;
-      const before = cursorOfCall(call) ?? {
-        at: Number.MAX_SAFE_INTEGER,
-        id: '',
-      };
-      const rows = await recordsVisibleTo(db, userId, 'notices')
-        .innerJoin('records as profile', 'profile.seniorId', 'member.seniorId')
-        .select('profile.data as profile')
-        .where('profile.kind', '=', 'profile')
-        .where(sql`records.data -> 'to' ? ${userId}`)
-        .where(sql`(records.at, records.id) < (${before.at}, ${before.id})`)
-        .orderBy('records.at', 'desc')
-        .orderBy('records.id', 'desc')
-        .limit(PAGE + 1)
-        .execute();
-      const items = rows.map(({profile, data}) =>
-        noticeResource(profile, data),
+    async answer(call, services) {
+      const items = [
+        ...(await bookingNotices(call, services)),
+        ...(call.query.kind === 'booking'
+          ? []
+          : await householdNotices(call, services)),
+      ];
+      return pageOf(
+        items.sort((a, b) => b.at - a.at),
+        PAGE,
+        ({at}) => at,
       );
-      return pageOf(items, PAGE, ({at}) => at);
     },
   },
 ];

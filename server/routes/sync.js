@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import {PHONE_HISTORY} from '../../domain/household.js';
 import {recordId} from '../../domain/input/fields.js';
 import {accept} from '../../domain/refusal.js';
 import {MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
 import {applyWrites} from '../households/changing.js';
-import {circlesOf} from '../households/circles.js';
+
 import {changesSince} from '../households/records.js';
+import {versionsOf} from '../households/watching.js';
 
 const syncRequest = z.object({
   version: z.int().min(0),
@@ -16,12 +16,11 @@ export const syncRoutes = [
   {
     method: 'get',
     path: '/me',
-    async answer({user, query, response}, {db, watcher}) {
+    async answer({user, query, response}, {db, now, watcher}) {
       if (query.unless !== undefined) {
         await watcher.wait(user.id, query.unless, response);
       }
-      const circles = await circlesOf(db, [user.id]);
-      return {user, circles: circles.map(({id, version}) => ({id, version}))};
+      return {user, ...(await versionsOf(db, [user.id], now())).get(user.id)};
     },
   },
   {
@@ -34,8 +33,8 @@ export const syncRoutes = [
         const {version, results} = await applyWrites(trx, request);
         // A phone is ahead of the server only after a restore from backup.
         const from = known > version ? 0 : known;
-        const historyFrom = now() - PHONE_HISTORY;
-        const changes = await changesSince(trx, seniorId, from, historyFrom);
+
+        const changes = await changesSince(trx, seniorId, from, now());
         return {version, results, changes, isWhole: from === 0};
       });
     },

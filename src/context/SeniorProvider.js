@@ -1,4 +1,5 @@
 import {createContext, useContext, useMemo} from 'react';
+import {canManage} from '../../domain/circle';
 import {EMPTY_HOUSEHOLD} from '../../domain/household';
 import {SECOND} from '../../domain/time';
 import {useAccount} from '../hooks/useAccount';
@@ -15,12 +16,12 @@ const NOBODY = createSignal({
 
 const Senior = createContext(null);
 
-/** The senior on show: {household, zone, now, copy, box, waiting, refusals}. */
+/** The senior on show: {household, zone, now, copy, box, manages, …}. */
 export const useSenior = () => useContext(Senior);
 
 export function SeniorProvider({children}) {
   const {now} = useRuntime();
-  const {seniors, chosenId} = useAccount();
+  const {seniors, chosenId, user} = useAccount();
   const senior = seniors.find(({id}) => id === chosenId) ?? seniors[0];
   const state = useSignal(senior?.copy.state ?? NOBODY);
   const beat = useBeat(15 * SECOND);
@@ -29,10 +30,11 @@ export function SeniorProvider({children}) {
       ...senior,
       ...state,
       beat,
+      manages: canManage(state.household, user?.id),
       now: now(),
       zone: state.household.profile?.timezone,
     }),
-    [senior, state, beat, now],
+    [senior, state, beat, now, user?.id],
   );
   return <Senior value={value}>{children}</Senior>;
 }

@@ -9,14 +9,28 @@ import BoxScreen from '../screens/box/BoxScreen';
 import PairingScreen from '../screens/box/PairingScreen';
 import PracticeBoxScreen from '../screens/box/PracticeBoxScreen';
 import RefillScreen from '../screens/box/RefillScreen';
+import BookingReviewScreen from '../screens/care/BookingReviewScreen';
+import BookingScreen from '../screens/care/BookingScreen';
+import BookingsScreen from '../screens/care/BookingsScreen';
+import CaretakerScreen from '../screens/care/CaretakerScreen';
+import CircleScreen from '../screens/care/CircleScreen';
 import JoinScreen from '../screens/care/JoinScreen';
+import ResultsScreen from '../screens/care/ResultsScreen';
+import AppointmentEditorScreen from '../screens/health/AppointmentEditorScreen';
+import AppointmentsScreen from '../screens/health/AppointmentsScreen';
+import HealthScreen from '../screens/health/HealthScreen';
+import MilestoneEditorScreen from '../screens/health/MilestoneEditorScreen';
+import ReadingEditorScreen from '../screens/health/ReadingEditorScreen';
 import MedicineEditorScreen from '../screens/medicines/MedicineEditorScreen';
+import MedicineInfoScreen from '../screens/medicines/MedicineInfoScreen';
 import MedicinesScreen from '../screens/medicines/MedicinesScreen';
 import ProfileScreen from '../screens/settings/ProfileScreen';
 import CodeScreen from '../screens/signIn/CodeScreen';
 import RoleScreen from '../screens/signIn/RoleScreen';
 import StartingScreen from '../screens/signIn/StartingScreen';
 import WelcomeScreen from '../screens/signIn/WelcomeScreen';
+import ProfileSetupScreen from '../screens/work/ProfileSetupScreen';
+import SeniorDayScreen from '../screens/work/SeniorDayScreen';
 import {navigationTheme} from '../theme/libraries';
 import TabStack from './TabStack';
 
@@ -28,6 +42,9 @@ const ACCOUNT = {
   Join: JoinScreen,
   NewProfile: ProfileScreen,
   PracticeBox: PracticeBoxScreen,
+  AllBookings: BookingsScreen,
+  Booking: BookingScreen,
+  ProfileSetup: ProfileSetupScreen,
 };
 const SENIOR = {
   Profile: ProfileScreen,
@@ -36,6 +53,17 @@ const SENIOR = {
   Box: BoxScreen,
   Pairing: PairingScreen,
   Refill: RefillScreen,
+  MedicineInfo: MedicineInfoScreen,
+  Appointments: AppointmentsScreen,
+  AppointmentEditor: AppointmentEditorScreen,
+  ReadingEditor: ReadingEditorScreen,
+  MilestoneEditor: MilestoneEditorScreen,
+  Circle: CircleScreen,
+  Results: ResultsScreen,
+  Caretaker: CaretakerScreen,
+  BookingReview: BookingReviewScreen,
+  SeniorDay: SeniorDayScreen,
+  SeniorLog: HealthScreen,
 };
 
 const screensOf = (table, navigationKey) =>

@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import {signatureOf} from '../../domain/authority.js';
+import {PHONE_HISTORY} from '../../domain/household.js';
 import {BoxAgent} from './box/boxAgent.js';
 import {createShelf} from './shelf.js';
 import {createSignal} from './signal.js';
@@ -43,8 +44,12 @@ export class Phone {
       const isBusy = seniors.some(({copy}) => copy.hasQueue);
       const waits = signal && !isBusy && this.state.get().link === 'online';
       const known = seniors.map(({id, copy}) => ({id, version: copy.version}));
-      const unless = waits ? signatureOf(known) : undefined;
-      const {circles} = await account.call('me', {unless, signal});
+      const seen = {
+        circles: known,
+        newsVersion: account.state.get().newsVersion,
+      };
+      const unless = waits ? signatureOf(seen) : undefined;
+      const {circles, newsVersion} = await account.call('me', {unless, signal});
       await this.#arranging.runExclusive(
         () => account.user?.id === userId && this.#follow(circles, known),
       );
@@ -55,6 +60,10 @@ export class Phone {
         );
       await Promise.all(
         this.seniors.filter(isBehind).map(({copy}) => copy.sync()),
+      );
+      await account.followNews(
+        newsVersion,
+        this.parts.now() - PHONE_HISTORY.notices,
       );
     });
   }

@@ -4,7 +4,9 @@ import {AppState} from 'react-native';
 import {SECOND} from '../../domain/time.js';
 import {createHttpApi} from './api/httpApi.js';
 import {createBleLink} from './box/bleLink';
+import {createCalendar} from './device/calendar';
 import {checkInBackground, serverUrl, whenAlone} from './device/host';
+import {keptPhoto} from './device/keptPhoto';
 import {secrets} from './device/secrets';
 import {Phone} from './phone.js';
 import {createPracticeBox} from './practiceBox/practiceBox.js';
@@ -48,6 +50,7 @@ export function createRuntime({api = createHttpApi(serverUrl)} = {}) {
   });
   const notifier = createNotifier(parts);
   const reminders = new Reminders({...parts, phone, notifier});
+  const calendar = createCalendar(parts);
   const deviceShelf = createShelf(AsyncStorage, 'device');
   const device = createSignal({
     isDark: null,
@@ -79,11 +82,11 @@ export function createRuntime({api = createHttpApi(serverUrl)} = {}) {
   }
 
   function watchSeniors() {
-    for (const {copy, box} of phone.seniors.filter(
-      one => !watched.has(one.box),
-    )) {
+    for (const senior of phone.seniors.filter(({box}) => !watched.has(box))) {
+      const {copy, box} = senior;
       watched.add(box);
       copy.state.subscribe(replanSoon);
+      copy.state.subscribe(() => calendar.follow(senior).catch(log));
       box.state.subscribe(keepRadioAlive);
     }
     replanSoon();
@@ -135,6 +138,7 @@ export function createRuntime({api = createHttpApi(serverUrl)} = {}) {
     links,
     practice,
     reminders,
+    calendar,
     device,
     newId,
     now: parts.now,
@@ -151,6 +155,7 @@ export function createRuntime({api = createHttpApi(serverUrl)} = {}) {
     },
     async signOut() {
       await phone.signOut();
+      await keptPhoto.drop();
       syncing.hurry();
     },
     async choosePreferences(changes) {

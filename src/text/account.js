@@ -1,6 +1,13 @@
 export default {
   appName: 'Senior Medicine Reminder',
-  tab: {Today: 'Today', Health: 'Health', Care: 'Care', Settings: 'Settings'},
+  tab: {
+    Today: 'Today',
+    Health: 'Health',
+    Care: 'Care',
+    Settings: 'Settings',
+    Home: 'Home',
+    Bookings: 'Bookings',
+  },
   common: {
     back: 'Back',
     close: 'Close',
@@ -9,6 +16,10 @@ export default {
     on: 'On',
     off: 'Off',
     erase: 'Erase',
+    retry: 'Try again',
+    more: 'Show more',
+    next: 'Next',
+    save: 'Save',
     loading: 'Loading…',
     pickDate: 'Choose on a calendar',
     step: 'Step {{step}} of {{total}}',
@@ -27,6 +38,16 @@ export default {
   },
   problem: {
     title: 'That did not work',
+    locationDenied:
+      'The app may not use this phone’s location. Type a city or postcode instead.',
+    locationUnknown:
+      'The phone could not find its location. Type a city or postcode instead.',
+    calendarDenied:
+      'The app may not use the calendar. Allow it in the phone’s settings.',
+    noCalendar: 'This phone has no calendar that can be added to.',
+    cameraDenied:
+      'The app may not use the camera. Allow it in the phone’s settings.',
+    noCamera: 'The camera did not start.',
     offline:
       'The server could not be reached. Check your connection and try again.',
     failed:
@@ -84,7 +105,7 @@ export default {
     inviteSenior: 'Invite {{name}} to use the app',
     invitation: {
       title: 'Invitation code',
-      text: 'Tell them this code. They sign in, open Care and choose “Join with a code”. It works once, until {{when}}.',
+      text: 'Tell them this code. They sign in and choose “Join with a code”, on Today or under Care circle. It works once, until {{when}}.',
     },
     remove: {
       label: 'Remove',
@@ -102,21 +123,18 @@ export default {
     others: 'Another care circle',
     addSenior: 'Add a senior',
     join: 'Join with a code',
-    joinHint: 'Someone in the care circle can make one under Care.',
+    joinHint:
+      'Someone in the care circle can make one under Care, then Care circle.',
     joinSubmit: 'Join',
     nobody: {
       title: 'Who are you helping?',
       text: 'Set up their profile yourself, or join with a code if they already use the app.',
     },
-    caretaker: {
-      title: 'No bookings',
-      text: 'Caretakers cannot be booked in this version.',
-    },
   },
   profile: {
     title: 'Profile',
     subtitle: 'Seen by everyone in the care circle',
-    healthSubtitle: 'What a helper should know',
+
     about: 'About {{name}}',
     name: 'Name',
     birthYear: 'Year of birth',
@@ -147,6 +165,26 @@ export default {
     account: 'Account',
     profile: '{{name}}’s profile',
     profileDetail: 'Time zone, conditions, emergency note',
+    location: {
+      title: 'Location',
+      granted: 'Allowed',
+      denied: 'Not allowed',
+      undetermined: 'Not asked yet',
+      text: 'Used only to find caretakers. Only an area about 5 km wide leaves this phone.',
+      allow: 'Allow location',
+      byHand: 'Change this in the browser’s settings for this site.',
+    },
+    remove: {
+      label: 'Delete my account',
+      title: 'Delete your account?',
+      senior:
+        'Your profile, medicines, doses, health log and bookings will be deleted for good, for your family too. All reminders stop. If you have a pill box, forget it first, or it will go on ringing.',
+      family:
+        'Your account will be deleted for good, with the profile of any senior whose circle has nobody else. Other seniors keep their data, with the entries that you wrote and your name on them.',
+      caretaker:
+        'Your account, profile and photo will be deleted for good, and your open bookings cancelled. Entries that you wrote stay in each senior’s log, with your name on them.',
+      action: 'Yes, delete it all',
+    },
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutText:

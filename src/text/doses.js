@@ -1,7 +1,7 @@
 export default {
   today: {
     nextDose: 'Next dose',
-    today: 'Today’s doses',
+    today: 'All of today',
     tomorrow: 'Tomorrow',
     nothing: 'Nothing scheduled',
     addSchedule: 'Add schedule',

@@ -2,11 +2,13 @@ import {words} from '../../domain/wording/say';
 import {followPhoneLocale} from '../services/device/locale';
 import account from './account';
 import box from './box';
+import care from './care';
 import doses from './doses';
+import health from './health';
 import medicines from './medicines';
 import practice from './practice';
 
-for (const part of [account, box, doses, medicines, practice]) {
+for (const part of [account, box, care, doses, health, medicines, practice]) {
   words.addResourceBundle('en', 'translation', part, true);
 }
 followPhoneLocale();

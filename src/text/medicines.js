@@ -76,6 +76,15 @@ export default {
       done: 'It is empty now',
     },
   },
+  info: {
+    button: 'Info',
+    named: 'Info on {{name}}',
+    subtitle: 'Medicine Info',
+    general:
+      'This is general information, and has not been clinically reviewed. Your doctor may have prescribed it for another reason. Ask a pharmacist if you have questions.',
+    unavailable: 'Information unavailable',
+    ask: 'A pharmacist can tell you about this medicine.',
+  },
   refill: {
     title: 'Refill',
     named: 'Refill {{name}}',

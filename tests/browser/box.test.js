@@ -1,5 +1,4 @@
 import {test} from 'node:test';
-import {expect} from 'expect';
 import {stageForTests} from '../support/browser.js';
 import {addFamily, addMedicine} from '../support/client.js';
 

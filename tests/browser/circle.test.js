@@ -5,12 +5,20 @@ import {addMedicine} from '../support/client.js';
 
 const stage = stageForTests();
 
+/** Someone with no senior yet finds the same buttons on Today. */
+async function openCircle(person) {
+  await person.tap('Care');
+  await person.control(/Care circle|Join with a code/).waitFor();
+  if (await person.control('Care circle').isVisible())
+    await person.tap('Care circle');
+}
+
 async function passInvitation(from, button, to) {
-  await from.tap('Care');
+  await openCircle(from);
   await from.tap(button);
   const code = await from.part('invitation').innerText();
   await from.tap('Close');
-  await to.tap('Care');
+  await openCircle(to);
   await to.tap('Join with a code');
   await to.type('Invitation code', code.toLowerCase());
   await to.tap('Join');
@@ -36,12 +44,12 @@ test('family joins by code, and removal clears their phone', async () => {
 test('family makes and edits two profiles and switches, and a senior joins one', async () => {
   const tom = await stage.visitor();
   await tom.register('I help a family member', 'Tom');
-  await tom.tap('Care');
   for (const name of ['Mum', 'Dad']) {
+    await openCircle(tom);
     await tom.tap('Add a senior');
     await tom.type('Name', name);
     await tom.tap('Save profile');
-    await tom.control(`Invite ${name} to use the app`).waitFor();
+    await tom.sees(new RegExp(`^(For )?${name}$`));
   }
   await tom.tap('Settings');
   await tom.tap(/Dad’s profile/);

@@ -188,7 +188,7 @@ test('sync fetches only what changed, and misses nothing under concurrent writer
 
 test('a waiting request returns when the household changes', async () => {
   const [{id, version}] = (await rose.get('/me')).body.circles;
-  const waiting = rose.get(`/me?unless=${id}:${version}`);
+  const waiting = rose.get(`/me?unless=0,${id}:${version}`);
   await addMedicine(rose);
   expect((await waiting).body.circles).toEqual([{id, version: version + 1}]);
 });

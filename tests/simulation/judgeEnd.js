@@ -87,13 +87,15 @@ function judgeDoses({record}, truth, c, medicine, taken) {
 }
 
 function judgeStock({record}, truth, c, medicine, taken) {
-  const {counts} = record.compartments[c];
+  const {counts, topUps} = record.compartments[c];
   const storedAt = Object.values(truth.moves).map(({at}) => at);
-  const count = counts.findLast(
-    ({at, isSure}) => isSure || storedAt.includes(at),
-  );
+  const wasStored = ({at, isSure}) => isSure || storedAt.includes(at);
+  const count = counts.findLast(wasStored);
+  const added = topUps
+    .filter(topUp => wasStored(topUp) && topUp.at > count.at)
+    .reduce((sum, {pills}) => sum + pills, 0);
   const since = taken.filter(({report}) => report.at >= count.at).length;
-  const expected = count.pills - since * medicine.pillsPerDose;
+  const expected = count.pills + added - since * medicine.pillsPerDose;
   return medicine.stock === expected
     ? []
     : [`${medicine.name} has stock ${medicine.stock}, not ${expected}`];

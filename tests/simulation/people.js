@@ -182,6 +182,21 @@ async function refill(world) {
   });
 }
 
+async function topUp({dice, record, handsets, now, seed}) {
+  const c = dice.between(1, 4);
+  const move = {
+    medicineId: `m${c}-${seed}`,
+    kind: 'refill',
+    pills: dice.between(1, 9),
+  };
+  const outcome = await attempt(dice.pick(handsets), 'moveStock', move);
+  record.compartments[c].topUps.push({
+    at: now(),
+    pills: move.pills,
+    isSure: outcome === 'stored',
+  });
+}
+
 function answerQuestion(world) {
   const {rose, dice, now} = world;
   const [opening] = rose.app ? openQuestions(rose.household, now()) : [];
@@ -205,6 +220,7 @@ export const DOINGS = {
   'schedule edit': [0.5, editSchedule],
   'lock choice': [1.5, chooseLock],
   refill: [0.4, refill],
+  'top-up': [0.7, topUp],
   'look at Today': [3, answerQuestion],
   'test alert': [0.3, testAlert],
 };

@@ -16,6 +16,7 @@ export class Record {
         schedules: [],
         locks: [],
         counts: [],
+        topUps: [],
         told: null,
         toldLock: null,
         unlockKnownTo: 'all',

@@ -16,6 +16,7 @@ export const launchChromium = () =>
       ])
         .toString()
         .trim(),
+    args: ['--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader'],
   });
 
 export const WIDE = {width: 1100, height: 900};

@@ -4,7 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import pg from 'pg';
 
-const {TEST_DATABASE_URL} = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 async function administer(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);

@@ -2,6 +2,7 @@ import {readSettings} from '../../server/settings.js';
 import {startServer} from '../../server/start.js';
 import {createClock} from './clock.js';
 import {createStorage} from './database.js';
+import {eventually} from './eventually.js';
 import {openMailbox} from './mailbox.js';
 
 /** 07:00 in Berlin, on a Monday. */
@@ -21,6 +22,7 @@ export async function startTestServer({env, withMail, isRunning} = {}) {
         ...storage.env,
         PORT: String(port),
         LOG_LEVEL: 'error',
+        STAFF_EMAILS: 'Staff@example.com, chief@example.com',
         ...(mailbox && {SMTP_URL: mailbox.url}),
         ...env,
       }),
@@ -42,6 +44,16 @@ export async function startTestServer({env, withMail, isRunning} = {}) {
           ? mailbox.mails.findLast(({to}) => to === contact).text
           : printed.findLast(line => line.startsWith(`To ${contact}:`)),
       ),
+    /** The code that `ask` makes the server print, which may take it a moment. */
+    async nextCodeFor(contact, ask) {
+      const before = printed.length;
+      await ask();
+      return eventually(() =>
+        codeIn(
+          printed.slice(before).find(line => line.startsWith(`To ${contact}:`)),
+        ),
+      );
+    },
     async restart(whileDown) {
       await running.stop();
       await whileDown?.();

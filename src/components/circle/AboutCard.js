@@ -8,7 +8,10 @@ import Row from '../ui/Row';
 export default function AboutCard() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {profile} = useSenior().household;
+  const {
+    household: {profile},
+    manages,
+  } = useSenior();
   return (
     <Card title={t('profile.about', profile)}>
       <Row
@@ -22,12 +25,14 @@ export default function AboutCard() {
         title={t('profile.emergencyNote')}
         detail={profile.emergencyNote || t('profile.none')}
       />
-      <Button
-        tone="info"
-        icon="pencil"
-        label={t('profile.edit')}
-        onPress={() => navigate('Profile')}
-      />
+      {manages && (
+        <Button
+          tone="info"
+          icon="pencil"
+          label={t('profile.edit')}
+          onPress={() => navigate('Profile')}
+        />
+      )}
     </Card>
   );
 }

@@ -14,7 +14,7 @@ export default function MembersCard() {
   const {members, profile} = useSenior().household;
   const write = useWrite();
   return (
-    <Card title={t('circle.title')}>
+    <Card title={t('circle.subtitle')}>
       {Object.values(members)
         .sort((a, b) => a.addedAt - b.addedAt)
         .map(member => {

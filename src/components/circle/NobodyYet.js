@@ -13,15 +13,10 @@ export default function NobodyYet() {
     <>
       <SyncCards />
       {isLoading && <Text>{t('common.loading')}</Text>}
-      {!isLoading && user?.role === 'family' && (
+      {!isLoading && (
         <Card title={t('circle.nobody.title')}>
           <Text>{t('circle.nobody.text')}</Text>
           <AddSeniorButtons isMain />
-        </Card>
-      )}
-      {user?.role === 'caretaker' && (
-        <Card title={t('circle.caretaker.title')}>
-          <Text>{t('circle.caretaker.text')}</Text>
         </Card>
       )}
     </>

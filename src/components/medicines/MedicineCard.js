@@ -38,6 +38,14 @@ export default function MedicineCard({medicine}) {
           onPress={() => navigate('MedicineEditor', {id})}
         />
         {active && <RefillButton medicine={medicine} />}
+        <Button
+          grow
+          tone="info"
+          icon="information"
+          label={t('info.button')}
+          aria-label={t('info.named', medicine)}
+          onPress={() => navigate('MedicineInfo', {id})}
+        />
       </ButtonRow>
     </Card>
   );

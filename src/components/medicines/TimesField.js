@@ -1,26 +1,11 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {timeOfDay} from '../../../domain/input/fields';
 import {MOST_TIMES} from '../../../domain/input/medicine';
-import {wallTimeText} from '../../../domain/wording/clock';
-import Field from '../form/Field';
+import {TimeField} from '../form/MomentField';
 import Button, {ButtonRow} from '../ui/Button';
 
 const NAME = 'schedule.times';
-
-/** Each time is read back with its part of the day, so "8" cannot mislead. */
-function readBack(t, typed) {
-  const {data: time} = timeOfDay.safeParse(typed);
-  if (!time) return t('editor.timeHint');
-  const part = [
-    ['05', 'night'],
-    ['12', 'morning'],
-    ['18', 'afternoon'],
-    ['24', 'evening'],
-  ].find(([end]) => time < end);
-  return t(`editor.${part[1]}`, {time: wallTimeText(time)});
-}
 
 export default function TimesField({form}) {
   const {t} = useTranslation();
@@ -36,15 +21,13 @@ export default function TimesField({form}) {
   return (
     <View className="gap-3">
       {times.map((typed, index) => (
-        <Field
+        <TimeField
           key={index}
           form={form}
           name={`${NAME}.${index}`}
           label={t(index === 0 ? 'editor.time' : 'editor.timeNo', {
             no: index + 1,
           })}
-          hint={readBack(t, typed)}
-          autoCapitalize="none"
         />
       ))}
       <ButtonRow>

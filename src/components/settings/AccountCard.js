@@ -9,7 +9,10 @@ export default function AccountCard() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {user} = useAccount();
-  const {profile} = useSenior().household;
+  const {
+    household: {profile},
+    manages,
+  } = useSenior();
   return (
     <Card title={t('settings.account')}>
       <Row
@@ -17,7 +20,7 @@ export default function AccountCard() {
         title={user?.displayName}
         detail={user?.email ?? user?.phone}
       />
-      {profile && (
+      {manages && (
         <Row
           icon="card-account-details"
           title={t('settings.profile', profile)}

@@ -9,10 +9,10 @@ import Text from '../ui/Text';
 /** A basic box stays locked until the phone unlocks it for the dose. */
 export default function ReleaseButton({dose}) {
   const {t} = useTranslation();
-  const {household, now} = useSenior();
+  const {household, now, manages} = useSenior();
   const write = useWrite();
   const no = household.medicines[dose.medicineId].compartment;
-  if (!household.box?.basic || !no) return null;
+  if (!household.box?.basic || !no || !manages) return null;
   const {lockChosen, lock} = compartmentView(household, no, now);
   if (!lockChosen || doseToRelease(household, no, now)?.id !== dose.id)
     return null;

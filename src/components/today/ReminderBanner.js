@@ -3,6 +3,7 @@ import {useContext, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useAccount} from '../../hooks/useAccount';
 import {useSignal} from '../../hooks/useSignal';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
@@ -13,25 +14,28 @@ export default function ReminderBanner() {
   const {reminders} = useRuntime();
   const {shown: reminder} = useSignal(reminders.state);
   const {id} = useSenior();
+  const {user} = useAccount();
   const navigation = useContext(NavigationContainerRefContext);
   const route = useSyncExternalStore(
     changed => navigation.addListener('state', changed),
     () => (navigation.isReady() ? navigation.getCurrentRoute().name : 'Tabs'),
   );
-  const isOnShow =
-    ['Tabs', 'Today'].includes(route) && reminder?.seniorId === id;
-  if (!reminder || isOnShow) return null;
+  if (!reminder || !user) return null;
+  const hasCard =
+    /^(dose|notice)/.test(reminder.id) && (reminder.seniorId ?? id) === id;
+  if (hasCard && ['Tabs', 'Today', 'Home'].includes(route)) return null;
 
   async function open() {
     await reminders.receive({action: 'open', reminder});
-    if (reminder.seniorId)
-      navigation.navigate('Tabs', {screen: 'Today'}, {pop: true});
+    if (reminder.id === 'test') return;
+    const screen = user.role === 'caretaker' ? 'Home' : 'Today';
+    navigation.navigate('Tabs', {screen}, {pop: true});
   }
 
   return (
     <Callout role="alert" tone="info" icon="bell-ring" title={reminder.title}>
       <Button
-        label={t(reminder.seniorId ? 'reminders.show' : 'common.ok')}
+        label={t(reminder.id === 'test' ? 'common.ok' : 'reminders.show')}
         onPress={open}
       />
     </Callout>

@@ -1,4 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -24,7 +28,11 @@ function BackButton() {
 }
 
 /** The header scrolls with the page, so that large text leaves room to read. */
-export default function Screen({title, subtitle, isRoot, header, children}) {
+export default function Screen({title, subtitle, header, children}) {
+  const {key} = useRoute();
+  const isRoot = useNavigationState(
+    ({type, routes}) => type === 'tab' || routes[0].key === key,
+  );
   const {colors, isCramped} = useLook();
   const {top, bottom} = useSafeAreaInsets();
   const white = {backgroundColor: colors.card};

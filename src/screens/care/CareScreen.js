@@ -1,17 +1,33 @@
 import {useTranslation} from 'react-i18next';
-import AddSeniorButtons from '../../components/circle/AddSeniorButtons';
-import MembersCard from '../../components/circle/MembersCard';
+import BookingNotices from '../../components/care/BookingNotices';
+import SearchCard from '../../components/care/SearchCard';
 import SeniorScreen from '../../components/circle/SeniorScreen';
-import Card from '../../components/ui/Card';
+import Button, {ButtonRow} from '../../components/ui/Button';
+import {useSenior} from '../../context/SeniorProvider';
 
-export default function CareScreen() {
+export default function CareScreen({navigation: {navigate}}) {
   const {t} = useTranslation();
+  const {id} = useSenior();
   return (
-    <SeniorScreen title={t('tab.Care')} subtitle={t('circle.subtitle')}>
-      <MembersCard />
-      <Card title={t('circle.others')}>
-        <AddSeniorButtons />
-      </Card>
+    <SeniorScreen title={t('tab.Care')} subtitle={t('search.subtitle')}>
+      <BookingNotices />
+      <ButtonRow>
+        <Button
+          grow
+          tone="info"
+          icon="calendar"
+          label={t('tab.Bookings')}
+          onPress={() => navigate('AllBookings')}
+        />
+        <Button
+          grow
+          tone="info"
+          icon="account-group"
+          label={t('circle.title')}
+          onPress={() => navigate('Circle')}
+        />
+      </ButtonRow>
+      <SearchCard key={id} />
     </SeniorScreen>
   );
 }

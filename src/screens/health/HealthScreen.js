@@ -1,13 +1,31 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import SeniorScreen from '../../components/circle/SeniorScreen';
 import AboutCard from '../../components/circle/AboutCard';
+import SeniorScreen from '../../components/circle/SeniorScreen';
+import Choices from '../../components/form/Choices';
+import MilestonesPane from '../../components/health/MilestonesPane';
+import ReadingsPane from '../../components/health/ReadingsPane';
+import SyncCards from '../../components/today/SyncCards';
+
+const PANES = {readings: ReadingsPane, milestones: MilestonesPane};
 
 export default function HealthScreen() {
   const {t} = useTranslation();
+  const [pane, setPane] = useState('readings');
+  const Pane = PANES[pane];
   return (
-    <SeniorScreen
-      title={t('tab.Health')}
-      subtitle={t('profile.healthSubtitle')}>
+    <SeniorScreen title={t('tab.Health')} subtitle={t('log.subtitle')}>
+      <Choices
+        label={t('log.title')}
+        value={pane}
+        onChange={setPane}
+        options={Object.keys(PANES).map(value => ({
+          value,
+          label: t(`log.${value}`),
+        }))}
+      />
+      <SyncCards />
+      <Pane />
       <AboutCard />
     </SeniorScreen>
   );

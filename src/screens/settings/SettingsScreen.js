@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import AccountCard from '../../components/settings/AccountCard';
+import DeleteAccountButton from '../../components/settings/DeleteAccountButton';
 import DisplayCard from '../../components/settings/DisplayCard';
+import LocationCard from '../../components/settings/LocationCard';
 import RemindersCard from '../../components/settings/RemindersCard';
 import SignOutButton from '../../components/settings/SignOutButton';
 import Screen from '../../components/ui/Screen';
@@ -8,11 +10,13 @@ import Screen from '../../components/ui/Screen';
 export default function SettingsScreen() {
   const {t} = useTranslation();
   return (
-    <Screen isRoot title={t('tab.Settings')} subtitle={t('settings.subtitle')}>
+    <Screen title={t('tab.Settings')} subtitle={t('settings.subtitle')}>
       <DisplayCard />
       <RemindersCard />
+      <LocationCard />
       <AccountCard />
       <SignOutButton />
+      <DeleteAccountButton />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export default function WelcomeScreen({navigation}) {
     navigation.navigate('Code', await requestCode(contact)),
   );
   return (
-    <Screen isRoot title={t('welcome.title')} subtitle={t('welcome.subtitle')}>
+    <Screen title={t('welcome.title')} subtitle={t('welcome.subtitle')}>
       <BoxPicture
         label={t('welcome.picture')}
         cellOf={no => ({

@@ -2,9 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {localDay} from '../../../domain/time';
 import {dateText} from '../../../domain/wording/clock';
 import BoxWarnings from '../../components/box/BoxWarnings';
+import BookingNotices from '../../components/care/BookingNotices';
 import SeniorScreen from '../../components/circle/SeniorScreen';
+import AppointmentCard from '../../components/today/AppointmentCard';
 import BoxCard from '../../components/today/BoxCard';
 import DayCard from '../../components/today/DayCard';
+import LatestReadingCard from '../../components/today/LatestReadingCard';
 import NextDoseCard from '../../components/today/NextDoseCard';
 import NoticeCards from '../../components/today/NoticeCards';
 import OpeningQuestions from '../../components/today/OpeningQuestions';
@@ -26,6 +29,7 @@ export default function TodayScreen() {
       <OpeningQuestions />
       <NextDoseCard />
       <NoticeCards />
+      <BookingNotices />
       <ReminderProblem />
       <BoxWarnings />
       <RefillCards />
@@ -35,6 +39,8 @@ export default function TodayScreen() {
       <DayCard daysAhead={0} />
       <DayCard daysAhead={1} />
       <BoxCard />
+      <AppointmentCard />
+      <LatestReadingCard />
       <WeekCard />
     </SeniorScreen>
   );

@@ -4,6 +4,7 @@ import {fromWire, toWire} from '../../../domain/wire.js';
 
 const TIMEOUT = 20_000;
 const WAITING_TIMEOUT = 40_000;
+const UPLOAD_TIMEOUT = 120_000;
 
 /** The server's API. A Refusal is its answer; any other error may be retried. */
 export function createHttpApi(baseURL) {
@@ -11,7 +12,8 @@ export function createHttpApi(baseURL) {
     baseURL,
     timeout: TIMEOUT,
     headers: {'Content-Type': 'application/json'},
-    transformRequest: body => JSON.stringify(body, toWire),
+    transformRequest: body =>
+      body instanceof ArrayBuffer ? body : JSON.stringify(body, toWire),
     transformResponse: json => JSON.parse(json, fromWire),
   });
 
@@ -26,6 +28,13 @@ export function createHttpApi(baseURL) {
       throw isRefusal ? Refusal.fromJSON(refusal) : error;
     }
   }
+
+  const get = (token, url, query) => {
+    const params = JSON.parse(JSON.stringify(query ?? {}, toWire));
+    return call(token, 'get', url, undefined, {params});
+  };
+  const postOnce = (token, url, body, key) =>
+    call(token, 'post', url, body, {headers: {'Idempotency-Key': key}});
 
   return {
     about: () => call(null, 'get', '/health'),
@@ -42,12 +51,41 @@ export function createHttpApi(baseURL) {
     sync: (token, seniorId, body) =>
       call(token, 'post', `/seniors/${seniorId}/sync`, body),
     addSenior: (token, profile, key) =>
-      call(token, 'post', '/seniors', profile, {
-        headers: {'Idempotency-Key': key},
-      }),
+      postOnce(token, '/seniors', profile, key),
     invite: (token, seniorId, role) =>
       call(token, 'post', `/seniors/${seniorId}/invites`, {role}),
     acceptInvitation: (token, code) =>
       call(token, 'post', '/invites/accept', {code}),
+    deleteAccount: token => call(token, 'delete', '/me'),
+    readings: (token, seniorId, cursor) =>
+      get(token, `/seniors/${seniorId}/readings`, {cursor}),
+    medicineInfo: (token, query) => get(token, '/medicine-info', query),
+    places: (token, q) => get(token, '/places', {q}),
+    /** Null until the caretaker has set up a profile. */
+    myCaretaker: token =>
+      get(token, '/caretakers/me').catch(error => {
+        if (error.code === 'notFound') return null;
+        throw error;
+      }),
+    saveCaretaker: (token, profile) =>
+      call(token, 'put', '/caretakers/me', profile),
+    uploadPhoto: (token, bytes) =>
+      call(token, 'put', '/caretakers/me/photo', bytes, {
+        headers: {'Content-Type': 'image/jpeg'},
+        timeout: UPLOAD_TIMEOUT,
+      }),
+    caretakers: (token, seniorId, {services, ...search}, cursor) =>
+      get(token, `/seniors/${seniorId}/caretakers`, {
+        ...search,
+        services: services.join(),
+        cursor,
+      }),
+    requestBooking: (token, seniorId, request, key) =>
+      postOnce(token, `/seniors/${seniorId}/bookings`, request, key),
+    bookings: (token, cursor) => get(token, '/bookings', {cursor}),
+    booking: (token, id) => get(token, `/bookings/${id}`),
+    actOnBooking: (token, id, action, body = {}) =>
+      call(token, 'post', `/bookings/${id}/${action}`, body),
+    bookingNotices: token => get(token, '/notices', {kind: 'booking'}),
   };
 }

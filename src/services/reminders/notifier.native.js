@@ -57,9 +57,9 @@ export function createNotifier({now}) {
   return {
     registerEndpoint,
 
-    async scheduleLocal({id, at, title, body, seniorId, doseIds}) {
+    async scheduleLocal({id, at, title, body, seniorId, doseIds, isLoud}) {
       await ready();
-      const channelId = doseIds || !seniorId ? DOSES : NOTICES;
+      const channelId = isLoud ? DOSES : NOTICES;
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {

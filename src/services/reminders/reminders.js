@@ -3,6 +3,7 @@ import {canSnooze} from '../../../domain/doses/reports.js';
 import {dosesToTake} from '../../../domain/doses/today.js';
 import {SENIOR, noticesFor} from '../../../domain/notices.js';
 import {
+  appointmentReminders,
   catchUpReminder,
   planReminders,
   remindsByDefault,
@@ -63,6 +64,7 @@ export class Reminders {
   sendTest() {
     return this.notifier.scheduleLocal({
       id: 'test',
+      isLoud: true,
       at: this.now() + TEST_DELAY,
       title: say('reminders.testTitle'),
       body: say('reminders.testBody'),
@@ -102,17 +104,16 @@ export class Reminders {
     const wanted = [
       ...cared.flatMap(one => catchUpReminder(one, this.#reminded, now)),
       ...planReminders(cared, now),
+      ...appointmentReminders(cared, now),
     ];
     const plan = new Map(wanted.map(one => [one.id, one]));
     const ringing = cared.flatMap(({household}) =>
       ringingDoses(household, now),
     );
     const isObsolete = ({id, at, seniorId, doseIds}) => {
-      if (!doseIds)
-        return (
-          Boolean(seniorId) && !this.#seniors.some(one => one.id === seniorId)
-        );
+      if (!seniorId) return false;
       if (at > now) return !plan.has(id);
+      if (!doseIds) return !this.#seniors.some(one => one.id === seniorId);
       return !doseIds.every(doseId => ringing.some(dose => dose.id === doseId));
     };
     await this.notifier.withdraw(isObsolete);
@@ -129,25 +130,41 @@ export class Reminders {
   }
 
   async #announceNotices() {
-    const {user} = this.phone.account;
+    const {account} = this.phone;
+    const {user, bookingNotices} = account.state.get();
     for (const {id: seniorId, copy, shelf} of this.#seniors) {
+      const {profile} = copy.household;
       const notices = noticesFor(copy.household, user.id);
-      // A new phone announces nothing from before it had the household.
-      const announced = await shelf.read('announced');
-      const fresh = notices.filter(({id}) => !announced?.includes(id));
-      if (announced && fresh.length === 0) continue;
-      for (const notice of announced ? fresh.reverse() : []) {
-        await this.notifier.scheduleLocal({
-          id: `notice-${seniorId}-${notice.id}`,
-          at: this.now(),
-          seniorId,
-          ...noticeText(notice, copy.household.profile),
-        });
-      }
-      await shelf.save(
-        'announced',
-        notices.map(({id}) => id),
-      );
+      await this.#announce(shelf, notices, notice => ({
+        seniorId,
+        ...noticeText(notice, profile),
+      }));
     }
+    await this.#announce(account.shelf, bookingNotices, ({title, body}) => ({
+      title,
+      body,
+    }));
+  }
+
+  /** Shows each notice once. A phone that signs in announces none of the old ones. */
+  async #announce(shelf, notices, contentOf) {
+    const announced = (await shelf.read('announced')) ?? [];
+    const {signedInAt} = this.phone.account.state.get();
+    const fresh = notices.filter(
+      ({id, at}) => at >= signedInAt && !announced.includes(id),
+    );
+    if (fresh.length === 0) return;
+    for (const notice of fresh.reverse()) {
+      const content = contentOf(notice);
+      await this.notifier.scheduleLocal({
+        ...content,
+        id: `notice-${content.seniorId}-${notice.id}`,
+        at: this.now(),
+      });
+    }
+    await shelf.save(
+      'announced',
+      notices.map(({id}) => id),
+    );
   }
 }

@@ -4,11 +4,14 @@ import {createSignal} from '../signal.js';
 
 const SIGNED_OUT = {
   user: null,
+  signedInAt: null,
   seniorIds: [],
   chosenId: null,
   unsent: null,
   reminds: {},
   readNotices: {},
+  newsVersion: 0,
+  bookingNotices: [],
   leftCircleOf: null,
   practiceBox: false,
 };
@@ -21,8 +24,13 @@ export class Account {
   state = createSignal(SIGNED_OUT);
   #token = null;
 
-  constructor({storage, secrets, api}) {
-    Object.assign(this, {secrets, api, shelf: createShelf(storage, 'account')});
+  constructor({storage, secrets, api, now}) {
+    Object.assign(this, {
+      secrets,
+      api,
+      now,
+      shelf: createShelf(storage, 'account'),
+    });
   }
 
   get user() {
@@ -56,7 +64,10 @@ export class Account {
     const {token, user} = await this.api.verify(details);
     await this.secrets.save('token', token);
     this.#token = token;
-    await this.save({user: this.user ?? user, practiceBox});
+    // Signing in again after an expiry keeps what this phone had.
+    await this.save(
+      this.user ? {} : {user, signedInAt: this.now(), practiceBox},
+    );
   }
 
   choosePreferences(changes) {
@@ -74,10 +85,23 @@ export class Account {
     if (this.state.get().unsent === unsent) await this.save({unsent: null});
   }
 
+  /** Fetches the notices about bookings, if there may be new ones. */
+  async followNews(newsVersion, since) {
+    const {user, newsVersion: known} = this.state.get();
+    if (newsVersion === known) return;
+    const {items} = await this.call('bookingNotices');
+    if (this.user?.id !== user.id) return;
+    await this.save({
+      newsVersion,
+      bookingNotices: items.filter(({at}) => at >= since),
+    });
+  }
+
   async signOut() {
     const token = this.#token ?? (await this.secrets.read('token'));
     if (token) await this.secrets.save('tokenToRevoke', token);
     await this.save(SIGNED_OUT);
+    await this.shelf.remove(['announced']);
     this.#token = null;
     await this.secrets.remove('token');
   }

@@ -15,6 +15,13 @@ export function keepInSync(phone) {
   const {account} = phone;
   let round = new AbortController();
 
+  // When a write fails, the request that waits for news is most likely dead too.
+  let wasOnline = true;
+  phone.state.subscribe(({link}) => {
+    if (wasOnline && link !== 'online') round.abort();
+    wasOnline = link === 'online';
+  });
+
   async function start() {
     for (let failures = 0; ;) {
       round = new AbortController();

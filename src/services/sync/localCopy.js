@@ -1,9 +1,8 @@
 import {Mutex} from 'async-mutex';
 import {
   EMPTY_HOUSEHOLD,
-  PHONE_HISTORY,
   withChanges,
-  withoutHistoryBefore,
+  withoutOldHistory,
 } from '../../../domain/household.js';
 import {Refusal} from '../../../domain/refusal.js';
 import {
@@ -127,10 +126,7 @@ export class LocalCopy {
     );
     const copy = {
       version,
-      household: withoutHistoryBefore(
-        withChanges(base, changes),
-        this.now() - PHONE_HISTORY,
-      ),
+      household: withoutOldHistory(withChanges(base, changes), this.now()),
       place: batch.at(-1)?.place ?? before.place,
       refusals: [...before.refusals, ...refused].slice(-MOST_REFUSALS),
     };

@@ -1,0 +1,93 @@
+import {sql} from 'kysely';
+import {statusAfterChange} from '../../domain/care/caretakers.js';
+import {centreOf} from '../../domain/care/distance.js';
+import {Refusal} from '../../domain/refusal.js';
+
+export const caretakerRows = db =>
+  db
+    .selectFrom('caretakers')
+    .innerJoin('users', 'users.id', 'caretakers.userId')
+    .selectAll('caretakers')
+    .select('displayName');
+
+export const findCaretaker = (db, userId) =>
+  caretakerRows(db).where('userId', '=', userId).executeTakeFirst();
+
+/** Changes to a caretaker's bookings and status take turns on this lock. */
+export const lockCaretaker = (trx, userId) =>
+  caretakerRows(trx)
+    .where('userId', '=', userId)
+    .forUpdate('caretakers')
+    .executeTakeFirst();
+
+/** What a family sees. It leaves out where the caretaker lives. */
+export function publicCaretaker({
+  userId,
+  displayName,
+  status,
+  profile,
+  photo,
+  ratingSum,
+  ratingCount,
+}) {
+  const {area, ...shown} = profile;
+  const ratingAvg = ratingCount
+    ? Math.round((ratingSum / ratingCount) * 10) / 10
+    : null;
+  return {userId, displayName, status, ...shown, photo, ratingAvg, ratingCount};
+}
+
+export const ownCaretaker = row => ({
+  ...publicCaretaker(row),
+  area: row.profile.area,
+  geohash: row.geohash,
+  ...centreOf(row.geohash),
+});
+
+const update = (trx, {userId, status}, changes, {needsReview, now}) =>
+  trx
+    .updateTable('caretakers')
+    .set({
+      ...changes,
+      ...(needsReview && {
+        status: statusAfterChange(status),
+        revision: sql`revision + 1`,
+        changedAt: now,
+      }),
+    })
+    .where('userId', '=', userId)
+    .execute();
+
+export const saveCaretaker = ({db, now}, userId, profile) =>
+  db.transaction().execute(async trx => {
+    const fields = {profile, geohash: profile.area.geohash};
+    await trx
+      .insertInto('caretakers')
+      .values({
+        userId,
+        ...fields,
+        status: 'pending',
+        revision: 0,
+        changedAt: now(),
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+    const before = await lockCaretaker(trx, userId);
+    const needsReview =
+      before.profile.qualifications !== profile.qualifications;
+    await update(trx, before, fields, {needsReview, now: now()});
+    return findCaretaker(trx, userId);
+  });
+
+export const savePhoto = ({db, now}, userId, photo) =>
+  db.transaction().execute(async trx => {
+    const before = await lockCaretaker(trx, userId);
+    if (!before) throw new Refusal('notFound');
+    await update(
+      trx,
+      before,
+      {photo},
+      {needsReview: before.photo !== photo, now: now()},
+    );
+    return findCaretaker(trx, userId);
+  });

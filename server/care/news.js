@@ -1,0 +1,28 @@
+import {sql} from 'kysely';
+import {bookingNoticeText} from '../../domain/wording/notices.js';
+import {queueMessages} from '../delivery/outbox.js';
+
+/** Wakes these users' open apps, which then fetch what they show. */
+export const bumpNews = (trx, userIds) =>
+  sql`
+    update users set news_version = news_version + 1
+    where id in (select id from users where id = any(${userIds}) order by id for no key update)
+  `.execute(trx);
+
+export async function tellOfBooking(trx, booking, {concerned, told}, at) {
+  await bumpNews(trx, concerned);
+  if (told.length === 0) return;
+  const {id: bookingId, state} = booking;
+  const text = bookingNoticeText(booking);
+  const id = `booking-${bookingId}-${state}`;
+  const data = {id, kind: 'booking', at, bookingId, state, ...text};
+  await trx
+    .insertInto('userNotices')
+    .values(told.map(userId => ({userId, id, at, data})))
+    .execute();
+  await queueMessages(
+    trx,
+    told.map(recipient => ({recipient, ...text})),
+    at,
+  );
+}

@@ -1,0 +1,64 @@
+import {sql} from 'kysely';
+import {flagOf} from '../../domain/health/readings.js';
+import {instant} from '../../domain/input/fields.js';
+import {readingWith} from '../../domain/input/health.js';
+import {accept} from '../../domain/refusal.js';
+import {
+  householdOfCall,
+  idOfCall,
+  newestRows,
+  pageOf,
+  writeForCall,
+} from '../http/calls.js';
+
+const PAGE = 100;
+
+const newReading = readingWith(instant.optional());
+
+const readingResource = (seniorId, reading) => ({
+  ...reading,
+  seniorId,
+  flag: flagOf(reading),
+});
+
+export const readingRoutes = [
+  {
+    method: 'get',
+    path: '/seniors/:id/readings',
+    async answer(call, services) {
+      const {profile} = await householdOfCall(call, services);
+      const readings = services.db
+        .selectFrom('records')
+        .select('data')
+        .where('seniorId', '=', profile.id)
+        .where('kind', '=', sql.lit('readings'))
+        .where('at', 'is not', null);
+      const rows = await newestRows(readings, call, PAGE);
+      return pageOf(
+        rows.map(({data}) => readingResource(profile.id, data)),
+        PAGE,
+        ({at}) => at,
+      );
+    },
+  },
+  {
+    method: 'post',
+    path: '/seniors/:id/readings',
+    status: 201,
+    async answer(call, services) {
+      const entryId = idOfCall(call, services);
+      const reading = {at: services.now(), ...accept(newReading, call.body)};
+      const write = {type: 'saveReading', entryId, reading};
+      const {profile, readings} = await writeForCall(
+        call,
+        services,
+        call.params.id,
+        write,
+      );
+      return readingResource(
+        profile.id,
+        readings[entryId] ?? {...reading, id: entryId},
+      );
+    },
+  },
+];

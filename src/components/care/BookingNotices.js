@@ -1,0 +1,14 @@
+import {useAccount} from '../../hooks/useAccount';
+import UnreadNotices from '../today/UnreadNotices';
+
+export default function BookingNotices() {
+  // A caretaker's home lists the requests themselves.
+  const notices = useAccount().bookingNotices.filter(
+    ({state}) => state !== 'requested',
+  );
+  const lookOf = notice => ({
+    ...notice,
+    tone: notice.state === 'accepted' ? 'good' : 'warn',
+  });
+  return <UnreadNotices source="bookings" notices={notices} lookOf={lookOf} />;
+}

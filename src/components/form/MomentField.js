@@ -1,0 +1,57 @@
+import {useFormState, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {timeOfDay} from '../../../domain/input/fields';
+import {wallTimeText} from '../../../domain/wording/clock';
+import DateField from './DateField';
+import Field from './Field';
+import {ErrorText} from './Labelled';
+
+const PARTS_OF_DAY = [
+  ['05', 'night'],
+  ['12', 'morning'],
+  ['18', 'afternoon'],
+  ['24', 'evening'],
+];
+
+/** A time is read back with its part of the day, so that "8" cannot mislead. */
+export function TimeField({form, name, label}) {
+  const {t} = useTranslation();
+  const {data: time} = timeOfDay.safeParse(
+    useWatch({control: form.control, name}),
+  );
+  const [, part] = PARTS_OF_DAY.find(([end]) => time < end) ?? [];
+  const hint = time
+    ? t(`editor.${part}`, {time: wallTimeText(time)})
+    : t('editor.timeHint');
+  return (
+    <Field
+      form={form}
+      name={name}
+      label={label}
+      hint={hint}
+      autoCapitalize="none"
+    />
+  );
+}
+
+export default function MomentField({form, name, dateLabel, timeLabel}) {
+  const {t} = useTranslation();
+  const {errors} = useFormState({control: form.control, name});
+  return (
+    <View className="gap-3">
+      <DateField
+        form={form}
+        name={`${name}.date`}
+        label={dateLabel ?? t('log.date')}
+        hint={t('log.dateHint')}
+      />
+      <TimeField
+        form={form}
+        name={`${name}.time`}
+        label={timeLabel ?? t('editor.time')}
+      />
+      <ErrorText error={errors[name]} />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {momentText, timeText} from '../../../domain/wording/clock';
+import {useSenior} from '../../context/SeniorProvider';
+import {capitalised} from '../../utils/doseText';
+import Badge from '../ui/Badge';
+import Row from '../ui/Row';
+
+export default function AppointmentRow({appointment, isOfDay}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {zone, now, manages} = useSenior();
+  const {at, title, place, kind} = appointment;
+  const when = isOfDay
+    ? timeText(at, zone)
+    : capitalised(momentText(at, zone, now));
+  return (
+    <Row
+      title={`${when} · ${title}`}
+      detail={place}
+      onPress={
+        manages
+          ? () => navigate('AppointmentEditor', {entry: appointment})
+          : undefined
+      }>
+      <Badge
+        tone="info"
+        icon={kind === 'doctor' ? 'doctor' : 'stethoscope'}
+        label={t(`appointment.kind.${kind}`)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {useSenior} from '../../context/SeniorProvider';
+import LeaveGuard from '../form/LeaveGuard';
+import Submit from '../form/Submit';
+import Card from '../ui/Card';
+import ConfirmButton from '../ui/Confirm';
+import Screen from '../ui/Screen';
+
+/** The frame around a useLogEditor form. */
+export default function EditorScreen({
+  what,
+  editor: {entry, form, isSaved, remove},
+  children,
+}) {
+  const {t} = useTranslation();
+  const {profile} = useSenior().household;
+  return (
+    <Screen
+      title={t(`log.${remove ? 'edit' : 'add'}${what}`)}
+      subtitle={t('circle.showing', profile)}>
+      <Card>{children}</Card>
+      <Submit entry={entry} isLong label={t('common.save')} />
+      {remove && (
+        <ConfirmButton
+          icon="delete"
+          label={t('log.remove.label')}
+          title={t('log.remove.title')}
+          text={t('log.remove.text')}
+          action={t('log.remove.action')}
+          onConfirm={remove}
+        />
+      )}
+      <LeaveGuard form={form} isSaved={isSaved} />
+    </Screen>
+  );
+}

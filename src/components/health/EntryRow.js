@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {momentText} from '../../../domain/wording/clock';
+import {useSenior} from '../../context/SeniorProvider';
+import {useAccount} from '../../hooks/useAccount';
+import {capitalised} from '../../utils/doseText';
+import {flagBadge, valueText} from '../../utils/readingText';
+import Badge from '../ui/Badge';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+/** A line of the log, with its author. One's own leads to its editor. */
+export default function EntryRow({entry, editor, children, ...row}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {user} = useAccount();
+  const {zone, now} = useSenior();
+  const when = capitalised(momentText(entry.at, zone, now));
+  return (
+    <Row
+      detail={t('log.by', {when, name: entry.authorName})}
+      onPress={
+        entry.authorId === user?.id
+          ? () => navigate(editor, {entry})
+          : undefined
+      }
+      {...row}>
+      {children}
+      {entry.note !== '' && <Text>{entry.note}</Text>}
+    </Row>
+  );
+}
+
+export function ReadingRow({reading}) {
+  const {t} = useTranslation();
+  const flag = flagBadge(reading);
+  return (
+    <EntryRow
+      entry={reading}
+      editor="ReadingEditor"
+      title={`${t(`reading.${reading.type}`)} ${valueText(reading)}`}>
+      {flag && <Badge {...flag} />}
+    </EntryRow>
+  );
+}

@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {newestFirst} from '../../../domain/health/log';
+import {useSenior} from '../../context/SeniorProvider';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Text from '../ui/Text';
+import EntryRow from './EntryRow';
+
+export default function MilestonesPane() {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const milestones = newestFirst(useSenior().household.milestones);
+  return (
+    <>
+      <Button
+        icon="plus"
+        label={t('log.addMilestone')}
+        onPress={() => navigate('MilestoneEditor')}
+      />
+      <Card testID="milestones">
+        {milestones.length === 0 && <Text>{t('log.noMilestones')}</Text>}
+        {milestones.map(entry => (
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            editor="MilestoneEditor"
+            icon="flag"
+            tone="good"
+            title={entry.title}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}

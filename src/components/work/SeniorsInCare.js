@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSenior} from '../../context/SeniorProvider';
+import AboutCard from '../circle/AboutCard';
+import SeniorSwitcher from '../circle/SeniorSwitcher';
+import Button, {ButtonRow} from '../ui/Button';
+
+export default function SeniorsInCare() {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {profile} = useSenior().household;
+  return (
+    profile && (
+      <>
+        <SeniorSwitcher />
+        <AboutCard />
+        <ButtonRow>
+          <Button
+            grow
+            icon="pencil"
+            label={t('work.log')}
+            onPress={() => navigate('SeniorLog')}
+          />
+          <Button
+            grow
+            tone="info"
+            icon="pill"
+            label={t('work.day', profile)}
+            onPress={() => navigate('SeniorDay')}
+          />
+        </ButtonRow>
+      </>
+    )
+  );
+}

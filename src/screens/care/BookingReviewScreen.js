@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {estimateCost} from '../../../domain/care/bookings';
+import {bookingRequest} from '../../../domain/input/care';
+import BookingFacts from '../../components/care/BookingFacts';
+import Submit from '../../components/form/Submit';
+import Card from '../../components/ui/Card';
+import Screen from '../../components/ui/Screen';
+import Text from '../../components/ui/Text';
+import {useRuntime} from '../../context/RuntimeProvider';
+import {useSenior} from '../../context/SeniorProvider';
+import {useEntry} from '../../hooks/useEntry';
+import {useServerChange} from '../../hooks/useServer';
+
+export default function BookingReviewScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {id: seniorId, zone: timezone} = useSenior();
+  const change = useServerChange();
+  const [key] = useState(useRuntime().newId);
+  const {caretaker, search} = route.params;
+  const {userId: caretakerId, hourlyRate, currency} = caretaker;
+  const request = {
+    ...search,
+    caretakerId,
+    estCost: estimateCost(hourlyRate, search),
+  };
+  const entry = useEntry(bookingRequest, request, async values => {
+    // This form has no fields, so every refusal belongs by the button.
+    const {id} = await change('requestBooking', seniorId, values, key).catch(
+      error => {
+        throw Object.assign(error, {field: undefined});
+      },
+    );
+    navigation.popToTop();
+    navigation.navigate('Booking', {id});
+  });
+  return (
+    <Screen
+      title={t('booking.review')}
+      subtitle={t('booking.with', {name: caretaker.displayName})}>
+      <Card>
+        {timezone && (
+          <BookingFacts
+            booking={{...request, hourlyRate, currency, timezone}}
+          />
+        )}
+      </Card>
+      <Text>{t('booking.whatFollows', caretaker)}</Text>
+      <Submit entry={entry} label={t('booking.send')} />
+    </Screen>
+  );
+}

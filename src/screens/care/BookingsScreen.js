@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {BOOKING_STATES} from '../../../domain/care/bookings';
+import BookingGroups from '../../components/care/BookingGroups';
+import Fetched from '../../components/ui/Fetched';
+import Screen from '../../components/ui/Screen';
+import Text from '../../components/ui/Text';
+import {useBookings} from '../../hooks/useBookings';
+
+export default function BookingsScreen() {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('tab.Bookings')}>
+      <Fetched query={useBookings()} offline={t('booking.offline')}>
+        {bookings =>
+          bookings.length > 0 ? (
+            <BookingGroups bookings={bookings} states={BOOKING_STATES} />
+          ) : (
+            <Text>{t('booking.none')}</Text>
+          )
+        }
+      </Fetched>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import CaretakerCard from '../../components/care/CaretakerCard';
+import Button from '../../components/ui/Button';
+import Card from '../../components/ui/Card';
+import Row from '../../components/ui/Row';
+import Screen from '../../components/ui/Screen';
+import {availabilityText} from '../../utils/careText';
+
+export default function CaretakerScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {caretaker} = route.params;
+  return (
+    <Screen title={t('caretaker.title')}>
+      <CaretakerCard caretaker={caretaker} />
+      <Card>
+        <Row icon="account" title={t('caretaker.bio')} detail={caretaker.bio} />
+        <Row
+          icon="school"
+          title={t('caretaker.qualifications')}
+          detail={caretaker.qualifications}
+        />
+        <Row
+          icon="translate"
+          title={t('caretaker.languages')}
+          detail={caretaker.languages}
+        />
+        <Row
+          icon="calendar"
+          title={t('caretaker.availability')}
+          detail={availabilityText(caretaker)}
+        />
+      </Card>
+      <Button
+        label={t('booking.request')}
+        onPress={() => navigation.navigate('BookingReview', route.params)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {milestoneWith} from '../../../domain/input/health';
+import Field from '../../components/form/Field';
+import MomentField from '../../components/form/MomentField';
+import EditorScreen from '../../components/health/EditorScreen';
+import {useLogEditor} from '../../hooks/useLogEditor';
+
+export default function MilestoneEditorScreen({route}) {
+  const {t} = useTranslation();
+  const stored = route.params?.entry;
+  const editor = useLogEditor({
+    stored,
+    schemaWith: milestoneWith,
+    blank: {title: stored?.title ?? '', note: stored?.note},
+    saves: ['saveMilestone', 'milestone'],
+    removes: {type: 'deleteEntry', kind: 'milestones'},
+  });
+  const {form} = editor;
+  return (
+    <EditorScreen what="Milestone" editor={editor}>
+      <Field
+        form={form}
+        name="title"
+        label={t('log.milestone')}
+        hint={t('log.milestoneHint')}
+      />
+      <MomentField form={form} name="at" />
+      <Field form={form} name="note" label={t('log.note')} multiline />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {newestFirst} from '../../../domain/health/log';
+import {
+  READING_TYPES,
+  unitsOf,
+  valuesIn,
+} from '../../../domain/health/readings';
+import {readingWith} from '../../../domain/input/health';
+import Choices, {ChoiceField} from '../../components/form/Choices';
+import Field from '../../components/form/Field';
+import MomentField from '../../components/form/MomentField';
+import EditorScreen from '../../components/health/EditorScreen';
+import {useSenior} from '../../context/SeniorProvider';
+import {useLogEditor} from '../../hooks/useLogEditor';
+
+export default function ReadingEditorScreen({route: {params}}) {
+  const {t} = useTranslation();
+  const {readings} = useSenior().household;
+  const {entry: stored, type: firstType = stored.type} = params;
+  const lastUnitOf = type =>
+    newestFirst(readings).find(one => one.type === type)?.shownUnit ??
+    unitsOf(type)[0];
+  const [value1 = '', value2 = ''] = stored ? valuesIn(stored) : [];
+  const editor = useLogEditor({
+    stored,
+    schemaWith: readingWith,
+    blank: {
+      type: firstType,
+      unit: stored?.shownUnit ?? lastUnitOf(firstType),
+      value1,
+      value2,
+      note: stored?.note,
+    },
+    saves: ['saveReading', 'reading'],
+    removes: {type: 'deleteEntry', kind: 'readings'},
+  });
+  const {form} = editor;
+  const [type, unit] = useWatch({
+    control: form.control,
+    name: ['type', 'unit'],
+  });
+
+  function chooseType(chosen) {
+    form.clearErrors();
+    Object.entries({
+      type: chosen,
+      unit: lastUnitOf(chosen),
+      value2: '',
+    }).forEach(([name, value]) => form.setValue(name, value));
+  }
+
+  return (
+    <EditorScreen what="Reading" editor={editor}>
+      <Choices
+        label={t('log.type')}
+        value={type}
+        onChange={chooseType}
+        options={Object.keys(READING_TYPES).map(value => ({
+          value,
+          label: t(`reading.${value}`),
+        }))}
+      />
+      {unitsOf(type).length > 1 && (
+        <ChoiceField
+          form={form}
+          name="unit"
+          label={t('log.unit')}
+          options={unitsOf(type).map(value => ({value, label: value}))}
+        />
+      )}
+      {READING_TYPES[type].values.map(({name = type}, index) => (
+        <Field
+          key={index}
+          form={form}
+          name={`value${index + 1}`}
+          label={`${t(`reading.${name}`)} (${unit})`}
+          inputMode="decimal"
+        />
+      ))}
+      <MomentField form={form} name="at" />
+      <Field form={form} name="note" label={t('log.note')} multiline />
+    </EditorScreen>
+  );
+}

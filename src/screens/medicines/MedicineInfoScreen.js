@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {doseLabel} from '../../../domain/reminders';
+import Callout from '../../components/ui/Callout';
+import Card from '../../components/ui/Card';
+import Screen from '../../components/ui/Screen';
+import Text from '../../components/ui/Text';
+import {useSenior} from '../../context/SeniorProvider';
+import {useServerData} from '../../hooks/useServer';
+
+export default function MedicineInfoScreen({route}) {
+  const {t} = useTranslation();
+  const medicine = useSenior().household.medicines[route.params.id];
+  const name = medicine ? doseLabel(medicine) : '';
+  const {data, isLoading} = useServerData([
+    'medicineInfo',
+    {name, rxcui: medicine?.rxcui ?? undefined},
+  ]);
+  return (
+    <Screen title={name} subtitle={t('info.subtitle')}>
+      {isLoading ? (
+        <Text>{t('common.loading')}</Text>
+      ) : (
+        <Card title={data?.name ?? t('info.unavailable')}>
+          <Text>{data?.summary ?? t('info.ask')}</Text>
+        </Card>
+      )}
+      {data && (
+        <Callout tone="info" icon="information" text={t('info.general')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import SeniorScreen from '../../components/circle/SeniorScreen';
+import DayCard from '../../components/today/DayCard';
+import NextDoseCard from '../../components/today/NextDoseCard';
+import SyncCards from '../../components/today/SyncCards';
+import ZoneCard from '../../components/today/ZoneCard';
+
+export default function SeniorDayScreen() {
+  const {t} = useTranslation();
+  return (
+    <SeniorScreen title={t('tab.Today')}>
+      <NextDoseCard />
+      <SyncCards />
+      <ZoneCard />
+      <DayCard daysAhead={0} />
+      <DayCard daysAhead={1} />
+    </SeniorScreen>
+  );
+}

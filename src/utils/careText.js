@@ -1,0 +1,47 @@
+import {EVERY_DAY} from '../../domain/input/medicine';
+import {
+  momentText,
+  wallTimeText,
+  weekdayText,
+} from '../../domain/wording/clock';
+import {say} from '../../domain/wording/say';
+import {capitalised} from './doseText';
+import {moneyText, numberText} from './numberText';
+
+// A cell is about 5 km wide, so no smaller distance is known.
+const CELL_KM = 5;
+
+export const servicesText = ({services}) =>
+  services.map(one => say(`service.${one}`)).join(', ');
+
+export const rateText = ({hourlyRate, currency}) =>
+  say('caretaker.rate', {rate: moneyText(hourlyRate, currency)});
+
+export const distanceText = ({distanceKm: km}) =>
+  say(km < CELL_KM ? 'caretaker.near' : 'caretaker.distance', {
+    km: Math.max(km, CELL_KM),
+  });
+
+export const ratingText = ({ratingAvg, ratingCount: count}) =>
+  say('caretaker.rating', {
+    count,
+    stars: count > 0 && numberText(ratingAvg, 1),
+  });
+
+export const spanText = ({start, end}, zone) =>
+  capitalised(
+    say('booking.span', {
+      start: momentText(start, zone),
+      end: momentText(end, zone),
+    }),
+  );
+
+export const availabilityText = ({availability: {days, from, to}}) =>
+  say(from === to ? 'caretaker.allDay' : 'caretaker.hours', {
+    days:
+      days.length === EVERY_DAY.length
+        ? say('editor.everyDay')
+        : days.map(weekdayText).join(', '),
+    from: wallTimeText(from),
+    to: wallTimeText(to),
+  });

@@ -1,0 +1,132 @@
+import {readFile} from 'node:fs/promises';
+import {test} from 'node:test';
+import {expect} from 'expect';
+import {DAY} from '../../domain/time.js';
+import {stageForTests} from '../support/browser.js';
+import {addFamily, addMedicine, listOf} from '../support/client.js';
+import {eventually} from '../support/eventually.js';
+
+const stage = stageForTests();
+
+const addReading = (person, daysAgo, reading) =>
+  person.post(`${person.home}/readings`, {
+    at: new Date(stage.server.clock.now() - daysAgo * DAY),
+    ...reading,
+  });
+
+test('acceptance 8: a pulse of 250 is rejected with its range', async () => {
+  const account = await stage.senior();
+  const rose = await stage.arrive(account);
+  await rose.tap('Health');
+  await rose.tap('Add reading');
+  await rose.tap('Pulse');
+  await rose.type('Pulse (bpm)', '250');
+  await rose.tap('Save');
+  await rose.sees('Pulse must be from 30 to 220 bpm.');
+  expect(await listOf(account, 'readings')).toEqual([]);
+});
+
+test('a reading is typed offline in °F with a comma, flagged, edited and deleted', async () => {
+  const account = await stage.senior();
+  const rose = await stage.arrive(account);
+  await rose.sees('Nothing scheduled');
+  await rose.context.setOffline(true);
+  await rose.tap('Health');
+  await rose.tap('Add reading');
+  await rose.tap('Temperature');
+  await rose.tap('°F');
+  await rose.type('Temperature (°F)', '101,3');
+  await rose.tap('Save');
+  await rose.sees('High', 'readings');
+  await rose.tap('Today');
+  await rose.sees('Temperature 101.3 °F', 'latest-reading');
+  await rose.context.setOffline(false);
+  await eventually(async () =>
+    expect(await listOf(account, 'readings')).toMatchObject([
+      {value1: 38.5, unit: '°C', authorName: 'Rose'},
+    ]),
+  );
+
+  await rose.tap(/Temperature 101/);
+  await rose.type('Temperature (°F)', '98.6');
+  await rose.tap('Save');
+  await rose.tap(/Temperature 98.6/);
+  await rose.tap('Delete');
+  await rose.tap('Yes, delete it');
+  await eventually(async () =>
+    expect(await listOf(account, 'readings')).toEqual([]),
+  );
+});
+
+test('the chart loads only when shown, and another’s entries cannot be opened', async () => {
+  const account = await stage.senior();
+  const tom = await addFamily(stage.server, account);
+  for (const days of [1, 5, 9, 200])
+    await addReading(tom, days, {
+      type: 'bp',
+      value1: 120 + (days % 50),
+      value2: 80,
+    });
+  const rose = await stage.arrive(account);
+  await rose.sees('by Tom', 'latest-reading');
+  const isChartFetched = rose.page.waitForResponse(/canvaskit.*wasm/);
+  await rose.tap('Health');
+  await isChartFetched;
+  await rose.part('trend').locator('canvas').waitFor();
+  await rose.sees(
+    'Lowest 121/80 mmHg, highest 129/80 mmHg, latest 121/80 mmHg',
+    'trend',
+  );
+  expect(await rose.control(/Blood pressure 1/).count()).toBe(0);
+  await rose.tap('Show earlier readings');
+  await rose.sees('Blood pressure 120/80', 'readings');
+});
+
+test('an appointment shows on Today, reminds at its offset and saves as a calendar file', async () => {
+  const rose = await stage.arrive(await stage.senior());
+  await rose.tap('Appointments');
+  await rose.tap('Add appointment');
+  for (const [label, text] of Object.entries({
+    Title: 'Dr Weber; eyes',
+    Date: '1 Feb 2027',
+    Time: '2 pm',
+    Place: 'Clinic',
+  })) {
+    await rose.type(label, text);
+  }
+  await rose.tap('3 hours before');
+  await rose.tap('Save');
+  const [download] = await Promise.all([
+    rose.page.waitForEvent('download'),
+    rose.tap('Add to calendar'),
+  ]);
+  const file = await readFile(await download.path(), 'utf8');
+  expect(file.split('\r\n')).toEqual(
+    expect.arrayContaining([
+      'SUMMARY:Dr Weber\\; eyes',
+      'DTSTART:20270201T130000Z',
+    ]),
+  );
+  await rose.tap('Back');
+  await rose.sees('14:00 · Dr Weber', 'today');
+  await rose.sees('Today at 14:00', 'next-appointment');
+  await stage.jumpTo('11:00:01');
+  await rose.sees('Appointment today at 14:00');
+});
+
+test('Medicine Info has a summary, or says that it is unavailable', async () => {
+  const account = await stage.senior();
+  for (const name of ['LIPITOR', 'Lipitr', 'Metformin'])
+    await addMedicine(account, {name, strength: '20 mg'});
+  const rose = await stage.arrive(account);
+  await rose.tap('Medicines');
+  await rose.tap('Info on LIPITOR');
+  await rose.sees('Lowers cholesterol');
+  await rose.sees('has not been clinically reviewed');
+  for (const name of ['Lipitr', 'Metformin']) {
+    await rose.tap('Back');
+    await rose.context.setOffline(name === 'Metformin');
+    await rose.tap(`Info on ${name}`);
+    await rose.sees('Information unavailable');
+  }
+});

@@ -1,0 +1,140 @@
+import {describe, test} from 'node:test';
+import {expect} from 'expect';
+import {DAY, HOUR} from '../../domain/time.js';
+import {stageForTests} from '../support/browser.js';
+import {
+  addCaretaker,
+  book,
+  bookAndAccept,
+  openConsole,
+  seniorAt,
+} from '../support/care.js';
+import {addFamily, addMedicine, sendWrites, signUp} from '../support/client.js';
+import {axeFaults, layoutFaults} from '../support/layout.js';
+import {TOURS} from '../support/tours.js';
+
+const stage = stageForTests();
+
+const WIDTHS = [320, 390];
+const LOOKS = [1, 1.6].flatMap(textScale => [
+  {textScale, highContrast: false, colorScheme: 'light'},
+  {textScale, highContrast: false, colorScheme: 'dark'},
+  {
+    textScale,
+    highContrast: true,
+    colorScheme: textScale === 1 ? 'light' : 'dark',
+  },
+]);
+
+let staff;
+
+/** A household with something on every screen. */
+async function furnish() {
+  const {server} = stage;
+  staff ??= await openConsole(server);
+  const senior = await seniorAt(server);
+  await addMedicine(senior, {
+    name: 'Hydrochlorothiazide',
+    strength: '12.5 mg',
+    compartment: 3,
+    stock: 6,
+    refillAt: 7,
+    times: ['8', '20'],
+  });
+  await addMedicine(senior, {name: 'Metformin', times: ['7:01']});
+  const family = await addFamily(server, senior);
+  await family.post('/seniors', {name: 'Albert', timezone: 'America/Chicago'});
+  const at = server.clock.now();
+  const reading = (days, value1) => ({
+    type: 'saveReading',
+    entryId: `r${days}`,
+    reading: {type: 'bp', value1, value2: value1 - 55, at: at - days * DAY},
+  });
+  await sendWrites(
+    senior,
+    at,
+    ...[151, 138, 142, 131].map((value, days) => reading(days, value)),
+    {
+      type: 'saveMilestone',
+      entryId: 'm',
+      milestone: {title: 'Walked to the gate', note: 'With a stick', at},
+    },
+    {
+      type: 'saveAppointment',
+      entryId: 'a',
+      appointment: {
+        title: 'Dr Weber',
+        kind: 'doctor',
+        place: 'Eye clinic',
+        remindMin: 15,
+        at: at + 7 * HOUR,
+      },
+    },
+  );
+  const caretaker = await addCaretaker(server, staff);
+  await bookAndAccept(server, senior, caretaker, 50, 54);
+  await book(server, senior, caretaker, 74, 78);
+  return {
+    senior,
+    family,
+    caretaker,
+    newCaretaker: await signUp(server, 'caretaker'),
+  };
+}
+
+function inspector(
+  person,
+  name,
+  {highContrast, colorScheme, textScale},
+  faults,
+) {
+  return async screen => {
+    const {page} = person;
+    await page.evaluate(() => document.fonts.ready);
+    for (const width of WIDTHS) {
+      // Tall, so that all of a screen is measured and pictured at once.
+      await page.setViewportSize({width, height: 3400 * textScale});
+      await page.waitForTimeout(width === WIDTHS[0] ? 250 : 80);
+      const found = [
+        ...(await layoutFaults(page)),
+        ...(width === WIDTHS[0] ? await axeFaults(page, {highContrast}) : []),
+      ];
+      faults.push(...found.map(fault => `${screen} at ${width}: ${fault}`));
+      const look = `${width}-${textScale}-${colorScheme}${highContrast ? '-contrast' : ''}`;
+      if (process.env.SCREENSHOTS)
+        await page.screenshot({
+          path: `test-output/screens/${look}/${name}-${screen}.png`,
+        });
+    }
+  };
+}
+
+for (const look of LOOKS) {
+  const {textScale, highContrast, colorScheme} = look;
+  describe(`every screen at ${textScale} times the text, ${colorScheme}${highContrast ? ', in high contrast' : ''}`, () => {
+    test('has large controls, whole text and enough contrast, for each role', async () => {
+      const accounts = await furnish();
+      await stage.jumpTo('08:05');
+      const faults = [];
+      for (const [name, tour] of Object.entries(TOURS)) {
+        const account = accounts[name];
+        await account?.patch('/me', {textScale, highContrast});
+        const options = {colorScheme, viewport: {width: 390, height: 844}};
+        const person = await (account
+          ? stage.arrive(account, options)
+          : stage.visitor(options));
+        // Nobody has chosen a contrast before they have signed in.
+        await tour(
+          person,
+          inspector(
+            person,
+            name,
+            {...look, highContrast: highContrast && account},
+            faults,
+          ),
+        );
+      }
+      expect(faults).toEqual([]);
+    });
+  });
+}

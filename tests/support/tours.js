@@ -1,0 +1,77 @@
+import {randomUUID} from 'node:crypto';
+
+/**
+ * Walks steps: a name to tap, [label, text] to type, {sees} to wait for, or
+ * {look} to inspect the screen under that name.
+ */
+const tour = steps => async (person, inspect) => {
+  for (const step of steps) {
+    if (typeof step === 'function') await step(person);
+    else if (Array.isArray(step)) await person.type(...step);
+    else if (step.sees || step.look) {
+      if (step.sees) await person.sees(step.sees);
+      if (step.look) await inspect(step.look);
+    } else await person.tap(step);
+  }
+};
+
+async function typeBoxCode(person) {
+  await person.type('Box code', await person.part('practice-code').innerText());
+}
+
+async function askForCode(person) {
+  person.contact = `${randomUUID()}@example.com`;
+  await person.type('E-mail or phone number', person.contact);
+}
+
+const typeCode = person =>
+  person.type('6-digit code', person.server.codeFor(person.contact));
+
+// prettier-ignore
+export const TOURS = {
+  visitor: tour([
+    'Send me a code', {sees: 'Please fill this in', look: 'welcome'},
+    askForCode, 'Send me a code', {sees: 'Enter your code', look: 'code'},
+    typeCode, 'I help a family member', {look: 'role'},
+    ['Your name', 'Sue'], 'Start', {sees: 'Who are you helping?', look: 'nobody'},
+    'Join with a code', {look: 'join'},
+  ]),
+  senior: tour([
+    'Pill box', {sees: 'Strong signal', look: 'scan'},
+    /Practice box PB/, {look: 'boxCode'}, typeBoxCode,
+    'Lock compartment 3', {sees: 'Open for its dose', look: 'box'},
+    'Show the practice box', {look: 'practice'}, 'Back',
+    'Refill Hydrochlorothiazide', {sees: 'unlocked and lit', look: 'refill'},
+    'Stop without counting', {sees: 'Did you take', look: 'refillQuestion'}, 'No',
+    'Forget this box', {look: 'forget'}, 'Cancel', 'Back',
+    {look: 'today'}, /^20:00 · Hydro/, {look: 'dose'}, 'Close',
+    'Medicines', {look: 'medicines'},
+    'Info on Metformin', {sees: 'Lowers blood sugar', look: 'info'}, 'Back',
+    'Add medicine', 'Some days', 'Save medicine', {sees: 'Something above', look: 'editor'},
+    'Back', 'Leave without saving', 'Back',
+    'Appointments', {look: 'appointments'}, 'Add appointment', {look: 'appointment'}, 'Back', 'Back',
+    'Health', {sees: 'Lowest', look: 'readings'}, 'Add reading', {look: 'reading'}, 'Back',
+    'Milestones', {look: 'milestones'}, /Walked to the gate/, {look: 'milestone'}, 'Back',
+    'Care', {look: 'care'},
+    /Berlin/, ['City or postcode', 'springfield'], 'Find', {sees: 'Illinois', look: 'area'}, 'Cancel',
+    'Recovery', 'Search', {sees: 'Verified', look: 'results'},
+    'View Carla', {look: 'caretaker'}, 'Request booking', {look: 'review'}, 'Back', 'Back', 'Back',
+    'Bookings', {sees: 'Upcoming', look: 'bookings'}, /Accepted/, {sees: 'Contact', look: 'booking'}, 'Back', 'Back',
+    'Care circle', {look: 'circle'}, 'Invite a family member', {sees: 'Tell them this code', look: 'invitation'}, 'Close', 'Back',
+    'Settings', {look: 'settings'}, /Rose’s profile/, {look: 'profile'},
+  ]),
+  family: tour([
+    'Albert', {sees: 'Chicago time', look: 'emptyToday'},
+    'Rose', {sees: 'may have missed', look: 'today'},
+    'Pill box', {look: 'box'},
+  ]),
+  caretaker: tour([
+    {sees: '1 new request', look: 'home'},
+    'Rose’s day', {look: 'day'}, 'Back',
+    'Write in the log', {sees: 'Lowest', look: 'log'}, 'Back',
+    'Bookings', {sees: 'Waiting for an answer', look: 'bookings'},
+    'Settings', 'Delete my account', {look: 'delete'}, 'Cancel',
+    'Home', 'Edit profile', 'Next', {sees: 'What you offer', look: 'offer'}, 'Next', {sees: 'Where and when', look: 'reach'},
+  ]),
+  newCaretaker: tour([{sees: 'Set up your profile', look: 'setup'}]),
+};
