@@ -19,7 +19,8 @@ export const remindsByDefault = (household, userId) =>
   SENIOR(household.members[userId] ?? {}) ||
   (canManage(household, userId) && !hasOwnAccount(household));
 
-export const doseLabel = ({name, strength}) => `${name} ${strength}`.trim();
+export const doseLabel = ({name, strength}) =>
+  `${name} ${strength.replace(/(\d) /g, '$1\u00a0')}`.trim();
 
 function doseLine(household, dose, questions) {
   const zone = household.profile.timezone;

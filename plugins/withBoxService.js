@@ -16,5 +16,7 @@ module.exports = config =>
         },
       },
     ];
+    // ble-plx asks for location a second time, and Google Play refuses duplicates.
+    delete mod.modResults.manifest['uses-permission-sdk-23'];
     return mod;
   });

@@ -1,16 +1,13 @@
 #!/usr/bin/env node
 import {SetupError, readSettings} from './settings.js';
-import {startServer} from './start.js';
+import {startServer, stopOnSignal} from './start.js';
 
 try {
   const settings = readSettings(process.env);
   const server = await startServer(settings, {print: console.log});
+  stopOnSignal(server);
   console.log(`Senior Medicine Reminder is ready at ${server.url}`);
   if (settings.codesInTerminal) console.log('Sign-in codes will appear here.');
-  let stopping;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= server.stop()));
-  }
 } catch (error) {
   if (!(error instanceof SetupError)) throw error;
   console.error(error.message);

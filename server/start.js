@@ -41,6 +41,7 @@ export async function startServer(settings, {now = Date.now, print}) {
   const stopJobs = startJobs(services);
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`,
+    services,
     async stop() {
       services.watcher.close();
       // Requests under way may finish, but their connections are not reused.
@@ -52,4 +53,11 @@ export async function startServer(settings, {now = Date.now, print}) {
       await db.destroy();
     },
   };
+}
+
+export function stopOnSignal(server) {
+  let stopping;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => (stopping ??= server.stop()));
+  }
 }

@@ -44,4 +44,12 @@ export function momentText(at, zone, now) {
   });
 }
 
+export const spanText = ({start, end}, zone) =>
+  say('clock.span', {
+    start: momentText(start, zone),
+    end: (localDay(start, zone) === localDay(end, zone)
+      ? timeText
+      : momentText)(end, zone),
+  });
+
 export const zoneText = zone => zone.split('/').at(-1).replaceAll('_', ' ');

@@ -4,6 +4,7 @@ export default {
     today: 'today at {{time}}',
     tomorrow: 'tomorrow at {{time}}',
     dated: '{{date}} at {{time}}',
+    span: '{{start}} to {{end}}',
   },
   pills_one: '1 pill',
   pills_other: '{{count}} pills',
@@ -135,7 +136,7 @@ export default {
     declined: 'Your booking request was declined',
     cancelled: 'A booking was cancelled',
     expired: 'Your booking request was not answered in time',
-    body: 'It is for {{start}} to {{end}}, {{place}} time. Open the app for details.',
+    body: 'It is for {{span}}, {{place}} time.',
   },
   reminder: {
     appointment: 'Appointment {{when}}',

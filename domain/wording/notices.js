@@ -1,4 +1,4 @@
-import {momentText, zoneText} from './clock.js';
+import {momentText, spanText, zoneText} from './clock.js';
 import {say} from './say.js';
 
 const MOST_DOSES_LISTED = 8;
@@ -44,8 +44,7 @@ export function noticeText(notice, {name: senior, timezone: zone}) {
 export const bookingNoticeText = ({state, start, end, timezone: zone}) => ({
   title: say(`bookingNotice.${state}`),
   body: say('bookingNotice.body', {
-    start: momentText(start, zone),
-    end: momentText(end, zone),
+    span: spanText({start, end}, zone),
     place: zoneText(zone),
   }),
 });

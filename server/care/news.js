@@ -12,10 +12,20 @@ export const bumpNews = (trx, userIds) =>
 export async function tellOfBooking(trx, booking, {concerned, told}, at) {
   await bumpNews(trx, concerned);
   if (told.length === 0) return;
-  const {id: bookingId, state} = booking;
+  const {id: bookingId, state, start, end, timezone} = booking;
   const text = bookingNoticeText(booking);
   const id = `booking-${bookingId}-${state}`;
-  const data = {id, kind: 'booking', at, bookingId, state, ...text};
+  const data = {
+    id,
+    kind: 'booking',
+    at,
+    bookingId,
+    state,
+    start,
+    end,
+    timezone,
+    ...text,
+  };
   await trx
     .insertInto('userNotices')
     .values(told.map(userId => ({userId, id, at, data})))

@@ -52,7 +52,6 @@ export default {
     with: 'With {{name}}',
     for: '{{name}}, for {{senior}}',
     gone: 'A former caretaker',
-    span: '{{start}} to {{end}}',
     hours: '{{hours}} hours',
     estimate: 'Estimated cost: {{cost}}',
     payment: 'Payment is settled outside the app.',

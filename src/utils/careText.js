@@ -5,7 +5,6 @@ import {
   weekdayText,
 } from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
-import {capitalised} from './doseText';
 import {moneyText, numberText} from './numberText';
 
 // A cell is about 5 km wide, so no smaller distance is known.
@@ -27,14 +26,6 @@ export const ratingText = ({ratingAvg, ratingCount: count}) =>
     count,
     stars: count > 0 && numberText(ratingAvg, 1),
   });
-
-export const spanText = ({start, end}, zone) =>
-  capitalised(
-    say('booking.span', {
-      start: momentText(start, zone),
-      end: momentText(end, zone),
-    }),
-  );
 
 export const availabilityText = ({availability: {days, from, to}}) =>
   say(from === to ? 'caretaker.allDay' : 'caretaker.hours', {

@@ -44,7 +44,7 @@ test('doses at one time share a reminder, which is repeated before they are miss
   expect(minutesPastEight(rings)).toEqual([0, 20, 40]);
   expect(rings[0]).toMatchObject({
     title: 'Time for your 8:00\u00a0AM medicine',
-    body: 'Aspirin 75 mg: 1 pill.\nDigoxin: 2 pills.',
+    body: 'Aspirin 75\u00a0mg: 1 pill.\nDigoxin: 2 pills.',
   });
   expect(await notifications.handler.handleNotification()).toMatchObject({
     shouldShowBanner: true,

@@ -27,6 +27,8 @@ async function askForCode(person) {
 const typeCode = person =>
   person.type('6-digit code', person.server.codeFor(person.contact));
 
+const chartDrawn = person => person.part('trend').locator('canvas').waitFor();
+
 // prettier-ignore
 export const TOURS = {
   visitor: tour([
@@ -50,7 +52,7 @@ export const TOURS = {
     'Add medicine', 'Some days', 'Save medicine', {sees: 'Something above', look: 'editor'},
     'Back', 'Leave without saving', 'Back',
     'Appointments', {look: 'appointments'}, 'Add appointment', {look: 'appointment'}, 'Back', 'Back',
-    'Health', {sees: 'Lowest', look: 'readings'}, 'Add reading', {look: 'reading'}, 'Back',
+    'Health', chartDrawn, {look: 'readings'}, 'Add reading', {look: 'reading'}, 'Back',
     'Milestones', {look: 'milestones'}, /Walked to the gate/, {look: 'milestone'}, 'Back',
     'Care', {look: 'care'},
     /Berlin/, ['City or postcode', 'springfield'], 'Find', {sees: 'Illinois', look: 'area'}, 'Cancel',
@@ -68,7 +70,7 @@ export const TOURS = {
   caretaker: tour([
     {sees: '1 new request', look: 'home'},
     'Rose’s day', {look: 'day'}, 'Back',
-    'Write in the log', {sees: 'Lowest', look: 'log'}, 'Back',
+    'Write in the log', chartDrawn, {look: 'log'}, 'Back',
     'Bookings', {sees: 'Waiting for an answer', look: 'bookings'},
     'Settings', 'Delete my account', {look: 'delete'}, 'Cancel',
     'Home', 'Edit profile', 'Next', {sees: 'What you offer', look: 'offer'}, 'Next', {sees: 'Where and when', look: 'reach'},

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {hoursOf} from '../../../domain/care/bookings';
-import {rateText, servicesText, spanText} from '../../utils/careText';
+import {spanText} from '../../../domain/wording/clock';
+import {rateText, servicesText} from '../../utils/careText';
 import {moneyText, numberText} from '../../utils/numberText';
 import Row from '../ui/Row';
 

@@ -1,3 +1,4 @@
+import {bookingNoticeText} from '../../../domain/wording/notices';
 import {useAccount} from '../../hooks/useAccount';
 import UnreadNotices from '../today/UnreadNotices';
 
@@ -7,7 +8,7 @@ export default function BookingNotices() {
     ({state}) => state !== 'requested',
   );
   const lookOf = notice => ({
-    ...notice,
+    ...bookingNoticeText(notice),
     tone: notice.state === 'accepted' ? 'good' : 'warn',
   });
   return <UnreadNotices source="bookings" notices={notices} lookOf={lookOf} />;

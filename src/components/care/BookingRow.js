@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {spanText} from '../../../domain/wording/clock';
 import {useAccount} from '../../hooks/useAccount';
-import {distanceText, spanText} from '../../utils/careText';
+import {distanceText} from '../../utils/careText';
 import Badge from '../ui/Badge';
 import Row from '../ui/Row';
 

@@ -6,15 +6,22 @@ import Text from '../ui/Text';
 import Touch from '../ui/Touch';
 import Labelled from './Labelled';
 
+const MARKS = {
+  radio: ['radiobox-blank', 'radiobox-marked'],
+  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
+};
+
 function Choice({label, name, isChosen, role, onPress}) {
   const {colors} = useLook();
-  const ink = isChosen ? colors.onPrimary : colors.text;
+  // Tinted, since a filled control is always a button that does something.
+  const ink = isChosen ? colors.info.ink : colors.text;
   const style = {
     flexGrow: 1,
     maxWidth: '100%',
-    borderWidth: 2,
-    borderColor: isChosen ? colors.primary : colors.outline,
-    backgroundColor: isChosen ? colors.primary : colors.card,
+    borderWidth: isChosen ? 3 : 1,
+    padding: isChosen ? 0 : 2,
+    borderColor: isChosen ? ink : colors.outline,
+    backgroundColor: isChosen ? colors.info.tint : colors.card,
   };
   return (
     <Touch
@@ -23,8 +30,8 @@ function Choice({label, name, isChosen, role, onPress}) {
       aria-label={name}
       style={style}
       onPress={onPress}>
-      <View className="flex-row items-center justify-center gap-1 px-3 py-1">
-        {isChosen && <Icon name="check" color={ink} size={20} />}
+      <View className="flex-row items-center justify-center gap-1.5 px-2 py-1">
+        <Icon name={MARKS[role][Number(isChosen)]} color={ink} size={20} />
         <Text variant="strong" color={ink}>
           {label}
         </Text>

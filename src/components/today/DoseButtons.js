@@ -23,7 +23,6 @@ export default function DoseButtons({dose, children}) {
       <Button
         large={!timing}
         tone={timing ? 'warn' : undefined}
-        icon="check"
         label={t(`dose.action.${timing || 'taken'}`)}
         onPress={() => report('taken')}
       />

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {dosesAtHand, nextDoses} from '../../../domain/doses/today';
 import {doseLabel} from '../../../domain/reminders';
 import {momentText} from '../../../domain/wording/clock';
-import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
 import {amountText, capitalised} from '../../utils/doseText';
 import Card, {Divider} from '../ui/Card';
@@ -14,7 +13,7 @@ import DoseDetails from './DoseDetails';
 export default function NextDoseCard() {
   const {t} = useTranslation();
   const {household, zone, now} = useSenior();
-  const {isCramped} = useLook();
+
   const atHand = dosesAtHand(household, now);
   const next = atHand.every(({report}) => report)
     ? nextDoses(household, now)
@@ -26,7 +25,7 @@ export default function NextDoseCard() {
           {atHand.map((dose, index) => (
             <Fragment key={dose.id}>
               {index > 0 && <Divider />}
-              <Text variant={isCramped ? 'strong' : 'heading'}>
+              <Text variant="heading">
                 {doseLabel(household.medicines[dose.medicineId])}
               </Text>
               <DoseDetails dose={dose} />

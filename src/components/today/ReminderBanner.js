@@ -1,5 +1,5 @@
 import {NavigationContainerRefContext} from '@react-navigation/native';
-import {useContext, useSyncExternalStore} from 'react';
+import {useContext, useEffect, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
@@ -20,10 +20,13 @@ export default function ReminderBanner() {
     changed => navigation.addListener('state', changed),
     () => (navigation.isReady() ? navigation.getCurrentRoute().name : 'Tabs'),
   );
-  if (!reminder || !user) return null;
   const hasCard =
-    /^(dose|notice)/.test(reminder.id) && (reminder.seniorId ?? id) === id;
-  if (hasCard && ['Tabs', 'Today', 'Home'].includes(route)) return null;
+    /^(dose|notice)/.test(reminder?.id) && (reminder.seniorId ?? id) === id;
+  const isOnShow = hasCard && ['Tabs', 'Today', 'Home'].includes(route);
+  useEffect(() => {
+    if (isOnShow) reminders.receive({action: 'open', reminder});
+  }, [isOnShow, reminder, reminders]);
+  if (!reminder || !user || isOnShow) return null;
 
   async function open() {
     await reminders.receive({action: 'open', reminder});

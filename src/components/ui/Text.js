@@ -5,8 +5,10 @@ import {TYPE} from '../../theme/sizes';
 const HEADING_LEVELS = {title: 1, heading: 2};
 
 export function useTextStyle(variant) {
-  const {textScale} = useLook();
-  const {size, weight} = TYPE[variant];
+  const {textScale, isCramped} = useLook();
+  // A larger heading would break long medicine names in the middle.
+  const {size, weight} =
+    TYPE[isCramped && variant === 'heading' ? 'strong' : variant];
   const fontSize = Math.round(size * textScale);
   return {fontSize, fontWeight: weight, lineHeight: Math.round(fontSize * 1.3)};
 }

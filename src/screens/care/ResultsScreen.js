@@ -4,9 +4,9 @@ import Button from '../../components/ui/Button';
 import Callout from '../../components/ui/Callout';
 import Fetched from '../../components/ui/Fetched';
 import Screen from '../../components/ui/Screen';
+import {spanText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {useServerList} from '../../hooks/useServer';
-import {spanText} from '../../utils/careText';
 
 export default function ResultsScreen({navigation, route}) {
   const {t} = useTranslation();

@@ -10,7 +10,10 @@ import {
   ringingDoses,
 } from '../../../domain/reminders.js';
 import {SECOND} from '../../../domain/time.js';
-import {noticeText} from '../../../domain/wording/notices.js';
+import {
+  bookingNoticeText,
+  noticeText,
+} from '../../../domain/wording/notices.js';
 import {say} from '../../../domain/wording/say.js';
 import {createSignal} from '../signal.js';
 
@@ -140,10 +143,7 @@ export class Reminders {
         ...noticeText(notice, profile),
       }));
     }
-    await this.#announce(account.shelf, bookingNotices, ({title, body}) => ({
-      title,
-      body,
-    }));
+    await this.#announce(account.shelf, bookingNotices, bookingNoticeText);
   }
 
   /** Shows each notice once. A phone that signs in announces none of the old ones. */
