@@ -4,7 +4,7 @@ const project = platform => {
   const {transformIgnorePatterns} = require(`${preset}/jest-preset`);
   const alsoTransformed = [
     'p-timeout',
-    'quick-lru',
+
     '@formatjs',
     'nativewind',
     '@hookform',

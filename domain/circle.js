@@ -1,5 +1,6 @@
 import {EMPTY_HOUSEHOLD, mustFind, put, remove} from './household.js';
 import {saveMedicine} from './medicines/editing.js';
+import {startChoices} from './medicines/terms.js';
 import {EVERYONE, SENIOR, membersWho} from './notices.js';
 import {Refusal, refuseBeyond} from './refusal.js';
 import {DAY} from './time.js';
@@ -84,10 +85,20 @@ export function removeMember(household, {userId: id}) {
   return remove(household, 'members', id);
 }
 
-export function editProfile(household, {changes}, context) {
+/** With `waits`, a change of zone brings no dose closer than is usual for it. */
+export function editProfile(household, {changes, waits}, context) {
   const next = {...household, profile: {...household.profile, ...changes}};
   if (next.profile.timezone === household.profile.timezone) return next;
+  const firstDoseAt = medicine =>
+    waits
+      ? startChoices(household, medicine, {zone: changes.timezone}, context.at)
+          ?.later?.dueAt
+      : undefined;
   return Object.values(next.medicines)
     .filter(medicine => medicine.active)
-    .reduce((moved, medicine) => saveMedicine(moved, medicine, context), next);
+    .reduce(
+      (moved, medicine) =>
+        saveMedicine(moved, medicine, context, firstDoseAt(medicine)),
+      next,
+    );
 }

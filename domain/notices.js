@@ -24,3 +24,8 @@ export const noticesFor = (household, userId) =>
 /** Who also gets a notice by e-mail or text. A senior sees refills on Today. */
 export const messageRecipients = (household, {kind, to}) =>
   to.filter(id => kind === 'boxBehind' || FAMILY(household.members[id] ?? {}));
+
+/** A missed-dose notice all of whose doses have since been accounted for. */
+export const isCorrected = (household, {kind, doses}) =>
+  kind === 'missed' &&
+  doses.every(({doseId}) => !household.doses[doseId]?.told);

@@ -1,4 +1,4 @@
-import {openQuestions} from './box/openings.js';
+import {openingFor} from './box/openings.js';
 import {MISSED_AFTER} from './doses/schedule.js';
 import {dosesAhead, stateOf} from './doses/timeline.js';
 import {dosesToTake} from './doses/today.js';
@@ -22,10 +22,17 @@ export const remindsByDefault = (household, userId) =>
 export const doseLabel = ({name, strength}) =>
   `${name} ${strength.replace(/(\d) /g, '$1\u00a0')}`.trim();
 
-function doseLine(household, dose, questions) {
+/** A recorded dose keeps the strength that it was taken at. */
+export const labelOfDose = ({medicines}, {medicineId, report}) =>
+  doseLabel({
+    ...medicines[medicineId],
+    ...(report && {strength: report.strength}),
+  });
+
+function doseLine(household, dose) {
   const zone = household.profile.timezone;
   const medicine = household.medicines[dose.medicineId];
-  const opening = questions.findLast(({doseId}) => doseId === dose.id);
+  const opening = openingFor(household, dose);
   const values = {
     name: doseLabel(medicine),
     pills: say('pills', {count: medicine.pillsPerDose}),
@@ -37,9 +44,9 @@ function doseLine(household, dose, questions) {
   return say(isBoxed ? 'reminder.boxed' : 'reminder.loose', values);
 }
 
-function toReminder({household, isOwn, at, doses}, now) {
+function toReminder({household, isOwn, at, doses}) {
   const {id: seniorId, name: senior, timezone} = household.profile;
-  const questions = at < now + DAY ? openQuestions(household, now) : [];
+
   const time = timeText(doses[0].dueAt, timezone);
   return {
     id: `dose-${seniorId}-${at}`,
@@ -48,7 +55,7 @@ function toReminder({household, isOwn, at, doses}, now) {
     isLoud: true,
     doseIds: doses.map(({id}) => id),
     title: say(isOwn ? 'reminder.title' : 'reminder.titleFor', {senior, time}),
-    body: doses.map(dose => doseLine(household, dose, questions)).join('\n'),
+    body: doses.map(dose => doseLine(household, dose)).join('\n'),
   };
 }
 
@@ -97,7 +104,7 @@ export function planReminders(cared, now) {
   const kept = firsts.slice(0, MOST_REMINDERS - repeats.length);
   const reminders = [...kept, ...repeats]
     .sort((a, b) => a.at - b.at)
-    .map(ring => toReminder(ring, now));
+    .map(toReminder);
   if (kept.length === firsts.length) return reminders;
   const last = reminders.pop();
   const title = say('reminder.lastTitle');
@@ -144,5 +151,5 @@ export function catchUpReminder(cared, reminded, now) {
   const doses = ringingDoses(cared.household, now).filter(
     dose => stateOf(dose, now) === 'due' && !reminded.has(dose.id),
   );
-  return doses.length > 0 ? [toReminder({...cared, at: now, doses}, now)] : [];
+  return doses.length > 0 ? [toReminder({...cared, at: now, doses})] : [];
 }

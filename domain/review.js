@@ -116,6 +116,11 @@ const accessEndings = household =>
       run: next => remove(next, 'members', id),
     }));
 
+/** Recording a dose that nobody was told about cannot give the review work. */
+export const mayNeedReview = (household, writes) =>
+  writes.some(({type}) => type !== 'reportDose') ||
+  (writes.length > 0 && Object.values(household.doses).some(({told}) => told));
+
 /** `since` is the earliest moment that may have changed or gone unreviewed. */
 export function review(household, context) {
   const {now} = context;

@@ -1,5 +1,4 @@
 import {tzOffset} from '@date-fns/tz/tzOffset';
-import QuickLRU from 'quick-lru';
 
 // Instants are epoch milliseconds. Dates are "YYYY-MM-DD" and times "HH:mm",
 // both in the senior's zone.
@@ -14,18 +13,17 @@ export const CLOCK_TOLERANCE = 5 * MINUTE;
 export const toSeconds = at => Math.floor(at / SECOND);
 
 // Asking Intl for an offset is the slowest step in making a dose.
-const midnightOffsets = new QuickLRU({maxSize: 20000});
+const MOST_DAYS_KEPT = 1000;
+const midnightOffsets = new Map();
 
 const askOffset = (zone, at) => tzOffset(zone, new Date(at)) * MINUTE;
 
 function midnightOffset(zone, day) {
-  const key = zone + day;
-  let offset = midnightOffsets.get(key);
-  if (offset === undefined) {
-    offset = askOffset(zone, day * DAY);
-    midnightOffsets.set(key, offset);
-  }
-  return offset;
+  let offsets = midnightOffsets.get(zone);
+  if (!offsets || offsets.size > MOST_DAYS_KEPT)
+    midnightOffsets.set(zone, (offsets = new Map()));
+  if (!offsets.has(day)) offsets.set(day, askOffset(zone, day * DAY));
+  return offsets.get(day);
 }
 
 export function offsetAt(at, zone) {

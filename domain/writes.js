@@ -31,7 +31,10 @@ const emptied = z.boolean().optional();
 const pills = medicine.stockCount;
 
 const RULES = {
-  editProfile: [editProfile, {changes: profileChanges}],
+  editProfile: [
+    editProfile,
+    {changes: profileChanges, waits: z.boolean().optional()},
+  ],
   removeMember: [removeMember, {userId: recordId}],
   addMedicine: [
     addMedicine,
@@ -158,6 +161,8 @@ export function reachOf(write, now) {
   const moments = [
     at,
     ...(day ? [(day - 1) * DAY] : []),
+    // A weekly medicine was last taken up to a week ago.
+    ...(write.waits ? [at - 7 * DAY] : []),
     ...[...openings, {t: openedSecond}]
       .filter(event => isPlausible(event, at))
       .map(({t}) => t * SECOND),

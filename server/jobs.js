@@ -1,4 +1,5 @@
 import {setTimeout as pause} from 'node:timers/promises';
+import {sql} from 'kysely';
 import {DAY, HOUR, SECOND} from '../domain/time.js';
 import {OLDEST_WRITE} from '../domain/writes.js';
 import {SESSION_IDLE_LIMIT} from './accounts/sessions.js';
@@ -6,7 +7,7 @@ import {expireRequests} from './care/bookingChanges.js';
 import {deliverBatch} from './delivery/outbox.js';
 import {createReviewer} from './households/reviewing.js';
 
-async function removeExpired({db, now}) {
+async function tidy({db, now, settings}) {
   const expired = [
     ['signInCodes', 'expiresAt', 0],
     ['invitations', 'expiresAt', 0],
@@ -21,6 +22,8 @@ async function removeExpired({db, now}) {
       .where(column, '<', now() - age)
       .execute();
   }
+  // The embedded database has no background process to do this.
+  if (!settings.databaseUrl) await sql`vacuum analyze`.execute(db);
 }
 
 /** Starts the server's timed work. Returns a function that stops it. */
@@ -37,12 +40,15 @@ export function startJobs(services) {
     }
   }
 
+  const reviewBatch = createReviewer(services);
   const running = [
-    repeat(SECOND, createReviewer(services)),
+    // Two, so that one judges a batch while the database stores the other's.
+    repeat(SECOND, reviewBatch),
+    repeat(SECOND, reviewBatch),
     repeat(SECOND, deliverBatch),
     repeat(SECOND, expireRequests),
     repeat(SECOND / 5, services.watcher.check),
-    repeat(HOUR, removeExpired),
+    repeat(HOUR, tidy),
   ];
   return () => {
     stopping.abort();

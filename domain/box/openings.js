@@ -9,7 +9,7 @@ import {
   medicineDoses,
   stateOf,
 } from '../doses/timeline.js';
-import {mustFind, put} from '../household.js';
+import {mustFind, perRecord, put} from '../household.js';
 import {FAMILY, addNotice} from '../notices.js';
 import {
   CLOCK_TOLERANCE,
@@ -175,18 +175,28 @@ export function answerOpening(household, write, context) {
 export const openQuestions = (household, now) =>
   Object.values(household.openings)
     .filter(({answer, at}) => !answer && at > now - DAY)
-    .filter(({verdict, doseId, no}) => {
+    .filter(({verdict, doseId}) => {
       if (['wrong', 'again'].includes(verdict)) return true;
       if (!['unclear', 'refill'].includes(verdict) || !doseId) return false;
       const dose = findDose(household, doseId);
       if (isRecorded(dose)) return false;
-      return (
-        verdict === 'unclear' ||
-        (stateOf(dose, now) !== 'pending' &&
-          !isRefilling(household.box?.compartments[no - 1] ?? {}, now))
-      );
+      return verdict === 'unclear' || stateOf(dose, now) !== 'pending';
     })
     .sort((a, b) => a.at - b.at);
+
+const openingsByDose = perRecord(
+  openings =>
+    new Map(
+      Object.values(openings)
+        .filter(({doseId, answer}) => doseId && answer !== 'no')
+        .sort((a, b) => a.at - b.at)
+        .map(opening => [opening.doseId, opening]),
+    ),
+);
+
+/** The last opening in which a dose may have been taken, also if it was undone. */
+export const openingFor = (household, dose) =>
+  openingsByDose(household.openings).get(dose.id);
 
 /** Spans in which an opening of this dose's compartment may have gone unheard. */
 export const mayBeUnheard = (household, dose) =>

@@ -34,7 +34,10 @@ export function recordDose(household, dose, report, context) {
   const medicine = household.medicines[dose.medicineId];
   const {pillsPerDose: pills} = termsAt(medicine, report.at);
   const openedAt = report.source === 'box' ? report.at : null;
-  const changes = {report: {...report, pills}, openedAt};
+  const changes = {
+    report: {...report, pills, strength: medicine.strength},
+    openedAt,
+  };
   const next = changeDose(household, dose, changes, context);
   return report.state === 'taken' ? deductDose(next, dose.id, context) : next;
 }

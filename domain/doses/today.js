@@ -10,7 +10,7 @@ import {
   windowOf,
 } from './timeline.js';
 
-/** The doses and appointments of the senior's today (0) or tomorrow (1). */
+/** The doses and appointments of the senior's today (0), or of a day near it. */
 export function eventsOfDay(household, now, daysAhead) {
   const zone = household.profile.timezone;
   const day = localDay(now, zone) + daysAhead;

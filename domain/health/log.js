@@ -26,8 +26,12 @@ export function deleteEntry(household, {kind, entryId}, {actorId}) {
   return remove(household, kind, entryId);
 }
 
-export const saveAppointment = (household, {entryId: id, appointment}) =>
-  put(household, 'appointments', {...appointment, id});
+export function saveAppointment(household, {entryId: id, appointment}, {at}) {
+  const isMoved = lookUp(household, 'appointments', id)?.at !== appointment.at;
+  if (isMoved && appointment.at < at)
+    throw new Refusal('inPast', {field: 'at'});
+  return put(household, 'appointments', {...appointment, id});
+}
 
 export const deleteAppointment = (household, {entryId}) =>
   remove(household, 'appointments', entryId);

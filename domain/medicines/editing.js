@@ -1,6 +1,8 @@
 import {medicineIn, reviseSlot} from '../box/compartments.js';
+import {setLock} from '../box/locks.js';
 import {notePlanChange} from '../box/plan.js';
 import {lookUp, mustFind, put} from '../household.js';
+import {folded} from '../input/fields.js';
 import {Refusal, refuseBeyond} from '../refusal.js';
 import {moveStock} from './stock.js';
 import {withNewTerms} from './terms.js';
@@ -22,7 +24,10 @@ export function saveMedicine(household, fields, context, firstDoseAt) {
     next = notePlanChange(household, next, no, context);
     if (touched.size > 1) next = reviseSlot(next, no, 'countRev', context.rev);
   }
-  return next;
+  // A medicine still being taken must not have its pills locked in behind it.
+  const left = medicine.active && touched.size > 1 && before?.compartment;
+  const isLocked = left && next.box?.compartments[left - 1].lock.on;
+  return isLocked ? setLock(next, {no: left, on: false}, context) : next;
 }
 
 function makeRoom(household, medicine, emptied, context) {
@@ -68,3 +73,18 @@ export function formerOccupant(household, no, medicineId) {
     .sort((a, b) => leftAt(b) - leftAt(a));
   return latest?.id === medicineId ? undefined : latest;
 }
+
+/** The compartment that a stopped medicine had, if nothing has used it since. */
+export function formerCompartment(household, {id, terms}) {
+  const no = terms.findLast(({active}) => active)?.compartment;
+  return no && !formerOccupant(household, no, id) ? no : null;
+}
+
+/** Another medicine being taken that has this name, which may be a double. */
+export const namesake = (household, name, medicineId) =>
+  Object.values(household.medicines).find(
+    other =>
+      other.active &&
+      other.id !== medicineId &&
+      folded(other.name) === folded(name),
+  );

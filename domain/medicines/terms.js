@@ -1,6 +1,6 @@
 import {dosesOfTerms} from '../doses/schedule.js';
 import {dosesAhead, lastTaken, nextDose} from '../doses/timeline.js';
-import {HOUR, localDate} from '../time.js';
+import {HOUR, localDate, localDay} from '../time.js';
 
 // Asking about a smaller shift would offer to skip a whole dose to avoid it.
 const HARMLESS_SHIFT = 2 * HOUR;
@@ -47,20 +47,24 @@ function usualGap(medicine, dose) {
   }
 }
 
+/** The medicine as it would be after an edit, or with `zone` after a move. */
+export const asEdited = (
+  household,
+  medicine,
+  {zone = household.profile.timezone, ...changes},
+  at,
+) => withNewTerms({...medicine, ...changes}, {zone, at});
+
 /**
  * If an edit would bring the next dose too close to the last one taken: that
  * last dose, the early start, and the first safe one (absent if it ends first).
  */
 export function startChoices(household, medicine, changes, now) {
   const last = lastTaken(household, medicine.id);
-  if (!last || !changes.schedule) return null;
-  const edited = withNewTerms(
-    {...medicine, ...changes},
-    {zone: household.profile.timezone, at: now},
-  );
-  if (!edited.active || sameSchedule(medicine.schedule, edited.schedule)) {
-    return null;
-  }
+  const edited = asEdited(household, medicine, changes, now);
+  const isRetimed =
+    changes.zone || !sameSchedule(medicine.schedule, edited.schedule);
+  if (!last || !edited.active || !isRetimed) return null;
   const isSafe = dose =>
     dose.dueAt - last.dueAt >= usualGap(edited, dose) - HARMLESS_SHIFT;
   const sooner = nextDose(household, edited, now);
@@ -69,4 +73,16 @@ export function startChoices(household, medicine, changes, now) {
     if (isSafe(later)) return {last, sooner, later};
   }
   return {last, sooner};
+}
+
+/** If an edit would end today's doses early: the one dropped, and the next after. */
+export function droppedToday(household, medicine, changes, now) {
+  const edited = asEdited(household, medicine, changes, now);
+  const today = localDay(now, household.profile.timezone);
+  const [dropped, next] = [medicine, edited].map(one =>
+    nextDose(household, one, now),
+  );
+  return edited.active && dropped?.day === today && next?.day !== today
+    ? {dropped, next}
+    : null;
 }

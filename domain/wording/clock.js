@@ -5,6 +5,7 @@ const STYLES = {
   time: {hour: 'numeric', minute: '2-digit'},
   date: {weekday: 'long', day: 'numeric', month: 'long'},
   weekday: {weekday: 'long'},
+  fullDate: {weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'},
   shortDate: {day: 'numeric', month: 'short'},
 };
 
@@ -29,6 +30,7 @@ export const timeText = (at, zone) => write('time', at + offsetAt(at, zone));
 export const wallTimeText = time =>
   write('time', Date.parse(`1970-01-01T${time}Z`));
 export const dateText = day => write('date', day * DAY);
+export const fullDateText = day => write('fullDate', day * DAY);
 export const shortDateText = day => write('shortDate', day * DAY);
 export const weekdayText = weekday => write('weekday', (weekday + 3) * DAY);
 

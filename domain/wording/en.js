@@ -37,6 +37,8 @@ export default {
     code: 'The code has 6 digits.',
     decimal: 'Type a number such as 36.8 or 36,8, with at most two decimals.',
     range: '{{what}} must be from {{least}} to {{most}} {{unit}}.',
+    swapped:
+      'The lower number must be less than the upper one. Are they swapped?',
     unit: 'Use one of these units: {{units}}.',
     area: 'Please choose an area.',
     geohash: 'An area is a geohash of exactly 5 characters.',
@@ -51,6 +53,7 @@ export default {
     bookingOver:
       'Your booking ended more than 24 hours ago, so you can no longer see or write anything here.',
     notYours: 'You can change only the entries that you wrote.',
+    inPast: 'This time has already passed. Check the date, year and time.',
     inFuture: 'This time is still to come. Check the date and time.',
     noArea: 'Choose the area where the senior lives first.',
     bookingLength: 'A booking lasts from 2 hours to 14 days.',

@@ -1,7 +1,7 @@
 import {goesWithAccount} from '../../domain/circle.js';
 import {remove} from '../../domain/household.js';
 import {endOpenBookings} from '../care/bookingChanges.js';
-import {changeHouseholdOf} from '../households/changing.js';
+import {changeHousehold} from '../households/changing.js';
 import {circlesOf} from '../households/circles.js';
 
 export const deleteAccount = ({db, now}, user) =>
@@ -9,7 +9,7 @@ export const deleteAccount = ({db, now}, user) =>
     await endOpenBookings(trx, 'caretakerId', user.id, now());
     for (const {id} of await circlesOf(trx, [user.id], now())) {
       let goes;
-      await changeHouseholdOf(trx, id, now(), household => {
+      await changeHousehold(trx, id, now(), household => {
         goes = goesWithAccount(household, user.id);
         return remove(household, 'members', user.id);
       });

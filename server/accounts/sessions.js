@@ -1,11 +1,17 @@
 import {randomUUID, subtle} from 'node:crypto';
 import {SignJWT, jwtVerify} from 'jose';
+import QuickLRU from 'quick-lru';
 import {Refusal} from '../../domain/refusal.js';
 import {DAY, MINUTE} from '../../domain/time.js';
+import {runSql} from '../households/store.js';
 import {toUser} from './users.js';
 
 /** A session ends only when it has not been used for this long. */
 export const SESSION_IDLE_LIMIT = 180 * DAY;
+
+const USER_OF_SESSION = `-- prepared
+  select id, role, display_name, email, phone, preferences, created_at, seen_at
+  from sessions join users on id = user_id where hash = $1 and seen_at > $2`;
 
 export async function createSessions({db, secret, now}) {
   const algorithm = {name: 'HMAC', hash: 'SHA-256'};
@@ -14,6 +20,16 @@ export async function createSessions({db, secret, now}) {
   const signedOut = () => {
     throw new Refusal('signedOut');
   };
+
+  // Only the signature check is remembered. Revocation is looked up every time.
+  const verified = new QuickLRU({maxSize: 10_000});
+  async function sessionOf(token) {
+    if (!verified.has(token)) {
+      const {payload} = await jwtVerify(token, key).catch(signedOut);
+      verified.set(token, secret.hash(payload.jti));
+    }
+    return verified.get(token);
+  }
 
   return {
     async open(trx, userId) {
@@ -28,16 +44,11 @@ export async function createSessions({db, secret, now}) {
     },
 
     async identify(token) {
-      const {payload} = await jwtVerify(token, key).catch(signedOut);
-      const session = secret.hash(payload.jti);
-      const row = await db
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'sessions.userId')
-        .selectAll('users')
-        .select('seenAt')
-        .where('hash', '=', session)
-        .where('seenAt', '>', now() - SESSION_IDLE_LIMIT)
-        .executeTakeFirst();
+      const session = await sessionOf(token);
+      const [row] = await runSql(db, USER_OF_SESSION, [
+        session,
+        now() - SESSION_IDLE_LIMIT,
+      ]);
       if (!row) signedOut();
       if (row.seenAt < now() - MINUTE) {
         await db

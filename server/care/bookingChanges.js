@@ -8,7 +8,7 @@ import {
 import {withCaretaker} from '../../domain/circle.js';
 import {EVERYONE, membersWho} from '../../domain/notices.js';
 import {Refusal} from '../../domain/refusal.js';
-import {changeHouseholdOf} from '../households/changing.js';
+import {changeHousehold} from '../households/changing.js';
 import {acceptedDuring, bookingsOf, sideOf, toBooking} from './bookings.js';
 import {lockCaretaker} from './caretakers.js';
 import {tellOfBooking} from './news.js';
@@ -31,7 +31,7 @@ const isBusy = (trx, caretakerId, span) =>
 
 /** Gives or ends the caretaker's access, and tells each side in `told`. */
 async function announce(trx, booking, caretaker, told, now) {
-  const {household} = await changeHouseholdOf(
+  const {household} = await changeHousehold(
     trx,
     booking.seniorId,
     now,

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {bookingNoticeText} from '../../domain/wording/notices.js';
-import {queueMessages} from '../delivery/outbox.js';
+import {insertMessagesFrom} from '../delivery/outbox.js';
+import {runSql} from '../households/store.js';
 
 /** Wakes these users' open apps, which then fetch what they show. */
 export const bumpNews = (trx, userIds) =>
@@ -30,9 +31,12 @@ export async function tellOfBooking(trx, booking, {concerned, told}, at) {
     .insertInto('userNotices')
     .values(told.map(userId => ({userId, id, at, data})))
     .execute();
-  await queueMessages(
-    trx,
+  const messages = JSON.stringify(
     told.map(recipient => ({recipient, ...text})),
-    at,
+  );
+  await runSql(
+    trx,
+    insertMessagesFrom('(select $1::jsonb as messages) given', '$2'),
+    [messages, at],
   );
 }

@@ -17,18 +17,12 @@ export const messagesForNewNotices = (before, after) =>
       })),
     );
 
-/** Stores messages in the transaction that stores their notices. */
-export async function queueMessages(trx, messages, now) {
-  if (messages.length === 0) return;
-  await sql`
-    insert into messages (user_id, title, body, created_at, send_at)
-    select users.id, title, body, ${now}, ${now}
-    from jsonb_to_recordset(${JSON.stringify(messages)})
-      as message (recipient text, title text, body text)
-    join users on users.id = recipient
-    where preferences -> 'alertsByMessage' = 'true'
-  `.execute(trx);
-}
+/** SQL that queues the `messages` of each row of `source`, for those who want them. */
+export const insertMessagesFrom = (source, now) => `
+  insert into messages (user_id, title, body, created_at, send_at)
+  select recipient, title, body, ${now}, ${now}
+  from ${source}, jsonb_to_recordset(messages) as message (recipient text, title text, body text)
+  where (select preferences -> 'alertsByMessage' from users where id = recipient) = 'true'`;
 
 // Only a person's oldest message is taken, so a correction never comes first.
 const claim = (db, now) =>

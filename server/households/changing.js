@@ -1,96 +1,100 @@
-import {sql} from 'kysely';
 import {readBatch, settleBatch} from '../../domain/authority.js';
 import {requireAccess} from '../../domain/circle.js';
 import {Refusal} from '../../domain/refusal.js';
-import {review} from '../../domain/review.js';
-import {messagesForNewNotices, queueMessages} from '../delivery/outbox.js';
-import {loadHousehold, saveChanges} from './records.js';
+import {mayNeedReview, review} from '../../domain/review.js';
+import {loadSeniors, saveSeniors, updateOf} from './store.js';
 
-const phoneHeardAt = sql`(
-  select max(seen_at) from sessions join records member on member.id = user_id
-  where member.senior_id = seniors.id and member.kind = 'members'
-    and member.data ->> 'role' = 'self'
-)`.as('phoneHeardAt');
-
-/** Changes to one household take turns, so its versions commit in order. */
-export const lockSenior = (trx, id) =>
-  trx
-    .selectFrom('seniors')
-    .select(['id', 'version', 'reviewAt', phoneHeardAt])
-    .where('id', '=', id)
-    .forUpdate();
-
-/** Loads a locked household, changes it, does its timed work and stores it. */
-export async function changeHousehold(trx, senior, {now, ...reach}, change) {
+async function loadSenior(db, id, reach) {
+  const [senior] = await loadSeniors(db, [id], reach);
   if (!senior) throw new Refusal('notFound');
-  const since = Math.min(reach.since ?? now, senior.reviewAt);
-  const before = await loadHousehold(trx, senior.id, {...reach, since});
-  const {household, nextReviewAt} = review(await change(before), {
-    now,
-    since,
-    phoneHeardAt: senior.phoneHeardAt,
-  });
-  const version = await saveChanges(
-    trx,
-    senior,
-    before,
-    household,
-    nextReviewAt,
-  );
-  await queueMessages(trx, messagesForNewNotices(before, household), now);
-  return {household, version};
+  return senior;
 }
 
-/** As changeHousehold, for a change that is not one of a phone's writes. */
-export async function changeHouseholdOf(trx, seniorId, now, change) {
-  const senior = await lockSenior(trx, seniorId).executeTakeFirst();
-  return changeHousehold(trx, senior, {now}, change);
+/** The household after its timed work, with when that is next needed. */
+export const reviewed = (
+  {reviewAt, phoneHeardAt},
+  household,
+  {now, since = now},
+) => review(household, {now, since: Math.min(since, reviewAt), phoneHeardAt});
+
+/** Returns null if the household changed meanwhile. */
+async function attempt(db, seniorId, {now, ...reach}, change) {
+  const senior = await loadSenior(db, seniorId, {since: now, ...reach});
+  const changed = change(senior);
+  const outcome =
+    changed.isRoutine && senior.reviewAt > now
+      ? {...changed, nextReviewAt: senior.reviewAt}
+      : {
+          ...changed,
+          ...reviewed(senior, changed.household, {now, since: reach.since}),
+        };
+  const update = updateOf(senior, outcome, now);
+  if (update.isNeeded && (await saveSeniors(db, [update], now)) === 0)
+    return null;
+  return {
+    ...outcome,
+    version: update.version,
+    earlierVersions: senior.versions,
+  };
 }
 
-async function settledWrites(trx, seniorId, ids, fingerprint) {
-  const rows = await trx
-    .selectFrom('writes')
-    .select(['id', 'refusal', 'fingerprint'])
-    .where('seniorId', '=', seniorId)
-    .where('id', '=', sql`any(${ids})`)
+async function attemptInTurn(trx, seniorId, ...rest) {
+  await trx
+    .selectFrom('seniors')
+    .select('id')
+    .where('id', '=', seniorId)
+    .forUpdate()
     .execute();
-  if (rows.some(row => row.fingerprint !== fingerprint)) {
-    throw new Refusal('keyReused');
-  }
-  return new Map(rows.map(({id, refusal}) => [id, refusal]));
+  return attempt(trx, seniorId, ...rest);
 }
+
+/** Changes a household as part of a larger transaction. */
+export const changeHousehold = (trx, seniorId, now, change) =>
+  attemptInTurn(trx, seniorId, {now}, ({household}) => ({
+    household: change(household),
+  }));
 
 /** Applies writes in order, each once, however often they are sent. */
-export async function applyWrites(trx, request) {
+export async function applyWrites(db, request) {
   const {seniorId, actorId, writes, now, fingerprint = null} = request;
   const batch = readBatch(writes, now);
-  const senior = await lockSenior(trx, seniorId).executeTakeFirst();
-  let results;
-  const settle = async household => {
-    requireAccess(household, actorId, now);
-    const ids = writes.map(({id}) => id);
-    const settled = await settledWrites(trx, seniorId, ids, fingerprint);
-    const outcome = settleBatch(household, batch, {settled, actorId, now});
-    const rows = [...outcome.fresh].map(([id, refusal]) => ({
-      seniorId,
-      id,
-      fingerprint,
-      refusal,
-      at: now,
-    }));
-    if (rows.length > 0) await trx.insertInto('writes').values(rows).execute();
-    ({results} = outcome);
-    return outcome.household;
+  const reach = {
+    now,
+    since: batch.since,
+    ids: batch.ids,
+    writeIds: writes.map(({id}) => id),
   };
-  const reach = {now, since: batch.since, ids: batch.ids};
-  return {...(await changeHousehold(trx, senior, reach, settle)), results};
+
+  function settle({household: before, settled: rows}) {
+    requireAccess(before, actorId, now);
+    if (rows.some(row => row.fingerprint !== fingerprint))
+      throw new Refusal('keyReused');
+    const settled = new Map(rows.map(({id, refusal}) => [id, refusal]));
+    const {household, results, fresh} = settleBatch(before, batch, {
+      settled,
+      actorId,
+      now,
+    });
+    return {
+      household,
+      results,
+      isRoutine: !mayNeedReview(before, writes),
+      writes: [...fresh].map(([id, refusal]) => ({id, fingerprint, refusal})),
+    };
+  }
+
+  // Two writers rarely meet, so a lock is taken only after losing to one.
+  return (
+    (await attempt(db, seniorId, reach, settle)) ??
+    db.transaction().execute(trx => attemptInTurn(trx, seniorId, reach, settle))
+  );
 }
 
 export async function readHousehold(
   db,
   {seniorId, actorId, now, manages, ...reach},
 ) {
-  const household = await loadHousehold(db, seniorId, reach);
+  const {household} = await loadSenior(db, seniorId, reach);
   requireAccess(household, actorId, now, {manages});
   return household;
 }

@@ -6,10 +6,9 @@ import {
   newHousehold,
   requireOpenPlace,
 } from '../../domain/circle.js';
-import {EMPTY_HOUSEHOLD} from '../../domain/household.js';
 import {Refusal, refuseBeyond} from '../../domain/refusal.js';
-import {changeHouseholdOf} from './changing.js';
-import {memberships, saveChanges} from './records.js';
+import {changeHousehold} from './changing.js';
+import {memberships} from './records.js';
 
 // No letter or digit that could be misread as another.
 const INVITATION_LETTERS = 'ACDEFHJKMNPRTUVWXY3479';
@@ -32,11 +31,11 @@ export async function addHousehold(trx, profile, user, role, now) {
     .insertInto('seniors')
     .values({id: profile.id, version: 0, reviewAt: now})
     .onConflict(conflict => conflict.doNothing())
-    .returningAll()
+    .returning('id')
     .executeTakeFirst();
   if (!senior) return;
   await requireRoomForCircle(trx, user, now);
-  await saveChanges(trx, senior, EMPTY_HOUSEHOLD, household, now);
+  await changeHousehold(trx, senior.id, now, () => household);
 }
 
 export async function invite({db, secret, now}, household, user, role) {
@@ -71,7 +70,7 @@ export const acceptInvitation = ({db, secret, now}, code, user) =>
     if (!invitation) throw wrong;
     await requireRoomForCircle(trx, user, now());
     const {seniorId, invitedBy, role} = invitation;
-    await changeHouseholdOf(trx, seniorId, now(), household => {
+    await changeHousehold(trx, seniorId, now(), household => {
       // Someone who was removed must not come back on a code of their own.
       const inviter = household.members[invitedBy];
       if (!inviter) throw wrong;

@@ -1,42 +1,13 @@
 import {sql} from 'kysely';
-import {CONTEXT_NEEDED} from '../../domain/authority.js';
-import {
-  EMPTY_HOUSEHOLD,
-  PHONE_HISTORY,
-  changesBetween,
-  instantOfRecord,
-  withChanges,
-} from '../../domain/household.js';
-
-// A household's records are rows of JSON. Each carries the household's version
-// when it last changed, and a removed record stays as a row with no data.
-
-const recordsOf = (db, seniorId) =>
-  db
-    .selectFrom('records')
-    .select(['kind', 'id', 'data'])
-    .where('seniorId', '=', seniorId);
-
-const NAMED_KINDS = ['openings', 'readings', 'milestones', 'appointments'];
-
-/** What rules need to judge the time from `since` to `until`, and records by id. */
-export async function loadHousehold(db, seniorId, reach) {
-  const {since, until = Number.MAX_SAFE_INTEGER, ids = []} = reach;
-  const ours = recordsOf(db, seniorId).where('data', 'is not', null);
-  const parts = [
-    ours.where('at', 'is', null),
-    ours.where('at', '>=', since - CONTEXT_NEEDED).where('at', '<=', until),
-    ...(ids.length > 0
-      ? [ours.where('kind', 'in', NAMED_KINDS).where('id', 'in', ids)]
-      : []),
-  ];
-  const rows = await parts.reduce((all, part) => all.unionAll(part)).execute();
-  return withChanges(EMPTY_HOUSEHOLD, rows);
-}
+import {PHONE_HISTORY} from '../../domain/household.js';
+import {NAMED_KINDS} from './store.js';
 
 /** What a phone at `version` lacks, leaving out history that it would not keep. */
 export function changesSince(db, seniorId, version, now) {
-  const ours = recordsOf(db, seniorId);
+  const ours = db
+    .selectFrom('records')
+    .select(['kind', 'id', 'data', 'version'])
+    .where('seniorId', '=', seniorId);
   const shortest = Math.min(...Object.values(PHONE_HISTORY));
   if (version > 0) {
     // An edit can move an entry out of the phone's history; it must hear that.
@@ -57,29 +28,6 @@ export function changesSince(db, seniorId, version, now) {
     )
     .unionAll(ours.where('at', 'is', null).where('data', 'is not', null))
     .execute();
-}
-
-/** Stores what differs between two states. Returns the household's version. */
-export async function saveChanges(trx, senior, before, after, reviewAt) {
-  const changes = changesBetween(before, after);
-  const version = senior.version + Math.sign(changes.length);
-  const rows = changes.map(change => ({
-    ...change,
-    at: change.data && instantOfRecord(change),
-  }));
-  await sql`
-    with bumped as (
-      update seniors set version = ${version}, review_at = ${reviewAt}
-      where id = ${senior.id}
-    )
-    insert into records (senior_id, kind, id, version, at, data)
-    select ${senior.id}, kind, id, ${version}, at, data
-    from jsonb_to_recordset(${JSON.stringify(rows)})
-      as change (kind text, id text, at bigint, data jsonb)
-    on conflict (senior_id, kind, id) do update
-    set version = excluded.version, at = excluded.at, data = excluded.data
-  `.execute(trx);
-  return version;
 }
 
 /** The households whose circles hold these users, as a query to refine. */

@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
+import QuickLRU from 'quick-lru';
 import * as z from 'zod';
 import {Refusal, accept} from '../../domain/refusal.js';
 import {say} from '../../domain/wording/say.js';
 import {applyWrites, readHousehold} from '../households/changing.js';
-import {recordsVisibleTo} from '../households/records.js';
+import {runSql} from '../households/store.js';
 
 /** The same for every repeat of a request with an Idempotency-Key. */
 export function idOfCall({request, user}, {secret}) {
@@ -16,15 +17,15 @@ export function idOfCall({request, user}, {secret}) {
 export async function writeForCall(call, services, seniorId, fields) {
   const {db, now, secret} = services;
   const {method, path} = call.request;
-  const {household, results} = await db.transaction().execute(trx =>
-    applyWrites(trx, {
-      seniorId,
-      actorId: call.user.id,
-      now: now(),
-      writes: [{id: idOfCall(call, services), at: now(), ...fields}],
-      fingerprint: secret.hash(method, path, call.body),
-    }),
-  );
+  const {household, results} = await applyWrites(db, {
+    seniorId,
+    actorId: call.user.id,
+    now: now(),
+    writes: [{id: idOfCall(call, services), at: now(), ...fields}],
+    fingerprint:
+      call.request.get('Idempotency-Key') &&
+      secret.hash(method, path, call.request.body),
+  });
   const [{refusal}] = results;
   if (refusal) throw Refusal.fromJSON(refusal);
   return household;
@@ -39,12 +40,23 @@ export const householdOfCall = ({params, user}, {db, now}, reach) =>
     ...reach,
   });
 
-export async function seniorOfMedicine({user}, services, medicineId) {
-  const row = await recordsVisibleTo(services, user.id, 'medicines')
-    .where('records.id', '=', medicineId ?? '')
-    .executeTakeFirst();
-  if (!row) throw new Refusal('notFound');
-  return row.seniorId;
+const SENIOR_OF_MEDICINE = `-- prepared
+  select senior_id from records medicine join records member using (senior_id)
+  where medicine.kind = 'medicines' and medicine.id = $1
+    and member.kind = 'members' and member.id = $2 and member.data is not null`;
+
+// A medicine never changes hands, and access is checked again when it is used.
+const seniorsOfMedicines = new QuickLRU({maxSize: 50_000});
+
+/** A phone chooses a medicine's id, so it is looked for in the caller's circles only. */
+export async function seniorOfMedicine({user}, {db}, medicineId = '') {
+  const key = `${user.id} ${medicineId}`;
+  if (!seniorsOfMedicines.has(key)) {
+    const [row] = await runSql(db, SENIOR_OF_MEDICINE, [medicineId, user.id]);
+    if (!row) throw new Refusal('notFound');
+    seniorsOfMedicines.set(key, row.seniorId);
+  }
+  return seniorsOfMedicines.get(key);
 }
 
 const paging = z.object({

@@ -14,22 +14,21 @@ const byCode = new Map(
 const COMBINATION =
   /[+&]|\d ?[a-zµ]* ?[/-] ?\d|[a-z]{4} ?\/|\b(and|with|plus|hctz?)\b/i;
 const FORM = / (tablets?|tabs?|capsules?|caps?|pills?|er|xr|xl|sr|cr|dr|ec)$/;
-const STRENGTH = / ?(\d+ )?\d+ ?(mg|mcg|μg|ug|g|iu|meq|units?)$/;
-const BARE_NUMBER = /( \d+)? (\d+)$/;
+const STRENGTH = / ?\d+ ?(mg|mcg|μg|ug|g|iu|meq|units?)$/;
+const BARE_NUMBER = / (\d+)$/;
 
 function findByName(typed) {
-  let name = folded(typed);
+  let name = folded(typed.replace(/(\d)[.,](\d)/g, '$1$2'));
   for (let before; name !== before && !byName.has(name);) {
     before = name;
     name = name.replace(FORM, '').replace(STRENGTH, '');
   }
   if (byName.has(name)) return byName.get(name);
-  const [, decimalPart, number] = BARE_NUMBER.exec(name) ?? [];
+  const [, number] = BARE_NUMBER.exec(name) ?? [];
   const stem = name.replace(BARE_NUMBER, '');
   const entry = byName.get(stem);
   // After a brand, a small number can name another product: Tylenol 3 has codeine.
-  const isStrength =
-    decimalPart || number > 4 || stem === folded(entry?.name ?? '');
+  const isStrength = number > 4 || stem === folded(entry?.name ?? '');
   return isStrength ? entry : undefined;
 }
 

@@ -26,17 +26,22 @@ export const syncRoutes = [
   {
     method: 'post',
     path: '/seniors/:id/sync',
-    answer({user, params: {id: seniorId}, body}, {db, now}) {
+    async answer({user, params: {id: seniorId}, body}, {db, now}) {
       const {version: known, writes} = accept(syncRequest, body);
-      return db.transaction().execute(async trx => {
-        const request = {seniorId, actorId: user.id, writes, now: now()};
-        const {version, results} = await applyWrites(trx, request);
-        // A phone is ahead of the server only after a restore from backup.
-        const from = known > version ? 0 : known;
-
-        const changes = await changesSince(trx, seniorId, from, now());
-        return {version, results, changes, isWhole: from === 0};
-      });
+      const request = {seniorId, actorId: user.id, writes, now: now()};
+      const {version, earlierVersions, results} = await applyWrites(
+        db,
+        request,
+      );
+      // Any other version is long past, or was lost in a restore from backup.
+      const from = earlierVersions.includes(known) ? known : 0;
+      const changes = await changesSince(db, seniorId, from, now());
+      // Someone else may have written since, and that is in the changes too.
+      const latest = changes.reduce(
+        (most, one) => Math.max(most, one.version),
+        version,
+      );
+      return {version: latest, results, changes, isWhole: from === 0};
     },
   },
 ];

@@ -1,4 +1,4 @@
-import {createContext, useContext, useMemo} from 'react';
+import {createContext, useContext, useDeferredValue, useMemo} from 'react';
 import {canManage} from '../../domain/circle';
 import {EMPTY_HOUSEHOLD} from '../../domain/household';
 import {SECOND} from '../../domain/time';
@@ -37,4 +37,17 @@ export function SeniorProvider({children}) {
     [senior, state, beat, now, user?.id],
   );
   return <Senior value={value}>{children}</Senior>;
+}
+
+/**
+ * Draws its children a moment after what is urgent, such as the answer to a tap.
+ * For that they must be the same elements each time, and use the context.
+ */
+export function Unhurried({children}) {
+  const current = useSenior();
+  const deferred = useDeferredValue(current, null);
+  return (
+    deferred &&
+    deferred.id === current.id && <Senior value={deferred}>{children}</Senior>
+  );
 }

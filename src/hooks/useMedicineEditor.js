@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {EVERY_DAY, newMedicine} from '../../domain/input/medicine';
-import {formerOccupant} from '../../domain/medicines/editing';
-import {startChoices} from '../../domain/medicines/terms';
+import {formerCompartment} from '../../domain/medicines/editing';
+import {questionsBeforeSaving} from '../../domain/medicines/questions';
 import {useRuntime} from '../context/RuntimeProvider';
 import {useSenior} from '../context/SeniorProvider';
 import {changedFields} from '../utils/changedFields';
@@ -27,20 +27,13 @@ export function useMedicineEditor(id) {
   const [asked, setAsked] = useState(null);
   const [isSaved, setSaved] = useState(false);
 
-  function questionFor(changes, answers) {
-    const {household} = copy;
-    const no = changes.compartment;
-    const start =
-      id &&
-      !answers.firstDoseAt &&
-      startChoices(household, household.medicines[id], changes, now());
-    const occupant =
-      no && !answers.emptied && formerOccupant(household, no, medicineId);
-    return (start && {start}) || (occupant && {occupant, no});
-  }
-
   async function save(changes, answers = {}) {
-    const question = questionFor(changes, answers);
+    const question = questionsBeforeSaving(
+      copy.household,
+      medicineId,
+      changes,
+      now(),
+    ).find(({kind}) => !answers[kind]);
     setAsked(question && {question, changes, answers});
     if (question) return;
     if (id) await copy.write('editMedicine', {medicineId, changes, ...answers});
@@ -53,9 +46,16 @@ export function useMedicineEditor(id) {
     setSaved(true);
   }
 
+  const restart = opened?.active === false && {
+    active: true,
+    compartment: formerCompartment(
+      copy.household,
+      copy.household.medicines[id],
+    ),
+  };
   const entry = useEntry(
     newMedicine,
-    opened ? {...opened, active: true} : BLANK,
+    opened ? {...opened, ...restart} : BLANK,
     values => save(opened ? changedFields(opened, values) : values),
   );
   return {
@@ -64,7 +64,13 @@ export function useMedicineEditor(id) {
     isSaved,
     question: asked?.question,
     answer: answer =>
-      entry.attempt(() => save(asked.changes, {...asked.answers, ...answer})),
+      entry.attempt(() =>
+        save(asked.changes, {
+          ...asked.answers,
+          [asked.question.kind]: true,
+          ...answer,
+        }),
+      ),
     dropQuestion: () => setAsked(null),
     stop: () => entry.attempt(() => save({active: false})),
   };

@@ -1,5 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import ReminderBanner from '../components/today/ReminderBanner';
 import {useLook} from '../context/LookProvider';
@@ -76,18 +77,22 @@ const screensOf = (table, navigationKey) =>
     />
   ));
 
-function Screens() {
+// Memoised, or every change to a household would draw the whole navigator again.
+const Screens = memo(function Screens({seniorId}) {
   const {user, link} = useAccount();
-  const {profile} = useSenior().household;
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       {screensOf(user ? ACCOUNT : SIGN_IN)}
       {/* A change of senior closes these, so nothing is saved to the wrong one. */}
-      {user && profile && screensOf(SENIOR, profile.id)}
+      {user && seniorId && screensOf(SENIOR, seniorId)}
       {user && link === 'expired' && screensOf({SignInAgain: CodeScreen})}
     </Stack.Navigator>
   );
-}
+});
+
+const ScreensOfSenior = () => (
+  <Screens seniorId={useSenior().household.profile?.id} />
+);
 
 export default function RootStack() {
   const {t} = useTranslation();
@@ -99,7 +104,7 @@ export default function RootStack() {
         theme={navigationTheme(look)}
         documentTitle={{formatter: () => t('appName')}}>
         <ReminderBanner />
-        <Screens />
+        <ScreensOfSenior />
       </NavigationContainer>
     </SeniorProvider>
   );

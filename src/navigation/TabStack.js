@@ -30,7 +30,7 @@ export default function TabStack() {
     useAccount().user?.role === 'caretaker' ? CARETAKER_TABS : FAMILY_TABS;
   return (
     <Tabs.Navigator
-      screenOptions={{headerShown: false}}
+      screenOptions={{headerShown: false, freezeOnBlur: true}}
       tabBar={props => <TabBar {...props} />}>
       {tabs.map(({name, icon, component}) => (
         <Tabs.Screen

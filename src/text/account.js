@@ -140,6 +140,15 @@ export default {
     birthYear: 'Year of birth',
     zone: 'Time zone',
     zoneHint: 'Doses follow this zone, wherever the phone is.',
+    move: {
+      title: 'Move every dose to {{place}} time?',
+      text: 'A dose whose time has already passed there is dropped. If in doubt, ask a pharmacist.',
+      next: 'Next dose {{next}}.',
+      closer:
+        'Next dose {{next}}, which is closer to the last than usual. If you wait: {{later}}.',
+      wait: 'Move, and wait the usual gap',
+      atOnce: 'Move at once',
+    },
     changeZone: 'Tap to change',
     zoneSearch: 'Country or large city',
     noZone: 'Nothing matches. Try the country’s name in English.',

@@ -58,8 +58,18 @@ export default {
     whatFollows:
       '{{displayName}} has 24 hours to answer. On accepting, they get your e-mail or phone number, and see the medicines, conditions and health log until a day after the booking.',
     send: 'Send request',
-    accept: 'Accept',
-    decline: 'Decline',
+    accept: {
+      label: 'Accept',
+      title: 'Accept this booking?',
+      action: 'Yes, accept it',
+    },
+    decline: {
+      label: 'Decline',
+      title: 'Decline this request?',
+      action: 'Yes, decline it',
+    },
+    otherSideTold: 'The other side will be told.',
+    goBack: 'No, go back',
     contact: 'Contact',
     rated: 'Rated {{rating}} of 5',
     none: 'No bookings yet.',
@@ -85,9 +95,8 @@ export default {
     cancel: {
       label: 'Cancel booking',
       title: 'Cancel this booking?',
-      text: 'The other side will be told.',
+
       action: 'Yes, cancel it',
-      keep: 'Keep it',
     },
     rate: {
       title: 'How did it go?',

@@ -3,6 +3,10 @@ export default {
     nextDose: 'Next dose',
     today: 'All of today',
     tomorrow: 'Tomorrow',
+    yesterday: 'Not on time yesterday',
+    toTake_zero: 'All done for now',
+    toTake_one: '1 medicine left to take',
+    toTake_other: '{{count}} medicines to take',
     nothing: 'Nothing scheduled',
     addSchedule: 'Add schedule',
     refill: 'Time to refill {{name}}',
@@ -45,6 +49,8 @@ export default {
       past: 'The time for this dose has passed. Do not double up. If in doubt, ask a pharmacist.',
       opened:
         'If compartment {{no}} was already opened for this dose, do not take more.',
+      wasOpened:
+        'Compartment {{no}} was opened {{when}}. If you took this dose then, do not take more.',
       empty: 'The stock says that no pills are left.',
     },
     fromCompartment: '{{pills}} from compartment {{no}}',

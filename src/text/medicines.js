@@ -66,14 +66,35 @@ export default {
     start: {
       title: 'When should the new schedule start?',
       text: 'The last dose was taken {{when}}. Starting at once would bring the next one closer than usual.',
-      option: 'Start {{when}}',
+      action: 'Start {{when}}',
     },
-    empty: {
+    double: {
+      title: '{{name}} is already on the list',
+      text: 'A second entry gives its own reminders, which could mean a double dose. To add a time, edit the one that is there.',
+      action: 'Keep both',
+    },
+    dropped: {
+      title: 'No more of this today',
+      text: 'With this change, today’s {{time}} dose is dropped. The next one is {{when}}.',
+      text_last:
+        'With this change, today’s {{time}} dose is dropped, and none comes after it.',
+      action: 'Save the change',
+    },
+    moved: {
+      title: 'Move the pills',
+      text_into:
+        'Compartment {{from}} will unlock. Move its pills into compartment {{no}}, using Refill if that is locked.',
+      text_out:
+        'Compartment {{from}} will unlock. Take its pills out, since the box will no longer ring for them.',
+      action: 'I will move them',
+    },
+    emptied: {
       title: 'Empty compartment {{no}} first',
-      holds:
+      text_holds:
         'Compartment {{no}} holds {{name}}, which will no longer be in the box. Take all of its pills out. If the lid is locked, use Refill on the Pill box screen.',
-      held: 'Compartment {{no}} was last used for {{name}}. Take out any pills that are left. If the lid is locked, unlock it on the Pill box screen.',
-      done: 'It is empty now',
+      text_held:
+        'Compartment {{no}} was last used for {{name}}. Take out any pills that are left. If the lid is locked, unlock it on the Pill box screen.',
+      action: 'It is empty now',
     },
   },
   info: {

@@ -1,9 +1,5 @@
 import {EVERY_DAY} from '../../domain/input/medicine';
-import {
-  momentText,
-  wallTimeText,
-  weekdayText,
-} from '../../domain/wording/clock';
+import {wallTimeText, weekdayText} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
 import {moneyText, numberText} from './numberText';
 

@@ -136,5 +136,23 @@ test('giving a compartment to another medicine first asks to empty it', async ()
   await rose.tap('Save medicine');
   await rose.sees('Compartment 3 holds Aspirin');
   await rose.tap('It is empty now');
+  await rose.tap('I will move them');
   await rose.sees('0 pills', 'lid-4');
+});
+
+test('going back ends a refill, and an undone opening stays on the dose', async () => {
+  const {rose} = await roseWithBox();
+  await stage.jumpTo('07:57');
+  await rose.tap('Refill Aspirin');
+  await rose.sees('Lit', 'lid-3');
+  await rose.tap('Back');
+  await rose.sees('Shut', 'lid-3');
+  await rose.tap('Back');
+  await stage.jumpTo('08:02');
+  await rose.takeFromBox(3);
+  await rose.tap('Undo');
+  await rose.sees(
+    /Compartment 3 was opened today at 0?8:02. If you took this dose then/,
+    'doses-now',
+  );
 });

@@ -112,6 +112,7 @@ test('acceptance 10: four hours at 20 are 80.00, and acceptance shows on both ph
   await carla.sees('1 new request');
   expect(await carla.text(/Rose|penicillin/).count()).toBe(0);
   await carla.tap('Accept');
+  await carla.tap('Yes, accept it');
   await carla.sees('Accepted', 'bookings-accepted');
   await carla.sees('Allergic to penicillin');
   await rose.sees('Accepted', 'booking');
@@ -160,6 +161,7 @@ test('the marketplace asks for a connection, and an account can be deleted', asy
   const account = await stage.senior();
   const rose = await stage.arrive(account);
   await rose.tap('Care');
+  await rose.sees('Find a caretaker');
   await stage.server.restart(() => rose.sees('Connect to browse caretakers'));
   await rose.sees('Find a caretaker');
   await rose.tap('Settings');

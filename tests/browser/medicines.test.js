@@ -187,3 +187,71 @@ test('Travel: a Phoenix dose keeps its instant in Chicago, and the app names the
   await rose.sees(/Due now · 9:00\sPM/, 'doses-now');
   expect(await rose.text('Aspirin', 'today').count()).toBe(1);
 });
+
+test('a second tap does not hit the button that appears under it', async () => {
+  const account = await stage.senior();
+  await addMedicine(account);
+  const rose = await stage.arrive(account);
+  await stage.jumpTo('08:02');
+  const {x, y} = await rose.control('Skip').boundingBox();
+  await rose.tap('Skip');
+  expect(await rose.control('Undo').getAttribute('aria-disabled')).toBe('true');
+  await rose.page.mouse.click(x + 30, y + 30);
+  await rose.sees('Skipped by Rose', 'today');
+});
+
+test('a double, a dropped dose and a new zone are each asked about first', async () => {
+  const account = await stage.senior();
+  await addMedicine(account, {times: ['08:00', '20:00']});
+  const rose = await stage.arrive(account);
+  await stage.jumpTo('08:02');
+  await rose.tap('Taken');
+  await rose.tap('Medicines');
+  await rose.tap('Add medicine');
+  for (const [label, text] of Object.entries({
+    Name: 'aspirin',
+    Time: '9',
+    'Pills in stock': '1',
+  }))
+    await rose.type(label, text);
+  await rose.tap('Save medicine');
+  await rose.sees('Aspirin is already on the list');
+  for (const name of [
+    'Cancel',
+    'Back',
+    'Leave without saving',
+    'Edit Aspirin',
+    'Remove time 2',
+    'Save medicine',
+  ])
+    await rose.tap(name);
+  await rose.sees('today’s 20:00 dose is dropped');
+  for (const name of [
+    'Save the change',
+    'Edit Aspirin',
+    'Back',
+    'Back',
+    'Settings',
+    /Rose’s profile/,
+    /Tap to change/,
+  ])
+    await rose.tap(name);
+  await rose.type('Country or large city', 'sydney');
+  await rose.tap(/Sydney, Australia/);
+  await rose.tap('Save profile');
+  await rose.tap('Move, and wait the usual gap');
+  await rose.tap('Today');
+  await rose.sees(/3 February at 0?8:00/, 'next-dose');
+});
+
+test('yesterday’s missed dose can be corrected', async () => {
+  const account = await stage.senior();
+  await addMedicine(account, {times: ['22:00']});
+  const rose = await stage.arrive(account);
+  await stage.jumpTo('07:30', 1);
+  await rose.tap(/22:00 · Aspirin/, 'yesterday');
+  await rose.tap('I did take it');
+  await eventually(async () =>
+    expect((await listOf(account, 'medicines'))[0].stock).toBe(29),
+  );
+});

@@ -2,7 +2,9 @@ import {test} from 'node:test';
 import {expect} from 'expect';
 import fc from 'fast-check';
 import {nextDose, windowOf} from '../../domain/doses/timeline.js';
+import {formerCompartment} from '../../domain/medicines/editing.js';
 import {startChoices} from '../../domain/medicines/terms.js';
+import {labelOfDose} from '../../domain/reminders.js';
 import {toSeconds} from '../../domain/time.js';
 import {Home} from '../support/home.js';
 
@@ -183,4 +185,26 @@ test('windows hold their dose and never overlap', () => {
     }),
     {seed: 2, numRuns: 200},
   );
+});
+
+test('a medicine that moves has its old compartment unlocked; a stopped one stays shut in', () => {
+  const home = new Home()
+    .add('a', {compartment: 3})
+    .add('b', {compartment: 4})
+    .withBox();
+  for (const no of [3, 4]) home.write('setLock', {no, on: true});
+  home.write('editMedicine', {medicineId: 'a', changes: {compartment: 5}});
+  home.write('editMedicine', {medicineId: 'b', changes: {active: false}});
+  expect(
+    home.household.box.compartments.slice(2, 4).map(({lock}) => lock.on),
+  ).toEqual([false, true]);
+  expect(formerCompartment(home.household, home.medicine('b'))).toBe(4);
+});
+
+test('a taken dose keeps its strength when that is changed', () => {
+  const home = new Home().add('a', {strength: 'low'}).go('08:00').take();
+  home.write('editMedicine', {medicineId: 'a', changes: {strength: 'high'}});
+  expect(
+    [0, 1].map(day => labelOfDose(home.household, home.doses(day)[0])),
+  ).toEqual(['a low', 'a high']);
 });

@@ -65,7 +65,7 @@ test('the main job runs on the phone’s own modules, from sign-in to an opening
     {},
     new Date(2027, 1, 20),
   );
-  await screen.findByText('Saturday, February 20');
+  await screen.findByText('Saturday, February 20, 2027');
   await tap('3');
   await tap('Save medicine');
 

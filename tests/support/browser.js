@@ -179,11 +179,12 @@ export function stageForTests(serverOptions) {
     /** Moves every clock to a time in Berlin, on the Monday or days after it. */
     async jumpTo(time, days = 0) {
       const at = Date.parse(`2027-02-01T${time}+01:00`) + days * 86_400_000;
-      const leap = at - stage.server.clock.now();
-      stage.server.clock.advance(leap);
-      await Promise.all(
-        people.map(({context}) => context.clock.fastForward(leap)),
-      );
+      stage.server.clock.set(at);
+      for (const {context, page} of people) {
+        await context.clock.fastForward(
+          at + 1 - (await page.evaluate(() => Date.now())),
+        );
+      }
     },
   };
   before(async () => {

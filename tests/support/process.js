@@ -22,7 +22,7 @@ export async function spawnServer(
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', text => {
         output += text;
-        const [, address] = /ready at (\S+)\n/.exec(output) ?? [];
+        const [, address] = /ready at (\S+)\n/.exec(text) ?? [];
         if (address) resolve(address);
       });
     }

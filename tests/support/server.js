@@ -36,6 +36,9 @@ export async function startTestServer({env, withMail, isRunning} = {}) {
     mailbox,
     printed,
     storage,
+    get db() {
+      return running.services.db;
+    },
     /** Another server on the same storage. */
     startAnother: start,
     codeFor: contact =>
@@ -56,8 +59,11 @@ export async function startTestServer({env, withMail, isRunning} = {}) {
     },
     async restart(whileDown) {
       await running.stop();
-      await whileDown?.();
-      running = await start(new URL(url).port);
+      try {
+        await whileDown?.();
+      } finally {
+        running = await start(new URL(url).port);
+      }
     },
     async stop() {
       await running.stop();

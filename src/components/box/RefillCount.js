@@ -5,6 +5,7 @@ import {useSenior} from '../../context/SeniorProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {useWrite} from '../../hooks/useWrite';
 import Field from '../form/Field';
+import LeaveGuard from '../form/LeaveGuard';
 import Submit from '../form/Submit';
 import {pillsEntry} from '../medicines/RefillButton';
 import Button from '../ui/Button';
@@ -22,7 +23,7 @@ function stageOf({refilling, waiting, lock}) {
   return isOpen ? 'open' : 'waiting';
 }
 
-export default function RefillCount({no, onCounted}) {
+export default function RefillCount({no, isCounted, isSaved, onCounted}) {
   const {t} = useTranslation();
   const {household, now} = useSenior();
   const write = useWrite();
@@ -34,8 +35,11 @@ export default function RefillCount({no, onCounted}) {
     ({pills}) => onCounted({medicineId: medicine?.id, pills}),
   );
   const stage = stageOf(view);
+  const guard = <LeaveGuard key="guard" form={entry.form} isSaved={isSaved} />;
+  if (isCounted || isSaved) return guard;
   return (
     <>
+      {guard}
       <Callout
         tone={stage === 'open' ? 'good' : 'warn'}
         icon={stage === 'open' ? 'lock-open-check' : 'timer-sand'}

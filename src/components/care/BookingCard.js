@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {spanText} from '../../../domain/wording/clock';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useServerChange} from '../../hooks/useServer';
-import Button, {ButtonRow} from '../ui/Button';
 import Card from '../ui/Card';
 import ConfirmButton from '../ui/Confirm';
 import Row from '../ui/Row';
@@ -31,31 +31,21 @@ export default function BookingCard({booking}) {
       {rating && (
         <Row icon="star" title={t('booking.rated', {rating})} detail={review} />
       )}
-      {isAsked && (
-        <ButtonRow>
-          <Button
-            grow
-            label={t('booking.accept')}
-            onPress={() => act('accept')}
-          />
-          <Button
-            grow
-            tone="plain"
-            label={t('booking.decline')}
-            onPress={() => act('decline')}
-          />
-        </ButtonRow>
-      )}
-      {canCancel && !isAsked && (
+      {(isAsked
+        ? ['accept', 'decline']
+        : actions.filter(action => action === 'cancel')
+      ).map(action => (
         <ConfirmButton
-          label={t('booking.cancel.label')}
-          title={t('booking.cancel.title')}
-          text={t('booking.cancel.text')}
-          action={t('booking.cancel.action')}
-          closeLabel={t('booking.cancel.keep')}
-          onConfirm={() => act('cancel')}
+          key={action}
+          isMain={action === 'accept'}
+          label={t(`booking.${action}.label`)}
+          title={t(`booking.${action}.title`)}
+          text={`${spanText(booking, booking.timezone)}. ${t('booking.otherSideTold')}`}
+          action={t(`booking.${action}.action`)}
+          closeLabel={t('booking.goBack')}
+          onConfirm={() => act(action)}
         />
-      )}
+      ))}
       {state === 'accepted' && !canCancel && (
         <Text muted>{t('refusal.tooLateToCancel')}</Text>
       )}

@@ -3,10 +3,13 @@ import {useAccount} from '../../hooks/useAccount';
 import UnreadNotices from '../today/UnreadNotices';
 
 export default function BookingNotices() {
-  // A caretaker's home lists the requests themselves.
-  const notices = useAccount().bookingNotices.filter(
-    ({state}) => state !== 'requested',
-  );
+  const notices = useAccount()
+    .bookingNotices.filter(
+      (notice, index, all) =>
+        all.find(({bookingId}) => bookingId === notice.bookingId) === notice,
+    )
+    // A caretaker's home lists the requests themselves.
+    .filter(({state}) => state !== 'requested');
   const lookOf = notice => ({
     ...bookingNoticeText(notice),
     tone: notice.state === 'accepted' ? 'good' : 'warn',

@@ -2,7 +2,7 @@ import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {calendarDate} from '../../../domain/input/fields';
 import {dayOfDate} from '../../../domain/time';
-import {dateText} from '../../../domain/wording/clock';
+import {fullDateText} from '../../../domain/wording/clock';
 import DatePicker from './DatePicker';
 import Field from './Field';
 
@@ -19,7 +19,7 @@ export default function DateField({form, name, label, hint}) {
         form={form}
         name={name}
         label={label}
-        hint={date ? dateText(dayOfDate(date)) : hint}
+        hint={date ? fullDateText(dayOfDate(date)) : hint}
       />
       <DatePicker label={label} date={date} onPick={pick} />
     </View>

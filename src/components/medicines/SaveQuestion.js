@@ -1,50 +1,43 @@
 import {useTranslation} from 'react-i18next';
-import {momentText} from '../../../domain/wording/clock';
+import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 
-/** What the editor must ask before it saves: when to start, or to empty a compartment. */
 export default function SaveQuestion({
-  question: {start, occupant, no},
+  question: {kind, facts},
   onAnswer,
   onClose,
 }) {
   const {t} = useTranslation();
   const {zone, now} = useSenior();
-  const when = at => ({when: momentText(at, zone, now)});
+  const when = at => at && momentText(at, zone, now);
+  const {name, no, from, context, last, dropped, next, later, sooner} = facts;
+  const values = {
+    ...{name, no, from},
+    context: dropped && !next ? 'last' : context,
+    time: dropped && timeText(dropped.dueAt, zone),
+    when: when(last?.report.at ?? next?.dueAt),
+  };
   const startButton = ({dueAt}, tone) => (
     <Button
       tone={tone}
-      label={t('editor.start.option', when(dueAt))}
-      onPress={() => onAnswer({firstDoseAt: dueAt})}
+      label={t('editor.start.action', {when: when(dueAt)})}
+      onPress={() => onAnswer({firstDoseAt: dueAt, dropped: true})}
     />
   );
-  const title = start ? t('editor.start.title') : t('editor.empty.title', {no});
   return (
-    <Sheet title={title} closeLabel={t('common.cancel')} onClose={onClose}>
-      {start ? (
-        <>
-          <Text>{t('editor.start.text', when(start.last.report.at))}</Text>
-          {start.later && startButton(start.later)}
-          {startButton(start.sooner, 'warn')}
-        </>
+    <Sheet
+      title={t(`editor.${kind}.title`, values)}
+      closeLabel={t('common.cancel')}
+      onClose={onClose}>
+      <Text>{t(`editor.${kind}.text`, values)}</Text>
+      {later && startButton(later)}
+      {sooner ? (
+        startButton(sooner, 'warn')
       ) : (
-        <>
-          <Text>
-            {t(
-              occupant.compartment === no
-                ? 'editor.empty.holds'
-                : 'editor.empty.held',
-              {no, name: occupant.name},
-            )}
-          </Text>
-          <Button
-            label={t('editor.empty.done')}
-            onPress={() => onAnswer({emptied: true})}
-          />
-        </>
+        <Button label={t(`editor.${kind}.action`)} onPress={onAnswer} />
       )}
     </Sheet>
   );

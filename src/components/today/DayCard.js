@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {outcomeOf} from '../../../domain/doses/timeline';
 import {eventsOfDay} from '../../../domain/doses/today';
-import {doseLabel} from '../../../domain/reminders';
+import {labelOfDose} from '../../../domain/reminders';
 import {timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {doseBadge, historyText} from '../../utils/doseText';
@@ -18,7 +19,7 @@ import DoseDetails from './DoseDetails';
 function DoseRow({dose, showsState}) {
   const {household, zone, now} = useSenior();
   const [isOpen, setOpen] = useState(false);
-  const label = doseLabel(household.medicines[dose.medicineId]);
+  const label = labelOfDose(household, dose);
   return (
     <>
       <Row
@@ -40,14 +41,18 @@ export default function DayCard({daysAhead}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {household, now, manages} = useSenior();
-  const events = eventsOfDay(household, now, daysAhead);
-  const day = daysAhead === 0 ? 'today' : 'tomorrow';
-  if (daysAhead > 0 && events.length === 0) return null;
+  const day = ['yesterday', 'today', 'tomorrow'][daysAhead + 1];
+  // Of yesterday, only what may still need correcting.
+  const events = eventsOfDay(household, now, daysAhead).filter(
+    event =>
+      daysAhead >= 0 || (event.dueAt && outcomeOf(event, now) !== 'taken'),
+  );
+  if (daysAhead !== 0 && events.length === 0) return null;
   return (
     <Card title={t(`today.${day}`)} testID={day}>
       {events.map(event =>
         event.dueAt ? (
-          <DoseRow key={event.id} dose={event} showsState={daysAhead === 0} />
+          <DoseRow key={event.id} dose={event} showsState={daysAhead <= 0} />
         ) : (
           <AppointmentRow key={event.id} appointment={event} isOfDay />
         ),

@@ -2,21 +2,20 @@ import {useTranslation} from 'react-i18next';
 import {snoozesLeft} from '../../../domain/doses/reports';
 import {stateOf, windowOf} from '../../../domain/doses/timeline';
 import {useSenior} from '../../context/SeniorProvider';
-import {useWrite} from '../../hooks/useWrite';
 import Button, {ButtonRow} from '../ui/Button';
 import Callout from '../ui/Callout';
 import Text from '../ui/Text';
 
-export default function DoseButtons({dose, children}) {
+export default function DoseButtons({dose, writing, children}) {
   const {t} = useTranslation();
   const {household, now} = useSenior();
-  const write = useWrite();
+
   const doseId = dose.id;
   const {opensAt, closesAt} = windowOf(household, dose);
   const timing = (now < opensAt && 'early') || (now >= closesAt && 'past');
   const isDue = stateOf(dose, now) === 'due';
   const hasSnoozes = snoozesLeft(dose) > 0;
-  const report = state => write('reportDose', {doseId, state});
+  const report = state => writing('reportDose', {doseId, state});
   return (
     <>
       {timing && <Callout text={t(`dose.caution.${timing}`)} />}
@@ -24,7 +23,7 @@ export default function DoseButtons({dose, children}) {
         large={!timing}
         tone={timing ? 'warn' : undefined}
         label={t(`dose.action.${timing || 'taken'}`)}
-        onPress={() => report('taken')}
+        {...report('taken')}
       />
       {children}
       <ButtonRow>
@@ -34,7 +33,7 @@ export default function DoseButtons({dose, children}) {
             tone="info"
             icon="alarm-snooze"
             label={t('dose.action.snooze')}
-            onPress={() => write('snoozeDose', {doseId})}
+            {...writing('snoozeDose', {doseId})}
           />
         )}
         <Button
@@ -42,7 +41,7 @@ export default function DoseButtons({dose, children}) {
           tone="plain"
           icon="minus-circle-outline"
           label={t('dose.action.skip')}
-          onPress={() => report('skipped')}
+          {...report('skipped')}
         />
       </ButtonRow>
       {isDue && !hasSnoozes && <Text muted>{t('dose.noSnoozes')}</Text>}

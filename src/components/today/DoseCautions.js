@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {mayBeUnheard} from '../../../domain/box/openings';
+import {mayBeUnheard, openingFor} from '../../../domain/box/openings';
 import {lastTaken} from '../../../domain/doses/timeline';
 import {momentText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {useSignal} from '../../hooks/useSignal';
+import Callout from '../ui/Callout';
 import Text from '../ui/Text';
 
 /** What keeps a dose from being taken twice. */
@@ -13,14 +14,26 @@ export default function DoseCautions({dose}) {
   const {isConnected} = useSignal(box.state);
   const {compartment: no, stock} = household.medicines[dose.medicineId];
   const last = lastTaken(household, dose.medicineId);
+  const opening = openingFor(household, dose);
   const mayBeOpened =
-    household.box && no && (!isConnected || mayBeUnheard(household, dose));
+    !opening &&
+    household.box &&
+    no &&
+    (!isConnected || mayBeUnheard(household, dose));
   return (
     <>
       {last && (
         <Text muted>
           {t('dose.lastTaken', {when: momentText(last.report.at, zone, now)})}
         </Text>
+      )}
+      {opening && (
+        <Callout
+          text={t('dose.caution.wasOpened', {
+            no: opening.no,
+            when: momentText(opening.at, zone, now),
+          })}
+        />
       )}
       {Boolean(mayBeOpened) && (
         <Text variant="strong">{t('dose.caution.opened', {no})}</Text>

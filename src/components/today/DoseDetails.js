@@ -4,7 +4,7 @@ import {stateOf} from '../../../domain/doses/timeline';
 import {localDay} from '../../../domain/time';
 import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
-import {useWrite} from '../../hooks/useWrite';
+import {useSteadyWrite} from '../../hooks/useSteadyWrite';
 import {amountText, doseBadge, historyText} from '../../utils/doseText';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
@@ -18,12 +18,11 @@ import ReleaseButton from './ReleaseButton';
 export default function DoseDetails({dose}) {
   const {t} = useTranslation();
   const {household, zone, now} = useSenior();
-  const write = useWrite();
+  const writing = useSteadyWrite();
   const {label, ...look} = doseBadge(dose, now);
   const isToday = localDay(dose.dueAt, zone) === localDay(now, zone);
   const history = historyText(household, dose, now);
-  const undo = () =>
-    write('undoReport', {doseId: dose.id, reportId: dose.report.id});
+
   return (
     <View className="gap-2">
       <Badge
@@ -33,7 +32,6 @@ export default function DoseDetails({dose}) {
       <Text variant="strong">{amountText(household, dose)}</Text>
       {dose.report ? (
         <>
-          {/* It stands where Taken stood, so a second tap does not hit Undo. */}
           <Callout
             {...look}
             title={t(`dose.state.${stateOf(dose, now)}`)}
@@ -43,11 +41,14 @@ export default function DoseDetails({dose}) {
             tone="plain"
             icon="undo"
             label={t('dose.action.undo')}
-            onPress={undo}
+            {...writing('undoReport', {
+              doseId: dose.id,
+              reportId: dose.report.id,
+            })}
           />
         </>
       ) : (
-        <DoseButtons dose={dose}>
+        <DoseButtons dose={dose} writing={writing}>
           {history && <Text variant="strong">{history}</Text>}
           <DoseCautions dose={dose} />
         </DoseButtons>

@@ -1,7 +1,7 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dosesAtHand, nextDoses} from '../../../domain/doses/today';
-import {doseLabel} from '../../../domain/reminders';
+import {labelOfDose} from '../../../domain/reminders';
 import {momentText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {amountText, capitalised} from '../../utils/doseText';
@@ -22,12 +22,17 @@ export default function NextDoseCard() {
     <>
       {atHand.length > 0 && (
         <Card testID="doses-now">
-          {atHand.map((dose, index) => (
+          {atHand.length > 1 && (
+            <Text variant="strong" muted>
+              {t('today.toTake', {
+                count: atHand.filter(({report}) => !report).length,
+              })}
+            </Text>
+          )}
+          {atHand.map(dose => (
             <Fragment key={dose.id}>
-              {index > 0 && <Divider />}
-              <Text variant="heading">
-                {doseLabel(household.medicines[dose.medicineId])}
-              </Text>
+              {atHand.length > 1 && <Divider />}
+              <Text variant="heading">{labelOfDose(household, dose)}</Text>
               <DoseDetails dose={dose} />
             </Fragment>
           ))}
@@ -42,7 +47,7 @@ export default function NextDoseCard() {
             <Row
               key={dose.id}
               icon="pill"
-              title={doseLabel(household.medicines[dose.medicineId])}
+              title={labelOfDose(household, dose)}
               detail={amountText(household, dose)}
             />
           ))}

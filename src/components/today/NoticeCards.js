@@ -1,4 +1,4 @@
-import {noticesFor} from '../../../domain/notices';
+import {isCorrected, noticesFor} from '../../../domain/notices';
 import {noticeText} from '../../../domain/wording/notices';
 import {useSenior} from '../../context/SeniorProvider';
 import {useAccount} from '../../hooks/useAccount';
@@ -14,7 +14,9 @@ export default function NoticeCards() {
     <UnreadNotices
       source={id}
       notices={noticesFor(household, user?.id).filter(
-        ({kind}) => !SHOWN_ELSEWHERE.includes(kind),
+        notice =>
+          !SHOWN_ELSEWHERE.includes(notice.kind) &&
+          !isCorrected(household, notice),
       )}
       lookOf={notice => ({
         ...noticeText(notice, household.profile),

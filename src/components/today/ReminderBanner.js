@@ -28,11 +28,17 @@ export default function ReminderBanner() {
   }, [isOnShow, reminder, reminders]);
   if (!reminder || !user || isOnShow) return null;
 
-  async function open() {
-    await reminders.receive({action: 'open', reminder});
-    if (reminder.id === 'test') return;
-    const screen = user.role === 'caretaker' ? 'Home' : 'Today';
-    navigation.navigate('Tabs', {screen}, {pop: true});
+  function open() {
+    if (reminder.id !== 'test') {
+      navigation.navigate(
+        'Tabs',
+        {screen: user.role === 'caretaker' ? 'Home' : 'Today'},
+        {pop: true},
+      );
+      // A form with unsaved text asks first, and turning to another senior would close it.
+      if (navigation.getRootState().routes.length > 1) return;
+    }
+    reminders.receive({action: 'open', reminder});
   }
 
   return (

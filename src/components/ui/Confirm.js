@@ -32,13 +32,20 @@ export function ConfirmSheet({
   );
 }
 
-/** A button for something drastic, which asks first. */
-export default function ConfirmButton({label, icon, name, ...question}) {
+/** A button for something that cannot be undone, which asks first. */
+export default function ConfirmButton({
+  label,
+  icon,
+  name,
+  isMain,
+  ...question
+}) {
   const [isAsking, setAsking] = useState(false);
+  const tone = isMain ? undefined : 'bad';
   return (
     <>
       <Button
-        tone="bad"
+        tone={tone}
         label={label}
         aria-label={name}
         icon={icon}
@@ -46,7 +53,7 @@ export default function ConfirmButton({label, icon, name, ...question}) {
       />
       {isAsking && (
         <ConfirmSheet
-          tone="bad"
+          tone={tone}
           {...question}
           onClose={() => setAsking(false)}
         />

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {doseToRelease} from '../../../domain/box/locks';
 import {stateOf} from '../../../domain/doses/timeline';
@@ -9,16 +9,23 @@ import Screen from '../../components/ui/Screen';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
 
-export default function RefillScreen({navigation, route}) {
+export default function RefillScreen({route}) {
   const {t} = useTranslation();
   const {now} = useRuntime();
   const {copy, household} = useSenior();
   const [pending, setPending] = useState(null);
+  const [isSaved, setSaved] = useState(false);
   const {no} = route.params;
+
+  // Leaving by any way ends the refill, or the next opening would not be a dose.
+  useEffect(
+    () => () => void copy.write('finishRefill', {no}).catch(() => {}),
+    [copy, no],
+  );
 
   async function finish(count) {
     await copy.write('finishRefill', {no, ...count});
-    navigation.goBack();
+    setSaved(true);
   }
 
   // The answer comes first: a dose taken during the refill is not in the count.
@@ -30,8 +37,13 @@ export default function RefillScreen({navigation, route}) {
 
   return (
     <Screen title={t('refill.title')} subtitle={t('box.compartment', {no})}>
-      {household.box && !pending && (
-        <RefillCount no={no} onCounted={onCounted} />
+      {household.box && (
+        <RefillCount
+          no={no}
+          isCounted={Boolean(pending)}
+          isSaved={isSaved}
+          onCounted={onCounted}
+        />
       )}
       {pending && (
         <RefillDoseQuestion

@@ -6,8 +6,8 @@ import {
   unitsOf,
   valuesIn,
 } from '../../../domain/health/readings';
-import {readingWith} from '../../../domain/input/health';
-import Choices, {ChoiceField} from '../../components/form/Choices';
+import {typedReadingWith} from '../../../domain/input/health';
+import Choices from '../../components/form/Choices';
 import Field from '../../components/form/Field';
 import MomentField from '../../components/form/MomentField';
 import EditorScreen from '../../components/health/EditorScreen';
@@ -24,7 +24,7 @@ export default function ReadingEditorScreen({route: {params}}) {
   const [value1 = '', value2 = ''] = stored ? valuesIn(stored) : [];
   const editor = useLogEditor({
     stored,
-    schemaWith: readingWith,
+    schemaWith: typedReadingWith,
     blank: {
       type: firstType,
       unit: stored?.shownUnit ?? lastUnitOf(firstType),
@@ -50,6 +50,15 @@ export default function ReadingEditorScreen({route: {params}}) {
     }).forEach(([name, value]) => form.setValue(name, value));
   }
 
+  function chooseUnit(chosen) {
+    // A saved value is converted. One being typed is waiting for its unit.
+    const isSavedValue =
+      stored?.type === type &&
+      form.getValues('value1') === valuesIn(stored, unit)[0];
+    if (isSavedValue) form.setValue('value1', valuesIn(stored, chosen)[0]);
+    form.setValue('unit', chosen);
+  }
+
   return (
     <EditorScreen what="Reading" editor={editor}>
       <Choices
@@ -62,9 +71,9 @@ export default function ReadingEditorScreen({route: {params}}) {
         }))}
       />
       {unitsOf(type).length > 1 && (
-        <ChoiceField
-          form={form}
-          name="unit"
+        <Choices
+          value={unit}
+          onChange={chooseUnit}
           label={t('log.unit')}
           options={unitsOf(type).map(value => ({value, label: value}))}
         />

@@ -5,6 +5,7 @@ import Field from '../../components/form/Field';
 import LeaveGuard from '../../components/form/LeaveGuard';
 import Submit from '../../components/form/Submit';
 import ZoneField from '../../components/form/ZoneField';
+import ZoneQuestion from '../../components/settings/ZoneQuestion';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useRuntime} from '../../context/RuntimeProvider';
@@ -23,13 +24,16 @@ export default function ProfileScreen({route}) {
     isNew ? {name: '', timezone: phoneZone()} : household.profile,
   );
   const [isSaved, setSaved] = useState(false);
-  const entry = useEntry(newProfile, opened, async profile => {
-    if (isNew) await phone.addSenior(profile, key);
-    else
-      await copy.write('editProfile', {
-        changes: changedFields(opened, profile),
-      });
-    setSaved(true);
+  const [moving, setMoving] = useState(null);
+  const edit = fields =>
+    copy.write('editProfile', fields).then(() => setSaved(true));
+  const entry = useEntry(newProfile, opened, profile => {
+    if (isNew) return phone.addSenior(profile, key).then(() => setSaved(true));
+    const changes = changedFields(opened, profile);
+    const movesDoses =
+      changes.timezone &&
+      Object.values(household.medicines).some(({active}) => active);
+    return movesDoses ? setMoving(changes) : edit({changes});
   });
   const {form} = entry;
   return (
@@ -60,6 +64,15 @@ export default function ProfileScreen({route}) {
         />
       </Card>
       <Submit entry={entry} isLong label={t('profile.save')} />
+      {moving && !isSaved && (
+        <ZoneQuestion
+          zone={moving.timezone}
+          onAnswer={waits =>
+            entry.attempt(() => edit({changes: moving, waits}))
+          }
+          onClose={() => setMoving(null)}
+        />
+      )}
       <LeaveGuard form={form} isSaved={isSaved} />
     </Screen>
   );

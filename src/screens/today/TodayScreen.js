@@ -17,7 +17,27 @@ import Shortcuts from '../../components/today/Shortcuts';
 import SyncCards from '../../components/today/SyncCards';
 import WeekCard from '../../components/today/WeekCard';
 import ZoneCard from '../../components/today/ZoneCard';
-import {useSenior} from '../../context/SeniorProvider';
+import {Unhurried, useSenior} from '../../context/SeniorProvider';
+
+const THE_REST = (
+  <>
+    <NoticeCards />
+    <BookingNotices />
+    <ReminderProblem />
+    <BoxWarnings />
+    <RefillCards />
+    <SyncCards />
+    <ZoneCard />
+    <Shortcuts />
+    <DayCard daysAhead={0} />
+    <DayCard daysAhead={1} />
+    <BoxCard />
+    <AppointmentCard />
+    <LatestReadingCard />
+    <DayCard daysAhead={-1} />
+    <WeekCard />
+  </>
+);
 
 export default function TodayScreen() {
   const {t} = useTranslation();
@@ -28,20 +48,7 @@ export default function TodayScreen() {
       subtitle={zone && dateText(localDay(now, zone))}>
       <OpeningQuestions />
       <NextDoseCard />
-      <NoticeCards />
-      <BookingNotices />
-      <ReminderProblem />
-      <BoxWarnings />
-      <RefillCards />
-      <SyncCards />
-      <ZoneCard />
-      <Shortcuts />
-      <DayCard daysAhead={0} />
-      <DayCard daysAhead={1} />
-      <BoxCard />
-      <AppointmentCard />
-      <LatestReadingCard />
-      <WeekCard />
+      <Unhurried>{THE_REST}</Unhurried>
     </SeniorScreen>
   );
 }

@@ -39,20 +39,15 @@ export class FullVisit extends Visit {
 
   async work() {
     if (this.needsHello) this.#phone = (await this.hello()).phone;
-    const isSettled =
-      this.#held &&
-      !this.#hasNews &&
-      !this.isHeartbeatDue &&
-      !this.#commands()[0];
-    if (isSettled) return;
+    if (!this.#held || this.#hasNews || this.isHeartbeatDue) await this.#look();
     for (let round = 0; round < MOST_ROUNDS; round++) {
-      await this.#look();
       const commands = this.#commands();
       if (commands.length === 0) return;
       await this.#doubtLocks(commands);
       await this.copy.whenStored();
       for (const message of messagesFor(commands))
         await this.talk.send(message);
+      await this.#look();
     }
     throw new BoxError('disobeys');
   }

@@ -1,0 +1,117 @@
+import {CompiledQuery} from 'kysely';
+import {CONTEXT_NEEDED} from '../../domain/authority.js';
+import {
+  EMPTY_HOUSEHOLD,
+  changesBetween,
+  instantOfRecord,
+  withChanges,
+} from '../../domain/household.js';
+import {insertMessagesFrom, messagesForNewNotices} from '../delivery/outbox.js';
+
+// A household's records are rows of JSON. Each carries the household's version
+// when it last changed, and a removed record stays as a row with no data. Every
+// change is one LOAD and one SAVE, for one household or for many.
+
+/** Records that a write can name by id, however old they are. */
+export const NAMED_KINDS = [
+  'openings',
+  'readings',
+  'milestones',
+  'appointments',
+];
+const VERSIONS_KEPT = 32;
+
+const LOAD = `-- prepared
+  select seniors.id, version, to_json(versions) as versions, review_at,
+    (select max(seen_at) from records member, sessions
+      where member.senior_id = seniors.id and kind = 'members'
+        and data ->> 'role' = 'self' and user_id = member.id) as phone_heard_at,
+    (select json_agg(record) from (
+      select kind, id, data from records
+        where senior_id = seniors.id and at is null and data is not null
+      union all select kind, id, data from records
+        where senior_id = seniors.id
+          and at between least($2, review_at) - ${CONTEXT_NEEDED} and $3
+      union all select kind, id, data from records
+        where cardinality($4::text[]) > 0 and senior_id = seniors.id
+          and kind = any('{${NAMED_KINDS}}') and id = any($4) and data is not null
+    ) record) as records,
+    (select json_agg(write) from writes write
+      where senior_id = seniors.id and id = any($5)) as settled
+  from seniors where id = any($1)`;
+
+const SAVE = `-- prepared
+  with saved as (
+    update seniors set version = new.version, review_at = new.review_at,
+      versions = case new.version when seniors.version then versions
+        else new.version || versions[:${VERSIONS_KEPT}] end
+    from jsonb_to_recordset($2) as new (id text, loaded bigint, version bigint,
+      review_at bigint, records jsonb, writes jsonb, messages jsonb)
+    where seniors.id = any($1) and seniors.id = new.id and seniors.version = loaded
+    returning new.*
+  ), records_saved as (
+    insert into records (senior_id, kind, id, version, at, data)
+    select saved.id, kind, record.id, version, at, data
+    from saved, jsonb_to_recordset(records) as record (kind text, id text, at bigint, data jsonb)
+    on conflict (senior_id, kind, id) do update
+    set version = excluded.version, at = excluded.at, data = excluded.data
+  ), writes_saved as (
+    insert into writes (senior_id, id, fingerprint, refusal, at)
+    select saved.id, write.id, fingerprint, refusal, $3
+    from saved, jsonb_to_recordset(writes) as write (id text, fingerprint text, refusal jsonb)
+    on conflict do nothing
+  ), messages_saved as (${insertMessagesFrom('saved', '$3')})
+  select id from saved`;
+
+export const runSql = async (db, text, values) =>
+  (await db.executeQuery(CompiledQuery.raw(text, values))).rows;
+
+/**
+ * What rules need to judge the time from `since` to `until`, with the records
+ * in `ids`, and what became of any of `writeIds` before.
+ */
+export async function loadSeniors(db, seniorIds, reach) {
+  const {
+    since,
+    until = Number.MAX_SAFE_INTEGER,
+    ids = [],
+    writeIds = [],
+  } = reach;
+  const rows = await runSql(db, LOAD, [seniorIds, since, until, ids, writeIds]);
+  return rows.map(({records, settled, ...senior}) => ({
+    ...senior,
+    household: withChanges(EMPTY_HOUSEHOLD, records ?? []),
+    settled: settled ?? [],
+  }));
+}
+
+/** What saveSeniors needs to turn a loaded senior into `household`. */
+export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
+  const changes = changesBetween(senior.household, household);
+  // Made from the time, so that a restored backup never gives one out again.
+  const version =
+    changes.length > 0 ? Math.max(senior.version + 1, now) : senior.version;
+  const isNeeded =
+    changes.length + writes.length > 0 ||
+    senior.reviewAt <= now ||
+    nextReviewAt < senior.reviewAt;
+  return {
+    isNeeded,
+    id: senior.id,
+    loaded: senior.version,
+    version,
+    review_at: nextReviewAt,
+    records: changes.map(change => ({
+      ...change,
+      at: change.data && instantOfRecord(change),
+    })),
+    writes,
+    messages: messagesForNewNotices(senior.household, household),
+  };
+}
+
+/** Saves each household that nobody has changed since it was loaded. Counts them. */
+export async function saveSeniors(db, updates, now) {
+  const ids = updates.map(({id}) => id);
+  return (await runSql(db, SAVE, [ids, JSON.stringify(updates), now])).length;
+}
