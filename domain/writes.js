@@ -20,7 +20,6 @@ import {CLOCK_TOLERANCE, DAY, SECOND, toSeconds} from './time.js';
 // once to its own copy; the server applies the same write with authority.
 
 export const MOST_WRITES_AT_ONCE = 100;
-export const MOST_BOX_EVENTS = 200;
 export const OLDEST_WRITE = 366 * DAY;
 
 const doseId = recordId;
@@ -98,7 +97,7 @@ const RULES = {
     box.hearBoxEvents,
     {
       serial: serial.optional(),
-      events: z.array(messages.boxEvent).max(MOST_BOX_EVENTS),
+      events: messages.boxEvents,
       caughtUp: z.boolean().default(true),
     },
   ],

@@ -38,7 +38,9 @@ const status = z.object({
   counts: z.array(z.int().min(0).max(99999)).length(COMPARTMENTS.length),
 });
 
-export const boxEvent = z.discriminatedUnion('ev', [opened, status]);
+export const boxEvents = z
+  .array(z.discriminatedUnion('ev', [opened, status]))
+  .max(200);
 
 export const slotName = z
   .string()

@@ -39,7 +39,7 @@ const hourlyRate = decimal.refine(
 const currency = typed((value, refuse) => {
   const code = plain(value).toUpperCase();
   return /^[A-Z]{3}$/.test(code) ? code : refuse('currency');
-});
+}).meta({type: 'string', examples: ['EUR']});
 
 export const caretakerProfile = z.object({
   bio: text(1000, {required: true, lines: true}),

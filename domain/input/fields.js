@@ -41,7 +41,7 @@ export const text = (most, {required = false, lines = false} = {}) =>
     if (UNSHOWABLE.test(value)) return refuse('hiddenCharacters');
     const clean = lines ? value.trim() : value.trim().replace(/\s+/g, ' ');
     return clean.length > most ? refuse('tooLong', {most}) : clean;
-  });
+  }).meta({type: 'string', maxLength: most});
 
 const FRACTION = /^\d* ?([.,]\d+|\d[/⁄]\d+)$|half/i;
 
@@ -56,7 +56,7 @@ export const wholeNumber = (least, most, {fraction = 'wholeNumber'} = {}) =>
       least,
       most,
     });
-  });
+  }).meta({type: 'integer', minimum: least, maximum: most});
 
 export const pillNumber = (least, most) =>
   wholeNumber(least, most, {fraction: 'wholePills'});
@@ -78,7 +78,7 @@ export const timeOfDay = typed((value, refuse) => {
   if (!isHour || minute > 59) return refuse('time');
   const hour24 = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
   return `${String(hour24).padStart(2, '0')}:${minute}`;
-});
+}).meta({type: 'string', examples: ['08:00', '8 pm']});
 
 const DATE_FORMS = [
   'yyyy M d',
@@ -104,13 +104,14 @@ export const calendarDate = typed((value, refuse) => {
   );
   if (readings.size > 1) return refuse('dateAmbiguous', {text: plain(value)});
   return [...readings][0] ?? refuse('date');
-});
+}).meta({type: 'string', format: 'date'});
 
 const instantError = {error: say('input.instant')};
 export const instant = z
   .int(instantError)
   .min(0, instantError)
-  .max(2 ** 43);
+  .max(2 ** 43)
+  .meta({format: 'date-time'});
 
 export const timeZone = typed((value, refuse) => {
   const name = plain(value).replaceAll(' ', '_');
@@ -125,13 +126,13 @@ export const timeZone = typed((value, refuse) => {
   } catch {
     return refuse('zone');
   }
-});
+}).meta({type: 'string', examples: ['Europe/Berlin']});
 
 const code = (pattern, message) =>
   typed((value, refuse) => {
     const clean = plain(value).replace(/[ -]/g, '').toUpperCase();
     return pattern.test(clean) ? clean : refuse(message);
-  });
+  }).meta({type: 'string', pattern: pattern.source});
 
 export const sixDigits = code(/^\d{6}$/, 'code');
 export const invitationCode = code(/^[A-Z\d]{8}$/, 'invitation');
@@ -147,7 +148,7 @@ export const decimal = typed((value, refuse) => {
   return /^\d{1,9}(\.\d{0,2})?$/.test(digits)
     ? Number(digits)
     : refuse('decimal');
-});
+}).meta({type: 'number'});
 
 /** Reports a fault in one field, from a check of a whole form. */
 export function fault({issues}, path, key, values) {

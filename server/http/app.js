@@ -2,7 +2,7 @@ import {fileURLToPath} from 'node:url';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
-import {Refusal} from '../../domain/refusal.js';
+import {Refusal, accept} from '../../domain/refusal.js';
 import {fromWire, toWire} from '../../domain/wire.js';
 import {addConsole} from '../console/pages.js';
 import {ROUTES} from '../routes/index.js';
@@ -24,9 +24,11 @@ const serveWebApp = express.static(WEB_APP, {
 const handlerFor = (route, services) => async (request, response) => {
   const token = request.get('Authorization')?.replace(/^Bearer +/i, '') ?? '';
   const caller = route.isPublic ? {} : await services.sessions.identify(token);
-  const {params, query, body = {}} = request;
+  const {params} = request;
   // No id holds such a character, and PostgreSQL fails on a NUL.
   if (/\p{Cc}/u.test(params.id ?? '')) throw new Refusal('notFound');
+  const query = route.query && accept(route.query, request.query);
+  const body = route.body && accept(route.body, request.body ?? {});
   const call = {...caller, params, query, body, request, response};
   const reply = await route.answer(call, services);
   response.set('Cache-Control', 'no-store');

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import QuickLRU from 'quick-lru';
 import * as z from 'zod';
-import {Refusal, accept} from '../../domain/refusal.js';
+import {Refusal} from '../../domain/refusal.js';
 import {say} from '../../domain/wording/say.js';
 import {applyWrites, readHousehold} from '../households/changing.js';
 import {runSql} from '../households/store.js';
@@ -59,7 +59,7 @@ export async function seniorOfMedicine({user}, {db}, medicineId = '') {
   return seniorsOfMedicines.get(key);
 }
 
-const paging = z.object({
+export const paging = z.object({
   cursor: z
     .string()
     .regex(/^\d{1,15}~[\w.:-]{1,200}$/)
@@ -68,11 +68,9 @@ const paging = z.object({
     .optional(),
 });
 
-export const cursorOfCall = ({query}) => accept(paging, query).cursor;
-
 /** Rows newest first, from the call's cursor on, one more than fit a page. */
 export function newestRows(query, call, size, [at, id] = ['at', 'id']) {
-  const before = cursorOfCall(call);
+  const before = call.query.cursor;
   return query
     .$if(Boolean(before), rows =>
       rows.where(

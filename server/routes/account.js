@@ -1,19 +1,44 @@
 import {sql} from 'kysely';
+import * as z from 'zod';
 import {readContact} from '../../domain/input/contact.js';
-import {codeEntry, preferenceChanges} from '../../domain/input/people.js';
-import {accept} from '../../domain/refusal.js';
+import {text} from '../../domain/input/fields.js';
+import {
+  codeEntry,
+  newUser,
+  preferenceChanges,
+} from '../../domain/input/people.js';
 import {sendCode} from '../accounts/codes.js';
 import {deleteAccount} from '../accounts/deleting.js';
 import {signIn} from '../accounts/signIn.js';
 import {savePreferences} from '../accounts/users.js';
 
-const contactOf = ({contact, region}) =>
-  readContact(contact, typeof region === 'string' ? region : undefined);
+const whoToReach = z.object({
+  contact: text(254, {required: true}),
+  region: z
+    .string()
+    .length(2)
+    .optional()
+    .describe('The country of a phone number that has no country code'),
+});
+
+// The new user's details are checked only after the code, so they can be anything here.
+const signInDetails = whoToReach.extend({
+  ...codeEntry.shape,
+  ...Object.fromEntries(
+    Object.keys(newUser.shape).map(key => [
+      key,
+      z.any().optional().describe('Needed the first time'),
+    ]),
+  ),
+});
+
+const contactOf = ({contact, region}) => readContact(contact, region);
 
 export const accountRoutes = [
   {
     method: 'get',
     path: '/health',
+    summary: '200 once the server is ready',
     isPublic: true,
     async answer(call, {db, settings: {codesInTerminal, practiceBox}}) {
       await sql`select 1`.execute(db);
@@ -23,6 +48,8 @@ export const accountRoutes = [
   {
     method: 'post',
     path: '/auth/code',
+    summary: 'Send a sign-in code',
+    body: whoToReach,
     isPublic: true,
     async answer({body, request}, services) {
       await sendCode(services, contactOf(body), {from: request.ip});
@@ -32,19 +59,17 @@ export const accountRoutes = [
   {
     method: 'post',
     path: '/auth/verify',
+    summary: 'Trade a code for {token, user}',
+    body: signInDetails,
     isPublic: true,
     async answer({body, request}, services) {
-      return signIn(
-        services,
-        contactOf(body),
-        accept(codeEntry, body),
-        request.ip,
-      );
+      return signIn(services, contactOf(body), body, request.ip);
     },
   },
   {
     method: 'post',
     path: '/auth/sign-out',
+    summary: 'Revoke this token',
     async answer({session}, {sessions}) {
       await sessions.close(session);
       return {signedOut: true};
@@ -53,12 +78,14 @@ export const accountRoutes = [
   {
     method: 'patch',
     path: '/me',
-    answer: ({user, body}, {db}) =>
-      savePreferences(db, user.id, accept(preferenceChanges, body)),
+    summary: 'Change preferences; returns the user',
+    body: preferenceChanges,
+    answer: ({user, body}, {db}) => savePreferences(db, user.id, body),
   },
   {
     method: 'delete',
     path: '/me',
+    summary: 'Delete this account',
     async answer({user}, services) {
       await deleteAccount(services, user);
       return {deleted: true};

@@ -1,8 +1,14 @@
 import {bookingRating, bookingRequest} from '../../domain/input/care.js';
-import {Refusal, accept} from '../../domain/refusal.js';
+import {Refusal} from '../../domain/refusal.js';
 import {actOnBooking, requestBooking} from '../care/bookingChanges.js';
 import {bookingResource, bookingsOf} from '../care/bookings.js';
-import {householdOfCall, idOfCall, newestRows, pageOf} from '../http/calls.js';
+import {
+  householdOfCall,
+  idOfCall,
+  newestRows,
+  pageOf,
+  paging,
+} from '../http/calls.js';
 
 const PAGE = 100;
 
@@ -17,13 +23,14 @@ async function bookingFor({user}, {db, now}, id) {
 const actionRoute = action => ({
   method: 'post',
   path: `/bookings/:id/${action}`,
+  summary: `${action[0].toUpperCase()}${action.slice(1)} a booking`,
+  body: action === 'rate' ? bookingRating : undefined,
   async answer(call, services) {
     const {
       user,
       params: {id},
     } = call;
-    const rating = action === 'rate' && accept(bookingRating, call.body);
-    await actOnBooking(services, {id, user, action, rating});
+    await actOnBooking(services, {id, user, action, rating: call.body});
     return bookingFor(call, services, id);
   },
 });
@@ -32,12 +39,14 @@ export const bookingRoutes = [
   {
     method: 'post',
     path: '/seniors/:id/bookings',
+    summary: 'Request a booking',
+    body: bookingRequest,
     status: 201,
     async answer(call, services) {
       const {profile: senior} = await householdOfCall(call, services, {
         manages: true,
       });
-      const request = accept(bookingRequest, call.body);
+      const request = call.body;
       const id = idOfCall(call, services);
       await services.spend('bookingRequests', call.user.id);
       await requestBooking(services, {
@@ -52,6 +61,8 @@ export const bookingRoutes = [
   {
     method: 'get',
     path: '/bookings',
+    summary: 'List the caller’s bookings, latest start first',
+    query: paging,
     async answer(call, {db, now}) {
       const rows = await newestRows(
         bookingsOf(db, call.user, now()),
@@ -66,6 +77,7 @@ export const bookingRoutes = [
   {
     method: 'get',
     path: '/bookings/:id',
+    summary: 'One booking',
     answer: (call, services) => bookingFor(call, services, call.params.id),
   },
   ...['accept', 'decline', 'cancel', 'rate'].map(actionRoute),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import {boxName} from '../../domain/box/messages.js';
-import {Refusal, accept} from '../../domain/refusal.js';
+import {boxEvents, boxName} from '../../domain/box/messages.js';
+import {Refusal} from '../../domain/refusal.js';
 import {householdOfCall, writeForCall} from '../http/calls.js';
 import {boxResource} from '../http/resources.js';
 
@@ -10,6 +10,7 @@ export const boxRoutes = [
   {
     method: 'get',
     path: '/seniors/:id/box',
+    summary: 'The box, as last confirmed',
     async answer(call, services) {
       const household = await householdOfCall(call, services);
       if (!household.box) throw new Refusal('notFound');
@@ -19,8 +20,10 @@ export const boxRoutes = [
   {
     method: 'put',
     path: '/seniors/:id/box',
+    summary: 'Set or replace the box',
+    body: pairing,
     async answer(call, services) {
-      const {id: serial, firmware} = accept(pairing, call.body);
+      const {id: serial, firmware} = call.body;
       const write = {type: 'pairBox', serial, firmware};
       const household = await writeForCall(
         call,
@@ -34,6 +37,8 @@ export const boxRoutes = [
   {
     method: 'post',
     path: '/seniors/:id/box/events',
+    summary: 'Pass on a box’s messages; returns the box',
+    body: z.object({events: boxEvents}),
     async answer(call, services) {
       const write = {type: 'hearBoxEvents', events: call.body.events};
       const household = await writeForCall(

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {requireBookableTimes} from '../../domain/care/bookings.js';
 import {caretakerProfile, searchWith} from '../../domain/input/care.js';
-import {Refusal, accept} from '../../domain/refusal.js';
+import {Refusal} from '../../domain/refusal.js';
 import {
   findCaretaker,
   ownCaretaker,
@@ -10,12 +10,13 @@ import {
 } from '../care/caretakers.js';
 import {photoOfCall} from '../care/photos.js';
 import {searchCaretakers} from '../care/search.js';
-import {cursorOfCall, householdOfCall, queryInstant} from '../http/calls.js';
+import {householdOfCall, paging, queryInstant} from '../http/calls.js';
 
 const PAGE = 20;
 
 const fields = searchWith(queryInstant);
 const search = fields.extend({
+  ...paging.shape,
   services: z
     .string()
     .transform(list => list.split(','))
@@ -31,6 +32,7 @@ export const caretakerRoutes = [
   {
     method: 'get',
     path: '/caretakers/me',
+    summary: 'The caller’s caretaker profile',
     async answer(call, {db}) {
       const row = await findCaretaker(db, caretakerIdOf(call));
       if (!row) throw new Refusal('notFound');
@@ -40,20 +42,17 @@ export const caretakerRoutes = [
   {
     method: 'put',
     path: '/caretakers/me',
+    summary: 'Set the caller’s caretaker profile',
+    body: caretakerProfile,
     async answer(call, services) {
       const userId = caretakerIdOf(call);
-      return ownCaretaker(
-        await saveCaretaker(
-          services,
-          userId,
-          accept(caretakerProfile, call.body),
-        ),
-      );
+      return ownCaretaker(await saveCaretaker(services, userId, call.body));
     },
   },
   {
     method: 'put',
     path: '/caretakers/me/photo',
+    summary: 'Set the photo; the body is a JPEG or PNG of at most 10 MB',
     async answer(call, services) {
       const userId = caretakerIdOf(call);
       await services.spend('photos', userId);
@@ -65,12 +64,14 @@ export const caretakerRoutes = [
   {
     method: 'get',
     path: '/seniors/:id/caretakers',
+    summary: 'Search from the senior’s area, nearest first',
+    query: search,
     async answer(call, services) {
       const {profile} = await householdOfCall(call, services, {manages: true});
-      const wanted = accept(search, call.query);
+      const wanted = call.query;
       requireBookableTimes(wanted, services.now());
       if (!profile.area) throw new Refusal('noArea');
-      const page = {size: PAGE, cursor: cursorOfCall(call)};
+      const page = {size: PAGE, cursor: wanted.cursor};
       return searchCaretakers(services.db, profile.area.geohash, wanted, page);
     },
   },

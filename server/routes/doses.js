@@ -7,12 +7,12 @@ import {
   findDose,
 } from '../../domain/doses/timeline.js';
 import {instant} from '../../domain/input/fields.js';
-import {Refusal, accept} from '../../domain/refusal.js';
+import {Refusal} from '../../domain/refusal.js';
 import {DAY} from '../../domain/time.js';
 import {
-  cursorOfCall,
   householdOfCall,
   pageOf,
+  paging,
   queryInstant,
   seniorOfMedicine,
   writeForCall,
@@ -22,7 +22,7 @@ import {doseResource} from '../http/resources.js';
 const MOST_DAYS = 400;
 const PAGE = 1000;
 
-const range = z.object({from: queryInstant, to: queryInstant}).partial();
+const range = paging.extend({from: queryInstant, to: queryInstant}).partial();
 const report = z.object({
   state: z.enum(['taken', 'skipped']),
   at: instant.optional(),
@@ -32,15 +32,17 @@ export const doseRoutes = [
   {
     method: 'get',
     path: '/seniors/:id/doses',
+    summary: 'List doses, up to 48 hours ahead',
+    query: range,
     async answer(call, services) {
       const now = services.now();
-      const {from = now - DAY, to = Infinity} = accept(range, call.query);
+      const {from = now - DAY, to = Infinity} = call.query;
       const end = Math.min(to + 1, now + DOSE_HORIZON);
       if (from > to) throw new Refusal('rangeBackwards');
       if (end - from > MOST_DAYS * DAY) {
         throw new Refusal('rangeTooLong', {most: MOST_DAYS});
       }
-      const after = cursorOfCall(call) ?? {at: from, id: ''};
+      const after = call.query.cursor ?? {at: from, id: ''};
       const since = Math.max(from, after.at);
       const reach = {since, until: end + CONTEXT_NEEDED};
       const household = await householdOfCall(call, services, reach);
@@ -54,11 +56,13 @@ export const doseRoutes = [
   {
     method: 'post',
     path: '/doses/:id/reports',
+    summary: 'Record a dose; the first report wins',
+    body: report,
     async answer(call, services) {
       const doseId = call.params.id;
       const medicineId = readDoseId(doseId)?.medicineId;
       const seniorId = await seniorOfMedicine(call, services, medicineId);
-      const {state, at = services.now()} = accept(report, call.body);
+      const {state, at = services.now()} = call.body;
       const write = {type: 'reportDose', doseId, state, at};
       const household = await writeForCall(call, services, seniorId, write);
       const dose = findDose(household, doseId);

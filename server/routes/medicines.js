@@ -1,5 +1,4 @@
 import {medicineChanges, newMedicine} from '../../domain/input/medicine.js';
-import {accept} from '../../domain/refusal.js';
 import {
   householdOfCall,
   idOfCall,
@@ -12,6 +11,7 @@ export const medicineRoutes = [
   {
     method: 'get',
     path: '/seniors/:id/medicines',
+    summary: 'List medicines',
     async answer(call, services) {
       const household = await householdOfCall(call, services);
       const items = Object.values(household.medicines)
@@ -23,13 +23,15 @@ export const medicineRoutes = [
   {
     method: 'post',
     path: '/seniors/:id/medicines',
+    summary: 'Add a medicine',
+    body: newMedicine,
     status: 201,
     async answer(call, services) {
       const medicineId = idOfCall(call, services);
       const household = await writeForCall(call, services, call.params.id, {
         type: 'addMedicine',
         medicineId,
-        medicine: accept(newMedicine, call.body),
+        medicine: call.body,
       });
       return medicineResource(household, household.medicines[medicineId]);
     },
@@ -37,13 +39,15 @@ export const medicineRoutes = [
   {
     method: 'patch',
     path: '/medicines/:id',
+    summary: 'Change a medicine; a new stock is a recount',
+    body: medicineChanges,
     async answer(call, services) {
       const medicineId = call.params.id;
       const seniorId = await seniorOfMedicine(call, services, medicineId);
       const household = await writeForCall(call, services, seniorId, {
         type: 'editMedicine',
         medicineId,
-        changes: accept(medicineChanges, call.body),
+        changes: call.body,
       });
       return medicineResource(household, household.medicines[medicineId]);
     },

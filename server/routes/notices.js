@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
+import * as z from 'zod';
 import {recordsVisibleTo} from '../households/records.js';
-import {newestRows, pageOf} from '../http/calls.js';
+import {newestRows, pageOf, paging} from '../http/calls.js';
 import {noticeResource} from '../http/resources.js';
 
 const PAGE = 100;
@@ -30,6 +31,8 @@ export const noticeRoutes = [
   {
     method: 'get',
     path: '/notices',
+    summary: 'List the caller’s notices, newest first',
+    query: paging.extend({kind: z.literal('booking').optional()}),
     async answer(call, services) {
       const items = [
         ...(await bookingNotices(call, services)),

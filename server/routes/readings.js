@@ -2,12 +2,12 @@ import {sql} from 'kysely';
 import {flagOf} from '../../domain/health/readings.js';
 import {instant} from '../../domain/input/fields.js';
 import {readingWith} from '../../domain/input/health.js';
-import {accept} from '../../domain/refusal.js';
 import {
   householdOfCall,
   idOfCall,
   newestRows,
   pageOf,
+  paging,
   writeForCall,
 } from '../http/calls.js';
 
@@ -25,6 +25,8 @@ export const readingRoutes = [
   {
     method: 'get',
     path: '/seniors/:id/readings',
+    summary: 'List readings, newest first',
+    query: paging,
     async answer(call, services) {
       const {profile} = await householdOfCall(call, services);
       const readings = services.db
@@ -44,10 +46,12 @@ export const readingRoutes = [
   {
     method: 'post',
     path: '/seniors/:id/readings',
+    summary: 'Add a reading',
+    body: newReading,
     status: 201,
     async answer(call, services) {
       const entryId = idOfCall(call, services);
-      const reading = {at: services.now(), ...accept(newReading, call.body)};
+      const reading = {at: services.now(), ...call.body};
       const write = {type: 'saveReading', entryId, reading};
       const {profile, readings} = await writeForCall(
         call,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {text} from '../../domain/input/fields.js';
-import {Refusal, accept} from '../../domain/refusal.js';
+import {Refusal} from '../../domain/refusal.js';
 import {findMedicineInfo} from '../reference/medicineInfo.js';
 import {findPlaces} from '../reference/places.js';
 
@@ -11,13 +11,17 @@ export const referenceRoutes = [
   {
     method: 'get',
     path: '/places',
-    answer: ({query}) => ({items: findPlaces(accept(placeQuery, query).q)}),
+    summary: 'Find a city or postcode; each match has {name, geohash}',
+    query: placeQuery,
+    answer: ({query}) => ({items: findPlaces(query.q)}),
   },
   {
     method: 'get',
     path: '/medicine-info',
+    summary: 'What a medicine is for: {name, rxcui, summary}',
+    query: infoQuery,
     answer({query}) {
-      const info = findMedicineInfo(accept(infoQuery, query));
+      const info = findMedicineInfo(query);
       if (!info) throw new Refusal('noInformation');
       return info;
     },

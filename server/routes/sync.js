@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import {recordId} from '../../domain/input/fields.js';
-import {accept} from '../../domain/refusal.js';
 import {MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
 import {applyWrites} from '../households/changing.js';
 
@@ -16,6 +15,9 @@ export const syncRoutes = [
   {
     method: 'get',
     path: '/me',
+    summary:
+      'The user and their versions; with `unless`, waits up to 25 s for those to change',
+    query: z.object({unless: z.string().optional()}),
     async answer({user, query, response}, {db, now, watcher}) {
       if (query.unless !== undefined) {
         await watcher.wait(user.id, query.unless, response);
@@ -26,8 +28,11 @@ export const syncRoutes = [
   {
     method: 'post',
     path: '/seniors/:id/sync',
+    summary:
+      'The app’s own route: apply queued writes and fetch changed records',
+    body: syncRequest,
     async answer({user, params: {id: seniorId}, body}, {db, now}) {
-      const {version: known, writes} = accept(syncRequest, body);
+      const {version: known, writes} = body;
       const request = {seniorId, actorId: user.id, writes, now: now()};
       const {version, earlierVersions, results} = await applyWrites(
         db,

@@ -1,4 +1,11 @@
-import {createContext, useContext, useDeferredValue, useMemo} from 'react';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {canManage} from '../../domain/circle';
 import {EMPTY_HOUSEHOLD} from '../../domain/household';
 import {SECOND} from '../../domain/time';
@@ -13,6 +20,8 @@ const NOBODY = createSignal({
   waiting: 0,
   refusals: [],
 });
+
+const UNHURRIED_DELAY = 60;
 
 const Senior = createContext(null);
 
@@ -40,14 +49,19 @@ export function SeniorProvider({children}) {
 }
 
 /**
- * Draws its children a moment after what is urgent, such as the answer to a tap.
- * For that they must be the same elements each time, and use the context.
+ * Draws its children only after what is urgent, such as the answer to a tap, has
+ * been painted. They must be the same elements each time, and use the context.
+ * With `isFirst`, they are part of the screen's first paint.
  */
-export function Unhurried({children}) {
+export function Unhurried({isFirst, children}) {
   const current = useSenior();
-  const deferred = useDeferredValue(current, null);
-  return (
-    deferred &&
-    deferred.id === current.id && <Senior value={deferred}>{children}</Senior>
-  );
+  const [shown, setShown] = useState(isFirst ? current : null);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => startTransition(() => setShown(current)),
+      UNHURRIED_DELAY,
+    );
+    return () => clearTimeout(timer);
+  }, [current]);
+  return shown?.id === current.id && <Senior value={shown}>{children}</Senior>;
 }

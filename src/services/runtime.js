@@ -19,7 +19,7 @@ import {keepInSync} from './sync/keepInSync.js';
 
 const BOX_TICK = 5 * SECOND;
 // Lets the screen answer a tap before reminders are planned again.
-const REPLAN_DELAY = 150;
+const REPLAN_DELAY = 250;
 
 // Not randomUUID, which a browser offers only on HTTPS and localhost.
 const newId = () =>

@@ -4,13 +4,16 @@ import LeftCircleCard from './LeftCircleCard';
 import NobodyYet from './NobodyYet';
 import SeniorSwitcher from './SeniorSwitcher';
 
+// Apart from the screen, so that a change to the household does not redraw that.
+const WithSenior = ({children}) =>
+  useSenior().household.profile ? children : <NobodyYet />;
+
 /** A screen about one senior. With no senior yet, it says how to get one. */
 export default function SeniorScreen({children, ...heading}) {
-  const {profile} = useSenior().household;
   return (
     <Screen header={<SeniorSwitcher />} {...heading}>
       <LeftCircleCard />
-      {profile ? children : <NobodyYet />}
+      <WithSenior>{children}</WithSenior>
     </Screen>
   );
 }

@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {localDay} from '../../../domain/time';
-import {dateText} from '../../../domain/wording/clock';
 import BoxWarnings from '../../components/box/BoxWarnings';
 import BookingNotices from '../../components/care/BookingNotices';
 import SeniorScreen from '../../components/circle/SeniorScreen';
 import AppointmentCard from '../../components/today/AppointmentCard';
 import BoxCard from '../../components/today/BoxCard';
 import DayCard from '../../components/today/DayCard';
+import DosesNowCard from '../../components/today/DosesNowCard';
 import LatestReadingCard from '../../components/today/LatestReadingCard';
 import NextDoseCard from '../../components/today/NextDoseCard';
 import NoticeCards from '../../components/today/NoticeCards';
@@ -15,40 +14,37 @@ import RefillCards from '../../components/today/RefillCards';
 import ReminderProblem from '../../components/today/ReminderProblem';
 import Shortcuts from '../../components/today/Shortcuts';
 import SyncCards from '../../components/today/SyncCards';
+import TodaysDate from '../../components/today/TodaysDate';
 import WeekCard from '../../components/today/WeekCard';
 import ZoneCard from '../../components/today/ZoneCard';
-import {Unhurried, useSenior} from '../../context/SeniorProvider';
-
-const THE_REST = (
-  <>
-    <NoticeCards />
-    <BookingNotices />
-    <ReminderProblem />
-    <BoxWarnings />
-    <RefillCards />
-    <SyncCards />
-    <ZoneCard />
-    <Shortcuts />
-    <DayCard daysAhead={0} />
-    <DayCard daysAhead={1} />
-    <BoxCard />
-    <AppointmentCard />
-    <LatestReadingCard />
-    <DayCard daysAhead={-1} />
-    <WeekCard />
-  </>
-);
+import {Unhurried} from '../../context/SeniorProvider';
 
 export default function TodayScreen() {
   const {t} = useTranslation();
-  const {zone, now} = useSenior();
   return (
-    <SeniorScreen
-      title={t('tab.Today')}
-      subtitle={zone && dateText(localDay(now, zone))}>
+    <SeniorScreen title={t('tab.Today')} subtitle={<TodaysDate />}>
       <OpeningQuestions />
-      <NextDoseCard />
-      <Unhurried>{THE_REST}</Unhurried>
+      <DosesNowCard />
+      <Unhurried isFirst>
+        <NextDoseCard />
+      </Unhurried>
+      <Unhurried>
+        <NoticeCards />
+        <BookingNotices />
+        <ReminderProblem />
+        <BoxWarnings />
+        <RefillCards />
+        <SyncCards />
+        <ZoneCard />
+        <Shortcuts />
+        <DayCard daysAhead={0} />
+        <DayCard daysAhead={1} />
+        <BoxCard />
+        <AppointmentCard />
+        <LatestReadingCard />
+        <DayCard daysAhead={-1} />
+        <WeekCard />
+      </Unhurried>
     </SeniorScreen>
   );
 }

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import SeniorScreen from '../../components/circle/SeniorScreen';
 import DayCard from '../../components/today/DayCard';
+import DosesNowCard from '../../components/today/DosesNowCard';
 import NextDoseCard from '../../components/today/NextDoseCard';
 import SyncCards from '../../components/today/SyncCards';
 import ZoneCard from '../../components/today/ZoneCard';
@@ -9,6 +10,7 @@ export default function SeniorDayScreen() {
   const {t} = useTranslation();
   return (
     <SeniorScreen title={t('tab.Today')}>
+      <DosesNowCard />
       <NextDoseCard />
       <SyncCards />
       <ZoneCard />

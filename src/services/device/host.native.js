@@ -3,6 +3,7 @@ import * as TaskManager from 'expo-task-manager';
 
 const CHECK = 'checkForNews';
 
+/** Set when the app is built. app.config.js refuses a build that lacks it. */
 export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 
 export const offersPracticeBox = () => __DEV__;
