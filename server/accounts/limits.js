@@ -1,4 +1,8 @@
-import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
+import {
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 import {Refusal} from '../../domain/refusal.js';
 import {MINUTE} from '../../domain/time.js';
 
@@ -13,6 +17,8 @@ const LIMITS = {
   bookingRequests: [30, 60],
   photos: [20, 60],
 };
+
+const MOST_REQUESTS_A_MINUTE = 12_000;
 
 export function createLimits({pool, secret}) {
   const limiters = Object.fromEntries(
@@ -30,9 +36,14 @@ export function createLimits({pool, secret}) {
       }),
     ]),
   );
+  // Counted in each process alone, so that it costs no query.
+  limiters.requests = new RateLimiterMemory({
+    points: MOST_REQUESTS_A_MINUTE,
+    duration: 60,
+  });
   return async function spend(limit, key) {
     try {
-      await limiters[limit].consume(secret.hash(key));
+      await limiters[limit].consume(limit in LIMITS ? secret.hash(key) : key);
     } catch (outcome) {
       if (!(outcome instanceof RateLimiterRes)) throw outcome;
       const minutes = Math.ceil(outcome.msBeforeNext / MINUTE);

@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {sql} from 'kysely';
 import {
   INVITATION_LIFE,
   MOST_CIRCLES,
@@ -58,6 +59,21 @@ export async function invite({db, secret, now}, household, user, role) {
   return {code, role, expiresAt};
 }
 
+/** The profile that signing up made, if it has never been changed. */
+const dropUnusedProfiles = (trx, user, keptId, now) =>
+  trx
+    .deleteFrom('seniors')
+    .where(
+      'id',
+      'in',
+      memberships(trx, [user.id], now)
+        .select('member.seniorId')
+        .where(sql`member.data ->> 'role' = 'self'`),
+    )
+    .where('id', '<>', keptId)
+    .where(sql`cardinality(versions) = 1`)
+    .execute();
+
 export const acceptInvitation = ({db, secret, now}, code, user) =>
   db.transaction().execute(async trx => {
     const wrong = new Refusal('wrongInvitation', {field: 'code'});
@@ -76,5 +92,6 @@ export const acceptInvitation = ({db, secret, now}, code, user) =>
       if (!inviter) throw wrong;
       return addMember(household, user, role, now());
     });
+    if (role === 'self') await dropUnusedProfiles(trx, user, seniorId, now());
     return {seniorId, userId: user.id, role};
   });

@@ -24,6 +24,7 @@ const serveWebApp = express.static(WEB_APP, {
 const handlerFor = (route, services) => async (request, response) => {
   const token = request.get('Authorization')?.replace(/^Bearer +/i, '') ?? '';
   const caller = route.isPublic ? {} : await services.sessions.identify(token);
+  await services.spend('requests', caller.user?.id ?? request.ip);
   const {params} = request;
   // No id holds such a character, and PostgreSQL fails on a NUL.
   if (/\p{Cc}/u.test(params.id ?? '')) throw new Refusal('notFound');

@@ -1,6 +1,7 @@
 import {Mutex} from 'async-mutex';
 import {signatureOf} from '../../domain/authority.js';
 import {PHONE_HISTORY} from '../../domain/household.js';
+import {SENIOR} from '../../domain/notices.js';
 import {BoxAgent} from './box/boxAgent.js';
 import {createShelf} from './shelf.js';
 import {createSignal} from './signal.js';
@@ -134,9 +135,12 @@ export class Phone {
       ...added,
     ];
     this.state.update({seniors});
+    const left = gone
+      .map(({copy}) => copy.household)
+      .find(({members}) => !SENIOR(members[this.account.user.id] ?? {}));
     await this.account.save({
       seniorIds: seniors.map(({id}) => id),
-      leftCircleOf: gone[0]?.copy.household.profile?.name ?? null,
+      leftCircleOf: left?.profile?.name ?? null,
     });
   }
 

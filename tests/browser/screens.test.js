@@ -22,7 +22,7 @@ const LOOKS = [1, 1.6].flatMap(textScale => [
   {
     textScale,
     highContrast: true,
-    colorScheme: textScale === 1 ? 'light' : 'dark',
+    colorScheme: textScale === 1 ? 'dark' : 'light',
   },
 ]);
 
@@ -108,6 +108,22 @@ function inspector(
     }
   };
 }
+
+test('the checks find a small control, clipped text and weak contrast', async () => {
+  const person = await stage.visitor();
+  await person.sees('Welcome');
+  await person.page.addStyleTag({
+    content:
+      'input {min-height: 0 !important; padding: 0 !important} h1 {white-space: nowrap !important; width: 30px; color: #666 !important}',
+  });
+  const faults = [
+    ...(await layoutFaults(person.page)),
+    ...(await axeFaults(person.page, {highContrast: true})),
+  ];
+  expect(faults.join()).toMatch(
+    /Too small.*Clipped: Welcome.*color-contrast: <h1/s,
+  );
+});
 
 for (const look of LOOKS) {
   const {textScale, highContrast, colorScheme} = look;

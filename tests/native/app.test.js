@@ -54,6 +54,7 @@ test('the main job runs on the phone’s own modules, from sign-in to an opening
   await tap('Start');
   expect([...system.keychain.keys()]).toEqual(['token']);
 
+  await pass(300);
   await tap('Add schedule');
   await type('Name', 'Aspirin');
   await type('Time', '8');

@@ -67,6 +67,30 @@ test('four dose times a day ring for 14 days unopened, and the last says to open
   ]);
 });
 
+test('appointments ring at their offset, within the same 64', async () => {
+  await family.add('A', {times: ['08:00', '12:00', '16:00', '20:00']});
+  for (let day = 0; day < 6; day++) {
+    const appointment = {
+      title: 'Eyes',
+      kind: 'check',
+      remindMin: 180,
+      at: family.at('14:00', day),
+    };
+    await family.rose.write('saveAppointment', {
+      entryId: `a${day}`,
+      appointment,
+    });
+  }
+  await launch();
+  expect(notifications.pending.size).toBe(64);
+  await family.rose.write('deleteAppointment', {entryId: 'a0'});
+  await reminders.update();
+  const rings = ringsUntil('23:00', 1).filter(({body}) => body === 'Eyes');
+  expect(rings).toMatchObject([
+    {at: family.at('11:00', 1), title: 'Appointment today at 2:00\u00a0PM'},
+  ]);
+});
+
 test('Snooze and Taken work from the reminder', async () => {
   await family.add('A');
   await launch();

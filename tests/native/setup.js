@@ -43,3 +43,5 @@ jest.mock(
   '@react-native-community/datetimepicker',
   () => require('react-native').View,
 );
+jest.mock('expo-calendar', () => require('./fakes/calendar').calendar.module);
+jest.mock('expo-file-system', () => require('./fakes/system').fileSystem);

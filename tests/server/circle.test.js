@@ -71,5 +71,8 @@ test('a senior joins a profile that family made, and only one can', async () => 
   ];
   expect((await accept(al, codes[0])).body.role).toBe('self');
   expect((await accept(other, codes[1])).body.error.code).toBe('seniorTaken');
+  expect((await al.get('/seniors')).body.items).toMatchObject([
+    {id: profile.id},
+  ]);
   expect(await remove(tom, tom)).toBeNull();
 });

@@ -14,6 +14,7 @@ export function resetSystem() {
     service: null,
     keychain: new Map(),
     tasks: new Map(),
+    files: new Map(),
     zone: 'Europe/Berlin',
   });
   Linking.openSettings = () => open('app settings');
@@ -74,4 +75,26 @@ export const backgroundTask = {
 export const localization = {
   getCalendars: () => [{timeZone: system.zone, uses24hourClock: false}],
   getLocales: () => [{languageTag: 'en-US', regionCode: 'US'}],
+};
+
+export const fileSystem = {
+  Paths: {document: 'file:///documents'},
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    get exists() {
+      return system.files.has(this.uri);
+    }
+    delete() {
+      if (!system.files.delete(this.uri)) throw new Error('No such file');
+    }
+    async copy(destination) {
+      if (destination.exists) throw new Error('The destination exists');
+      system.files.set(destination.uri, system.files.get(this.uri));
+    }
+    async arrayBuffer() {
+      return system.files.get(this.uri);
+    }
+  },
 };
