@@ -9,7 +9,7 @@ import {momentText, timeText} from './wording/clock.js';
 import {say} from './wording/say.js';
 
 // iOS keeps 64 pending notifications. Four are left for appointments.
-export const MOST_REMINDERS = 60;
+const MOST_REMINDERS = 60;
 const MOST_APPOINTMENTS = 4;
 const FEWEST_REPEATS = 3;
 const REPEATS = [20 * MINUTE, 40 * MINUTE];

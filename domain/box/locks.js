@@ -20,7 +20,7 @@ import {
   nextRev,
 } from './compartments.js';
 
-export const REFILL_LENGTH = 15 * MINUTE;
+const REFILL_LENGTH = 15 * MINUTE;
 const UNLOCK_LIFE = 30 * MINUTE;
 const ALERT_LIFE = 2 * MINUTE;
 

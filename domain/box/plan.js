@@ -70,7 +70,7 @@ export function planFor(household, no, now) {
   return last.plan;
 }
 
-export const runsEveryDay = ({schedule}, zone, now) =>
+const runsEveryDay = ({schedule}, zone, now) =>
   schedule.days.length === EVERY_DAY.length &&
   !schedule.endDate &&
   schedule.startDate <= localDate(now, zone);

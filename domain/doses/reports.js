@@ -13,8 +13,8 @@ import {
   stateOf,
 } from './timeline.js';
 
-export const SNOOZE_LENGTH = 10 * MINUTE;
-export const MOST_SNOOZES = 3;
+const SNOOZE_LENGTH = 10 * MINUTE;
+const MOST_SNOOZES = 3;
 
 /** Stores a change to a dose, in a way that the box will hear of. */
 export function changeDose(household, dose, changes, {rev}) {

@@ -18,6 +18,8 @@ export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const compartmentNo = wholeNumber(1, COMPARTMENTS.length);
 export const stockCount = pillNumber(0, 9999);
 
+export const pillsEntry = z.object({pills: stockCount});
+
 const timesCount = say('input.timesCount', {most: MOST_TIMES});
 
 const times = z

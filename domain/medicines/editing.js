@@ -17,6 +17,9 @@ export function saveMedicine(household, fields, context, firstDoseAt) {
     {...fields, compartment: fields.active ? fields.compartment : null},
     {zone: household.profile.timezone, at: context.at, firstDoseAt},
   );
+  const {startDate, endDate} = medicine.schedule;
+  if (endDate && endDate < startDate)
+    throw new Refusal('alreadyEnded', {field: 'schedule.endDate'});
   let next = put(household, 'medicines', medicine);
   if (medicine.terms === before?.terms) return next;
   const touched = new Set([before?.compartment, medicine.compartment]);

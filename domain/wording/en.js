@@ -100,6 +100,7 @@ export default {
       phone: 'This server cannot send text messages. Use an e-mail address.',
     },
     sendFailed: 'The code could not be sent. Please try again in a moment.',
+    alreadyEnded: 'The last day has already passed. Check its date and year.',
     idTaken: 'A medicine with this id already exists.',
     compartmentTaken:
       'Compartment {{no}} holds {{name}}. A compartment holds one medicine.',

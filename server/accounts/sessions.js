@@ -3,7 +3,7 @@ import {SignJWT, jwtVerify} from 'jose';
 import QuickLRU from 'quick-lru';
 import {Refusal} from '../../domain/refusal.js';
 import {DAY, MINUTE} from '../../domain/time.js';
-import {runSql} from '../households/store.js';
+import {runSql} from '../database/runSql.js';
 import {toUser} from './users.js';
 
 /** A session ends only when it has not been used for this long. */

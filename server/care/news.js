@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {bookingNoticeText} from '../../domain/wording/notices.js';
 import {insertMessagesFrom} from '../delivery/outbox.js';
-import {runSql} from '../households/store.js';
+import {runSql} from '../database/runSql.js';
 
 /** Wakes these users' open apps, which then fetch what they show. */
 export const bumpNews = (trx, userIds) =>

@@ -47,7 +47,7 @@ export const migrations = {
     create table seniors (
       id text primary key,
       version bigint not null,
-      versions bigint[] not null default '{}',
+      gaps jsonb not null default '[]',
       review_at bigint not null
     );
     create index on seniors (review_at);

@@ -34,7 +34,7 @@ async function attempt(db, seniorId, {now, ...reach}, change) {
   return {
     ...outcome,
     version: update.version,
-    earlierVersions: senior.versions,
+    gaps: update.gaps,
   };
 }
 
@@ -65,6 +65,13 @@ export async function applyWrites(db, request) {
     writeIds: writes.map(({id}) => id),
   };
 
+  // These come every few minutes and can safely be repeated, so are not logged.
+  const signsOfLife = new Set(
+    batch.entries
+      .filter(({write}) => write?.events?.every(({ev}) => ev === 'status'))
+      .map(({id}) => id),
+  );
+
   function settle({household: before, settled: rows}) {
     requireAccess(before, actorId, now);
     if (rows.some(row => row.fingerprint !== fingerprint))
@@ -79,7 +86,9 @@ export async function applyWrites(db, request) {
       household,
       results,
       isRoutine: !mayNeedReview(before, writes),
-      writes: [...fresh].map(([id, refusal]) => ({id, fingerprint, refusal})),
+      writes: [...fresh]
+        .filter(([id]) => !signsOfLife.has(id))
+        .map(([id, refusal]) => ({id, fingerprint, refusal})),
     };
   }
 

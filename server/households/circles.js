@@ -71,7 +71,9 @@ const dropUnusedProfiles = (trx, user, keptId, now) =>
         .where(sql`member.data ->> 'role' = 'self'`),
     )
     .where('id', '<>', keptId)
-    .where(sql`cardinality(versions) = 1`)
+    .where(
+      sql`not exists (select from records where senior_id = seniors.id and version < seniors.version)`,
+    )
     .execute();
 
 export const acceptInvitation = ({db, secret, now}, code, user) =>

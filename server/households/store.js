@@ -1,4 +1,3 @@
-import {CompiledQuery} from 'kysely';
 import {CONTEXT_NEEDED} from '../../domain/authority.js';
 import {
   EMPTY_HOUSEHOLD,
@@ -6,6 +5,7 @@ import {
   instantOfRecord,
   withChanges,
 } from '../../domain/household.js';
+import {runSql} from '../database/runSql.js';
 import {insertMessagesFrom, messagesForNewNotices} from '../delivery/outbox.js';
 
 // A household's records are rows of JSON. Each carries the household's version
@@ -19,10 +19,18 @@ export const NAMED_KINDS = [
   'milestones',
   'appointments',
 ];
-const VERSIONS_KEPT = 32;
+
+// Versions are made from the time. If the server was restored from a backup, a
+// phone may hold one that was lost, which then lies in a gap across a restart.
+const STARTED_AT = Date.now();
+const GAPS_KEPT = 50;
+
+export const hasIssued = ({version, gaps}, known) =>
+  known <= version &&
+  !gaps.some(([before, after]) => before < known && known < after);
 
 const LOAD = `-- prepared
-  select seniors.id, version, to_json(versions) as versions, review_at,
+  select seniors.id, version, gaps, review_at,
     (select max(seen_at) from records member, sessions
       where member.senior_id = seniors.id and kind = 'members'
         and data ->> 'role' = 'self' and user_id = member.id) as phone_heard_at,
@@ -42,11 +50,9 @@ const LOAD = `-- prepared
 
 const SAVE = `-- prepared
   with saved as (
-    update seniors set version = new.version, review_at = new.review_at,
-      versions = case new.version when seniors.version then versions
-        else new.version || versions[:${VERSIONS_KEPT}] end
+    update seniors set version = new.version, review_at = new.review_at, gaps = new.gaps
     from jsonb_to_recordset($2) as new (id text, loaded bigint, version bigint,
-      review_at bigint, records jsonb, writes jsonb, messages jsonb)
+      review_at bigint, gaps jsonb, records jsonb, writes jsonb, messages jsonb)
     where seniors.id = any($1) and seniors.id = new.id and seniors.version = loaded
     returning new.*
   ), records_saved as (
@@ -62,9 +68,6 @@ const SAVE = `-- prepared
     on conflict do nothing
   ), messages_saved as (${insertMessagesFrom('saved', '$3')})
   select id from saved`;
-
-export const runSql = async (db, text, values) =>
-  (await db.executeQuery(CompiledQuery.raw(text, values))).rows;
 
 /**
  * What rules need to judge the time from `since` to `until`, with the records
@@ -88,9 +91,12 @@ export async function loadSeniors(db, seniorIds, reach) {
 /** What saveSeniors needs to turn a loaded senior into `household`. */
 export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
   const changes = changesBetween(senior.household, household);
-  // Made from the time, so that a restored backup never gives one out again.
   const version =
     changes.length > 0 ? Math.max(senior.version + 1, now) : senior.version;
+  const spansRestart =
+    senior.version > 0 &&
+    senior.version < STARTED_AT &&
+    version > senior.version;
   const isNeeded =
     changes.length + writes.length > 0 ||
     senior.reviewAt <= now ||
@@ -101,6 +107,9 @@ export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
     loaded: senior.version,
     version,
     review_at: nextReviewAt,
+    gaps: spansRestart
+      ? [...senior.gaps, [senior.version, version]].slice(-GAPS_KEPT)
+      : senior.gaps,
     records: changes.map(change => ({
       ...change,
       at: change.data && instantOfRecord(change),

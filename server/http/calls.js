@@ -5,7 +5,7 @@ import * as z from 'zod';
 import {Refusal} from '../../domain/refusal.js';
 import {say} from '../../domain/wording/say.js';
 import {applyWrites, readHousehold} from '../households/changing.js';
-import {runSql} from '../households/store.js';
+import {runSql} from '../database/runSql.js';
 
 /** The same for every repeat of a request with an Idempotency-Key. */
 export function idOfCall({request, user}, {secret}) {

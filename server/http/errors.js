@@ -11,6 +11,7 @@ const STATUS = {
   wrongInvitation: 400,
   noSender: 400,
   inFuture: 400,
+  alreadyEnded: 400,
   badPhoto: 400,
   bookingLength: 400,
   bookingTooSoon: 400,

@@ -4,6 +4,7 @@ import {MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
 import {applyWrites} from '../households/changing.js';
 
 import {changesSince} from '../households/records.js';
+import {hasIssued} from '../households/store.js';
 import {versionsOf} from '../households/watching.js';
 
 const syncRequest = z.object({
@@ -34,12 +35,8 @@ export const syncRoutes = [
     async answer({user, params: {id: seniorId}, body}, {db, now}) {
       const {version: known, writes} = body;
       const request = {seniorId, actorId: user.id, writes, now: now()};
-      const {version, earlierVersions, results} = await applyWrites(
-        db,
-        request,
-      );
-      // Any other version is long past, or was lost in a restore from backup.
-      const from = earlierVersions.includes(known) ? known : 0;
+      const {version, gaps, results} = await applyWrites(db, request);
+      const from = hasIssued({version, gaps}, known) ? known : 0;
       const changes = await changesSince(db, seniorId, from, now());
       // Someone else may have written since, and that is in the changes too.
       const latest = changes.reduce(

@@ -12,7 +12,8 @@ export function useEntry(schema, defaultValues, save) {
     try {
       await work();
     } catch (error) {
-      const field = error.field in defaultValues ? error.field : 'root';
+      const field =
+        error.field?.split('.')[0] in defaultValues ? error.field : 'root';
       form.setError(field, {message: problemText(error)}, {shouldFocus: true});
     }
   };

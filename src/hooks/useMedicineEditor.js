@@ -16,14 +16,18 @@ const BLANK = {
   schedule: {times: [''], days: EVERY_DAY, startDate: '', endDate: ''},
 };
 
+// Refills can take the stock past what may be typed, so that is not checked here.
+const fieldsOf = medicine => ({
+  ...newMedicine.parse({...medicine, stock: 0}),
+  stock: medicine.stock,
+});
+
 /** The editor's form, for a new medicine or the one with `id`. */
 export function useMedicineEditor(id) {
   const {newId, now} = useRuntime();
   const {copy} = useSenior();
   const [medicineId] = useState(id ?? newId);
-  const [opened] = useState(
-    () => id && newMedicine.parse(copy.household.medicines[id]),
-  );
+  const [opened] = useState(() => id && fieldsOf(copy.household.medicines[id]));
   const [asked, setAsked] = useState(null);
   const [isSaved, setSaved] = useState(false);
 

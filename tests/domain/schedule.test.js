@@ -18,6 +18,12 @@ test('days count from Sunday, and both end dates are included', () => {
   expect(days).toEqual([1, 6, 8]);
 });
 
+test('a course that would end before today is refused', () => {
+  expect(() => new Home().add('a', {endDate: '2027-01-31'})).toThrow(
+    'already passed',
+  );
+});
+
 test('no dose is made for a time before its schedule was saved', () => {
   const home = new Home({time: '12:00'}).add('a', {
     times: ['08:00', '20:00'],

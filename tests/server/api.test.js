@@ -186,6 +186,17 @@ test('sync fetches only what changed, and misses nothing under concurrent writer
   expect([moves.length, await stock(), await pull()]).toEqual([40, 40, []]);
 });
 
+test('a phone that is many changes behind still gets only those', async () => {
+  const {id} = await addMedicine(rose);
+  const {version} = (
+    await rose.post(`${rose.home}/sync`, {version: 0, writes: []})
+  ).body;
+  for (let count = 0; count < 80; count++)
+    await rose.patch(`/medicines/${id}`, {refillAt: count});
+  const {body} = await rose.post(`${rose.home}/sync`, {version, writes: []});
+  expect(body).toMatchObject({isWhole: false, changes: [{kind: 'medicines'}]});
+});
+
 test('a waiting request returns when the household changes', async () => {
   const [{id, version}] = (await rose.get('/me')).body.circles;
   const waiting = rose.get(`/me?unless=0,${id}:${version}`);

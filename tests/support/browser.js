@@ -19,7 +19,7 @@ export const launchChromium = () =>
     args: ['--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader'],
   });
 
-export const WIDE = {width: 1100, height: 900};
+const WIDE = {width: 1100, height: 900};
 
 /** One person's browser, driven by what they can see. */
 export class Person {

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {compartmentView} from '../../../domain/box/view';
+import {pillsEntry} from '../../../domain/input/medicine';
 import {useSenior} from '../../context/SeniorProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {useWrite} from '../../hooks/useWrite';
 import Field from '../form/Field';
 import LeaveGuard from '../form/LeaveGuard';
 import Submit from '../form/Submit';
-import {pillsEntry} from '../medicines/RefillButton';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 import Card from '../ui/Card';

@@ -13,6 +13,15 @@ import LazyTrendLines from './LazyTrendLines';
 
 const MOST_POINTS = 60;
 
+/** The chart rounds its range outwards. A round one keeps its lines by their labels. */
+function roundRange(lowest, highest) {
+  const step = 10 ** Math.floor(Math.log10(Math.max(highest - lowest, 1)));
+  return [
+    Math.ceil(lowest / step - 1) * step,
+    Math.floor(highest / step + 1) * step,
+  ];
+}
+
 /** The axes' labels are real text, so that they follow the text size. */
 export default function TrendCard({readings}) {
   const {t} = useTranslation();
@@ -25,9 +34,7 @@ export default function TrendCard({readings}) {
     return {at: reading.at, first, second};
   });
   const values = shown.flatMap(reading => valuesIn(reading, unit));
-  const least = Math.ceil(Math.min(...values)) - 1;
-  const most =
-    least + 2 * Math.ceil((Math.floor(Math.max(...values)) + 1 - least) / 2);
+  const [least, most] = roundRange(Math.min(...values), Math.max(...values));
   const [from, to] = [shown[0], shown.at(-1)].map(({at}) =>
     shortDateText(localDay(at, zone)),
   );

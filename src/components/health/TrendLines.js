@@ -14,7 +14,7 @@ export default function TrendLines({
       xKey="at"
       yKeys={series}
       domain={{y: [least, most]}}
-      domainPadding={{left: 10, right: 10}}
+      domainPadding={{left: 10, right: 10, top: 0, bottom: 0}}
       padding={{top: inset, bottom: inset}}
       xAxis={{lineWidth: 0}}
       yAxis={[

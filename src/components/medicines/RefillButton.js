@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import * as z from 'zod';
-import {stockCount} from '../../../domain/input/medicine';
+import {pillsEntry} from '../../../domain/input/medicine';
 import {useSenior} from '../../context/SeniorProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {useStartRefill} from '../../hooks/useStartRefill';
@@ -9,8 +8,6 @@ import Field from '../form/Field';
 import Submit from '../form/Submit';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
-
-export const pillsEntry = z.object({pills: stockCount});
 
 function AddPillsSheet({medicine, onClose}) {
   const {t} = useTranslation();
