@@ -2,7 +2,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import {eventually} from './eventually.js';
-import {codeIn} from './server.js';
+import {lastCodeTo} from './server.js';
 
 const MAIN = fileURLToPath(new URL('../../server/main.js', import.meta.url));
 
@@ -33,13 +33,7 @@ export async function spawnServer(
     pid: child.pid,
     output: () => output,
     codeFor: contact =>
-      eventually(() =>
-        codeIn(
-          output
-            .split('\n')
-            .findLast(line => line.startsWith(`To ${contact}:`)),
-        ),
-      ),
+      eventually(() => lastCodeTo(contact, output.split('\n'))),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       return (await exited)[0];

@@ -10,6 +10,14 @@ export const MONDAY_MORNING = '2027-02-01T06:00:00Z';
 
 export const codeIn = text => /code is (\d{6})/.exec(text)[1];
 
+/** The last code sent to a contact. An alert may have been sent after it. */
+export const lastCodeTo = (contact, lines) =>
+  codeIn(
+    lines.findLast(
+      line => line.startsWith(`To ${contact}:`) && line.includes('code is'),
+    ),
+  );
+
 /** The real server in this process, on its own storage and clock. */
 export async function startTestServer({env, withMail, isRunning} = {}) {
   const clock = createClock(MONDAY_MORNING, {isRunning});
@@ -42,20 +50,17 @@ export async function startTestServer({env, withMail, isRunning} = {}) {
     /** Another server on the same storage. */
     startAnother: start,
     codeFor: contact =>
-      codeIn(
+      lastCodeTo(
+        contact,
         mailbox
-          ? mailbox.mails.findLast(({to}) => to === contact).text
-          : printed.findLast(line => line.startsWith(`To ${contact}:`)),
+          ? mailbox.mails.map(({to, text}) => `To ${to}: ${text}`)
+          : printed,
       ),
     /** The code that `ask` makes the server print, which may take it a moment. */
     async nextCodeFor(contact, ask) {
       const before = printed.length;
       await ask();
-      return eventually(() =>
-        codeIn(
-          printed.slice(before).find(line => line.startsWith(`To ${contact}:`)),
-        ),
-      );
+      return eventually(() => lastCodeTo(contact, printed.slice(before)));
     },
     async restart(whileDown) {
       await running.stop();
