@@ -40,6 +40,8 @@ function measure() {
     for (const line of range.getClientRects()) {
       if (line.width < 1) continue;
       lines.push({line, data, scroller, parent});
+      if (line.left < 0 || line.right > innerWidth + line.height / 3)
+        faults.push(`Off the screen: ${data}`);
       for (
         let holder = parent;
         holder !== scroller;

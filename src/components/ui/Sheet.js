@@ -20,9 +20,9 @@ export default function Sheet({title, closeLabel, onClose, children}) {
       animationInTiming={150}
       backdropOpacity={0.6}
       onBackButtonPress={onClose}
-      style={{margin: 0, justifyContent: 'flex-end', alignItems: 'center'}}>
+      style={{margin: 0, justifyContent: 'flex-end'}}>
       <View
-        className="w-full rounded-t-3xl border-t-2"
+        className="w-full self-center rounded-t-3xl border-t-2"
         style={{
           maxHeight: '92%',
           maxWidth: PHONE_WIDTH,
