@@ -6,6 +6,11 @@ import {boxResource} from '../http/resources.js';
 
 const pairing = z.object({id: boxName, firmware: boxName});
 
+async function boxAfter(write, call, services) {
+  const household = await writeForCall(call, services, call.params.id, write);
+  return boxResource(household, services.now());
+}
+
 export const boxRoutes = [
   {
     method: 'get',
@@ -25,13 +30,7 @@ export const boxRoutes = [
     async answer(call, services) {
       const {id: serial, firmware} = call.body;
       const write = {type: 'pairBox', serial, firmware};
-      const household = await writeForCall(
-        call,
-        services,
-        call.params.id,
-        write,
-      );
-      return boxResource(household, services.now());
+      return boxAfter(write, call, services);
     },
   },
   {
@@ -41,13 +40,7 @@ export const boxRoutes = [
     body: z.object({events: boxEvents}),
     async answer(call, services) {
       const write = {type: 'hearBoxEvents', events: call.body.events};
-      const household = await writeForCall(
-        call,
-        services,
-        call.params.id,
-        write,
-      );
-      return boxResource(household, services.now());
+      return boxAfter(write, call, services);
     },
   },
 ];

@@ -28,7 +28,8 @@ const newId = () =>
   ).join('');
 
 /** Puts the real parts together and keeps them running. */
-export function createRuntime({api = createHttpApi(serverUrl)} = {}) {
+export function createRuntime() {
+  const api = createHttpApi(serverUrl);
   const parts = {
     storage: AsyncStorage,
     now: () => Date.now(),
