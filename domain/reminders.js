@@ -114,28 +114,47 @@ export function planReminders(cared, now) {
   ];
 }
 
-export const appointmentReminders = (cared, now) =>
-  cared
-    .flatMap(({household: {appointments, profile}, isOwn}) =>
-      Object.values(appointments).map(({id, at, remindMin, title, place}) => {
-        const remindAt = at - remindMin * MINUTE;
-        const when = momentText(at, profile.timezone, remindAt);
-        return {
-          id: `appointment-${id}-${remindAt}`,
-          at: remindAt,
-          seniorId: profile.id,
-          isLoud: true,
-          title: say(
-            isOwn ? 'reminder.appointment' : 'reminder.appointmentFor',
-            {senior: profile.name, when},
-          ),
-          body: `${title}\n${place}`.trim(),
-        };
-      }),
+function toAppointmentReminder(
+  {household: {profile}, isOwn},
+  appointment,
+  now,
+) {
+  const {id, at, remindMin, title, place} = appointment;
+  const plannedAt = at - remindMin * MINUTE;
+  const ringsAt = Math.max(plannedAt, now);
+  return {
+    id: `appointment-${id}-${plannedAt}`,
+    at: ringsAt,
+    seniorId: profile.id,
+    isLoud: true,
+    title: say(isOwn ? 'reminder.appointment' : 'reminder.appointmentFor', {
+      senior: profile.name,
+      when: momentText(at, profile.timezone, ringsAt),
+    }),
+    body: `${title}\n${place}`.trim(),
+  };
+}
+
+/**
+ * Reminders of the next appointments. One whose moment passed before this phone
+ * knew of it rings now. `known` has the ids of those scheduled before, and the
+ * result's `known` replaces it.
+ */
+export function planAppointments(cared, known, now) {
+  const all = cared
+    .flatMap(one =>
+      Object.values(one.household.appointments)
+        .filter(({at}) => at > now)
+        .map(appointment => toAppointmentReminder(one, appointment, now)),
     )
-    .filter(({at}) => at > now)
-    .sort((a, b) => a.at - b.at)
-    .slice(0, MOST_APPOINTMENTS);
+    .sort((a, b) => a.at - b.at);
+  const past = all.filter(({at}) => at === now);
+  const ahead = all.filter(({at}) => at > now).slice(0, MOST_APPOINTMENTS);
+  return {
+    reminders: [...past.filter(({id}) => !known.includes(id)), ...ahead],
+    known: [...past, ...ahead].map(({id}) => id),
+  };
+}
 
 /** Doses whose reminder still stands: past their time, and not snoozed. */
 export const ringingDoses = (household, now) =>

@@ -91,6 +91,45 @@ test('appointments ring at their offset, within the same 64', async () => {
   ]);
 });
 
+test('an appointment that the phone hears of after its offset rings at once, and once', async () => {
+  const tom = await family.addTom();
+  await launch();
+  const times = {Eyes: '14:00', Feet: '11:30'};
+  for (const [title, time] of Object.entries(times)) {
+    const appointment = {
+      title,
+      kind: 'check',
+      remindMin: 180,
+      at: family.at(time),
+    };
+    await tom.write('saveAppointment', {entryId: title, appointment});
+  }
+  await tom.sync();
+  ringsUntil('12:00');
+  await family.rose.sync();
+  await reminders.update();
+  await family.rose.restart();
+  await launch();
+  expect(ringsUntil('23:00')).toMatchObject([
+    {at: family.at('12:00'), body: 'Eyes'},
+  ]);
+});
+
+test('an appointment that rang on time does not ring again when the app opens', async () => {
+  const appointment = {
+    title: 'Eyes',
+    kind: 'check',
+    remindMin: 180,
+    at: family.at('14:00'),
+  };
+  await family.rose.write('saveAppointment', {entryId: 'a', appointment});
+  await launch();
+  expect(ringsUntil('12:00')).toHaveLength(1);
+  await family.rose.restart();
+  await launch();
+  expect(ringsUntil('23:00')).toEqual([]);
+});
+
 test('Snooze and Taken work from the reminder', async () => {
   await family.add('A');
   await launch();

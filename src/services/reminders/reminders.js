@@ -3,8 +3,8 @@ import {canSnooze} from '../../../domain/doses/reports.js';
 import {dosesToTake} from '../../../domain/doses/today.js';
 import {SENIOR, noticesFor} from '../../../domain/notices.js';
 import {
-  appointmentReminders,
   catchUpReminder,
+  planAppointments,
   planReminders,
   remindsByDefault,
   ringingDoses,
@@ -104,10 +104,13 @@ export class Reminders {
   async #schedule() {
     const now = this.now();
     const cared = this.#cared;
+    const {shelf} = this.phone.account;
+    const known = (await shelf.read('appointments')) ?? [];
+    const appointments = planAppointments(cared, known, now);
     const wanted = [
       ...cared.flatMap(one => catchUpReminder(one, this.#reminded, now)),
       ...planReminders(cared, now),
-      ...appointmentReminders(cared, now),
+      ...appointments.reminders,
     ];
     const plan = new Map(wanted.map(one => [one.id, one]));
     const ringing = cared.flatMap(({household}) =>
@@ -130,6 +133,8 @@ export class Reminders {
       this.#scheduled.set(id, json);
       this.#noteReminded(reminder);
     }
+    if (`${appointments.known}` !== `${known}`)
+      await shelf.save('appointments', appointments.known);
   }
 
   async #announceNotices() {
