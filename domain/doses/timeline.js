@@ -32,9 +32,9 @@ const byTime = (a, b) => a.dueAt - b.dueAt || (a.id < b.id ? -1 : 1);
 
 const recordedByDay = perRecord(doses => {
   const index = new Map();
-  for (const dose of Object.values(doses).filter(isRecorded)) {
-    const key = dose.medicineId + dose.day;
-    index.set(key, [...(index.get(key) ?? []), dose]);
+  for (const dose of Object.values(doses)) {
+    if (!index.has(dose.day)) index.set(dose.day, []);
+    if (isRecorded(dose)) index.get(dose.day).push(dose);
   }
   return index;
 });
@@ -50,8 +50,8 @@ export function dosesOn(household, medicine, day) {
     if (!stored) return dose;
     return isRecorded(stored) ? stored : {...stored, dueAt: dose.dueAt};
   });
-  const recorded = recordedByDay(household.doses).get(medicine.id + day) ?? [];
-  for (const stray of recorded.filter(dose => !doses.includes(dose))) {
+  for (const stray of recordedByDay(household.doses).get(day) ?? []) {
+    if (stray.medicineId !== medicine.id || doses.includes(stray)) continue;
     const open = doses.filter(dose => !isRecorded(dose));
     const replaced =
       doses.length >= planned.limit && nearestTo(stray.dueAt, open);

@@ -11,4 +11,18 @@ words.init({
   interpolation: {escapeValue: false},
 });
 
-export const say = (key, values) => words.t(key, values);
+// Finding a sentence takes i18next many times longer than filling it in.
+const sentences = new Map();
+
+export function say(key, values = {}) {
+  const {count} = values;
+  const name = count === undefined ? key : `${key} ${count}`;
+  if (!sentences.has(name))
+    sentences.set(name, words.t(key, {count, skipInterpolation: true}));
+  return words.services.interpolator.interpolate(
+    sentences.get(name),
+    values,
+    words.language,
+    {},
+  );
+}

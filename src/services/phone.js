@@ -145,7 +145,7 @@ export class Phone {
   }
 
   async #openSenior(id) {
-    const {storage, now, newId, sendsAtOnce} = this.parts;
+    const {storage, now, newId, whenToSend} = this.parts;
     const shelf = createShelf(storage, `senior/${id}`);
     const copy = new LocalCopy({
       userId: this.account.user.id,
@@ -153,7 +153,7 @@ export class Phone {
       now,
       newId,
       exchange: request => this.account.call('sync', id, request),
-      onStored: () => sendsAtOnce && this.#sendSoon(copy),
+      onStored: () => whenToSend?.(() => this.#send(copy)),
     });
     await copy.open();
     const box = new BoxAgent({...this.parts, seniorId: id, copy, shelf});
@@ -162,8 +162,9 @@ export class Phone {
   }
 
   // While offline, the app's own retries take over, at their slower pace.
-  #sendSoon(copy) {
-    if (this.state.get().link !== 'online' || copy.isSyncing) return;
+  #send(copy) {
+    if (this.state.get().link !== 'online' || copy.isSyncing || !copy.hasQueue)
+      return;
     this.#noteLink(() => copy.sync()).catch(() => {});
   }
 }

@@ -16,9 +16,10 @@ import {Reminders} from './reminders/reminders.js';
 import {createShelf} from './shelf.js';
 import {createSignal} from './signal.js';
 import {keepInSync} from './sync/keepInSync.js';
+import {createUnhurried} from './unhurried.js';
 
 const BOX_TICK = 5 * SECOND;
-// Lets the screen answer a tap before reminders are planned again.
+const SEND_DELAY = 50;
 const REPLAN_DELAY = 250;
 
 // Not randomUUID, which a browser offers only on HTTPS and localhost.
@@ -47,7 +48,7 @@ export function createRuntime() {
     secrets,
     links,
     newId,
-    sendsAtOnce: true,
+    whenToSend: createUnhurried(SEND_DELAY),
   });
   const notifier = createNotifier(parts);
   const reminders = new Reminders({...parts, phone, notifier});
@@ -60,18 +61,13 @@ export function createRuntime() {
   });
   const syncing = keepInSync(phone);
   const watched = new WeakSet();
-  let replanning;
 
   const boxes = () => phone.seniors.map(({box}) => box);
   const retryBoxes = () => boxes().forEach(box => box.retryNow());
 
-  function replanSoon() {
-    // Timers stop in the background, where an opening must still silence a reminder.
-    if (AppState.currentState !== 'active')
-      return reminders.update().catch(log);
-    clearTimeout(replanning);
-    replanning = setTimeout(() => reminders.update().catch(log), REPLAN_DELAY);
-  }
+  const whenToReplan = createUnhurried(REPLAN_DELAY);
+  const replan = () => reminders.update().catch(log);
+  const replanSoon = () => whenToReplan(replan);
 
   function keepRadioAlive() {
     const isNeeded = boxes().some(

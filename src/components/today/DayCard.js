@@ -1,41 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {outcomeOf} from '../../../domain/doses/timeline';
 import {eventsOfDay} from '../../../domain/doses/today';
-import {labelOfDose} from '../../../domain/reminders';
-import {timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
-import {doseBadge, historyText} from '../../utils/doseText';
 import AppointmentRow from '../health/AppointmentRow';
-import Badge from '../ui/Badge';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import Row from '../ui/Row';
-import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
-import DoseDetails from './DoseDetails';
-
-function DoseRow({dose, showsState}) {
-  const {household, zone, now} = useSenior();
-  const [isOpen, setOpen] = useState(false);
-  const label = labelOfDose(household, dose);
-  return (
-    <>
-      <Row
-        title={`${timeText(dose.dueAt, zone)} · ${label}`}
-        detail={historyText(household, dose, now)}
-        onPress={() => setOpen(true)}>
-        {(showsState || dose.report) && <Badge {...doseBadge(dose, now)} />}
-      </Row>
-      {isOpen && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <DoseDetails dose={dose} />
-        </Sheet>
-      )}
-    </>
-  );
-}
+import DoseRow from './DoseRow';
 
 export default function DayCard({daysAhead}) {
   const {t} = useTranslation();

@@ -13,7 +13,8 @@ export default function Card({title, tone, children, ...rest}) {
     borderColor: colors.line,
   };
   return (
-    <View className="gap-3" style={style} {...rest}>
+    // Contained, so that a browser moves a card without painting it again.
+    <View className="gap-3 web:[contain:content]" style={style} {...rest}>
       {title && <Text variant="heading">{title}</Text>}
       {children}
     </View>

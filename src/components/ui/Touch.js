@@ -1,5 +1,5 @@
-import {TouchableRipple} from 'react-native-paper';
 import {CONTROL_RADIUS, TOUCH_TARGET} from '../../theme/sizes';
+import Pressed from './Pressed';
 
 const base = {
   minHeight: TOUCH_TARGET,
@@ -11,9 +11,8 @@ const base = {
 /** The base of every control: large enough, and it shows a press. */
 export default function Touch({style, onPress, ...rest}) {
   return (
-    <TouchableRipple
+    <Pressed
       role="button"
-      borderless
       style={[base, style]}
       onPress={() => onPress()}
       {...rest}
