@@ -7,6 +7,7 @@ import {loadSecret} from './accounts/secret.js';
 import {createSessions} from './accounts/sessions.js';
 import {openDatabase} from './database/open.js';
 import {createSender} from './delivery/sender.js';
+import {createStore} from './households/store.js';
 import {createWatcher} from './households/watching.js';
 import {createApp} from './http/app.js';
 import {startJobs} from './jobs.js';
@@ -24,6 +25,7 @@ export async function startServer(settings, {now = Date.now, print}) {
     now,
     log,
     db,
+    store: createStore(db),
     secret,
     sender: createSender(settings, print),
     sessions: await createSessions({db, secret, now}),

@@ -1,4 +1,4 @@
-import {DAY, localDay, offsetAt} from '../time.js';
+import {DAY, MINUTE, localDay, offsetAt} from '../time.js';
 import {say} from './say.js';
 
 const STYLES = {
@@ -10,6 +10,8 @@ const STYLES = {
 };
 
 let formats;
+// Intl is slow, and the same few days and minutes are written again and again.
+let written;
 
 /** Chooses how times and dates are written for the reader. */
 export function setReaderLocale(locale, hour12) {
@@ -19,12 +21,22 @@ export function setReaderLocale(locale, hour12) {
       new Intl.DateTimeFormat(locale, {...style, hour12, timeZone: 'UTC'}),
     ]),
   );
+  written = Object.fromEntries(
+    Object.keys(STYLES).map(name => [name, new Map()]),
+  );
 }
 setReaderLocale('en-US');
 
 // Wall times are formatted as UTC, so only time.js needs to know any zone.
-const write = (style, wall) =>
-  formats[style].format(wall).replace(/\s/g, style === 'time' ? '\u00a0' : ' ');
+function write(style, wall) {
+  const isTime = style === 'time';
+  const moment = isTime ? Math.floor((wall % DAY) / MINUTE) : wall;
+  if (!written[style].has(moment)) {
+    const text = formats[style].format(wall);
+    written[style].set(moment, text.replace(/\s/g, isTime ? '\u00a0' : ' '));
+  }
+  return written[style].get(moment);
+}
 
 export const timeText = (at, zone) => write('time', at + offsetAt(at, zone));
 export const wallTimeText = time =>

@@ -15,10 +15,13 @@ words.init({
 const sentences = new Map();
 
 export function say(key, values = {}) {
-  const {count} = values;
-  const name = count === undefined ? key : `${key} ${count}`;
+  const {count, context} = values;
+  const name = `${key} ${count} ${context}`;
   if (!sentences.has(name))
-    sentences.set(name, words.t(key, {count, skipInterpolation: true}));
+    sentences.set(
+      name,
+      words.t(key, {count, context, skipInterpolation: true}),
+    );
   return words.services.interpolator.interpolate(
     sentences.get(name),
     values,

@@ -4,14 +4,15 @@ import QuickLRU from 'quick-lru';
 import {Refusal} from '../../domain/refusal.js';
 import {DAY, MINUTE} from '../../domain/time.js';
 import {runSql} from '../database/runSql.js';
+import {together} from '../database/together.js';
 import {toUser} from './users.js';
 
 /** A session ends only when it has not been used for this long. */
 export const SESSION_IDLE_LIMIT = 180 * DAY;
 
-const USER_OF_SESSION = `-- prepared
-  select id, role, display_name, email, phone, preferences, created_at, seen_at
-  from sessions join users on id = user_id where hash = $1 and seen_at > $2`;
+const USERS_OF_SESSIONS = `-- prepared
+  select hash, id, role, display_name, email, phone, preferences, created_at, seen_at
+  from sessions join users on id = user_id where hash = any($1) and seen_at > $2`;
 
 export async function createSessions({db, secret, now}) {
   const algorithm = {name: 'HMAC', hash: 'SHA-256'};
@@ -31,6 +32,12 @@ export async function createSessions({db, secret, now}) {
     return verified.get(token);
   }
 
+  const userOfSession = together(async hashes => {
+    const usedSince = now() - SESSION_IDLE_LIMIT;
+    const rows = await runSql(db, USERS_OF_SESSIONS, [hashes, usedSince]);
+    return hashes.map(hash => rows.find(row => row.hash === hash));
+  });
+
   return {
     async open(trx, userId) {
       const id = randomUUID();
@@ -45,10 +52,7 @@ export async function createSessions({db, secret, now}) {
 
     async identify(token) {
       const session = await sessionOf(token);
-      const [row] = await runSql(db, USER_OF_SESSION, [
-        session,
-        now() - SESSION_IDLE_LIMIT,
-      ]);
+      const row = await userOfSession(session);
       if (!row) signedOut();
       if (row.seenAt < now() - MINUTE) {
         await db

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {messageRecipients} from '../../domain/notices.js';
 import {DAY, MINUTE, SECOND} from '../../domain/time.js';
 import {noticeText} from '../../domain/wording/notices.js';
+import {together} from '../database/together.js';
 
 const BATCH = 20;
 const LEASE = 2 * MINUTE;
@@ -40,7 +41,7 @@ const claim = (db, now) =>
     returning messages.*, email, phone
   `.execute(db);
 
-async function deliver({db, sender, now, log}, message) {
+async function deliver({db, sender, now, log}, forget, message) {
   const {id, email, phone, tries, createdAt} = message;
   const contact = {channel: email ? 'email' : 'phone', address: email ?? phone};
   try {
@@ -58,11 +59,16 @@ async function deliver({db, sender, now, log}, message) {
       return;
     }
   }
-  await db.deleteFrom('messages').where('id', '=', id).execute();
+  await forget(id);
 }
 
 export async function deliverBatch(services) {
-  const {rows} = await claim(services.db, services.now());
-  await Promise.all(rows.map(message => deliver(services, message)));
+  const {db, now} = services;
+  const forget = together(async ids => {
+    await db.deleteFrom('messages').where('id', 'in', ids).execute();
+    return ids;
+  });
+  const {rows} = await claim(db, now());
+  await Promise.all(rows.map(message => deliver(services, forget, message)));
   return {more: rows.length > 0};
 }

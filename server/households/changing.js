@@ -2,10 +2,10 @@ import {readBatch, settleBatch} from '../../domain/authority.js';
 import {requireAccess} from '../../domain/circle.js';
 import {Refusal} from '../../domain/refusal.js';
 import {mayNeedReview, review} from '../../domain/review.js';
-import {loadSeniors, saveSeniors, updateOf} from './store.js';
+import {createStore, updateOf} from './store.js';
 
-async function loadSenior(db, id, reach) {
-  const [senior] = await loadSeniors(db, [id], reach);
+async function loadSenior(store, id, reach) {
+  const senior = await store.load({id, ...reach});
   if (!senior) throw new Refusal('notFound');
   return senior;
 }
@@ -18,8 +18,8 @@ export const reviewed = (
 ) => review(household, {now, since: Math.min(since, reviewAt), phoneHeardAt});
 
 /** Returns null if the household changed meanwhile. */
-async function attempt(db, seniorId, {now, ...reach}, change) {
-  const senior = await loadSenior(db, seniorId, {since: now, ...reach});
+async function attempt(store, seniorId, {now, ...reach}, change) {
+  const senior = await loadSenior(store, seniorId, {since: now, ...reach});
   const changed = change(senior);
   const outcome =
     changed.isRoutine && senior.reviewAt > now
@@ -29,8 +29,7 @@ async function attempt(db, seniorId, {now, ...reach}, change) {
           ...reviewed(senior, changed.household, {now, since: reach.since}),
         };
   const update = updateOf(senior, outcome, now);
-  if (update.isNeeded && (await saveSeniors(db, [update], now)) === 0)
-    return null;
+  if (update.isNeeded && !(await store.save(update))) return null;
   return {
     ...outcome,
     version: update.version,
@@ -45,7 +44,7 @@ async function attemptInTurn(trx, seniorId, ...rest) {
     .where('id', '=', seniorId)
     .forUpdate()
     .execute();
-  return attempt(trx, seniorId, ...rest);
+  return attempt(createStore(trx), seniorId, ...rest);
 }
 
 /** Changes a household as part of a larger transaction. */
@@ -55,7 +54,7 @@ export const changeHousehold = (trx, seniorId, now, change) =>
   }));
 
 /** Applies writes in order, each once, however often they are sent. */
-export async function applyWrites(db, request) {
+export async function applyWrites({db, store}, request) {
   const {seniorId, actorId, writes, now, fingerprint = null} = request;
   const batch = readBatch(writes, now);
   const reach = {
@@ -94,16 +93,16 @@ export async function applyWrites(db, request) {
 
   // Two writers rarely meet, so a lock is taken only after losing to one.
   return (
-    (await attempt(db, seniorId, reach, settle)) ??
+    (await attempt(store, seniorId, reach, settle)) ??
     db.transaction().execute(trx => attemptInTurn(trx, seniorId, reach, settle))
   );
 }
 
 export async function readHousehold(
-  db,
+  store,
   {seniorId, actorId, now, manages, ...reach},
 ) {
-  const {household} = await loadSenior(db, seniorId, reach);
+  const {household} = await loadSenior(store, seniorId, reach);
   requireAccess(household, actorId, now, {manages});
   return household;
 }

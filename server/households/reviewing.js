@@ -46,13 +46,11 @@ export function createReviewer({db, now, log}) {
       if (due.length === 0) return {more: false};
       const seniors = await loadSeniors(
         trx,
-        due.map(({id}) => id),
-        {since: at},
+        due.map(({id}) => ({id, since: at})),
       );
       await saveSeniors(
         trx,
         seniors.flatMap(senior => tryReview(senior, at)),
-        at,
       );
       return {more: due.length === BATCH};
     });

@@ -6,6 +6,7 @@ import {
   withChanges,
 } from '../../domain/household.js';
 import {runSql} from '../database/runSql.js';
+import {together} from '../database/together.js';
 import {insertMessagesFrom, messagesForNewNotices} from '../delivery/outbox.js';
 
 // A household's records are rows of JSON. Each carries the household's version
@@ -30,30 +31,37 @@ export const hasIssued = ({version, gaps}, known) =>
   !gaps.some(([before, after]) => before < known && known < after);
 
 const LOAD = `-- prepared
-  select seniors.id, version, gaps, review_at,
+  select place, senior.*,
     (select max(seen_at) from records member, sessions
-      where member.senior_id = seniors.id and kind = 'members'
+      where member.senior_id = senior.id and kind = 'members'
         and data ->> 'role' = 'self' and user_id = member.id) as phone_heard_at,
     (select json_agg(record) from (
       select kind, id, data from records
-        where senior_id = seniors.id and at is null and data is not null
+        where senior_id = senior.id and at is null and data is not null
       union all select kind, id, data from records
-        where senior_id = seniors.id
-          and at between least($2, review_at) - ${CONTEXT_NEEDED} and $3
+        where senior_id = senior.id
+          and at between least(since, review_at) - ${CONTEXT_NEEDED}
+            and coalesce(until, ${Number.MAX_SAFE_INTEGER})
       union all select kind, id, data from records
-        where cardinality($4::text[]) > 0 and senior_id = seniors.id
-          and kind = any('{${NAMED_KINDS}}') and id = any($4) and data is not null
+        where cardinality(ids) > 0 and senior_id = senior.id
+          and kind = any('{${NAMED_KINDS}}') and id = any(ids) and data is not null
     ) record) as records,
     (select json_agg(write) from writes write
-      where senior_id = seniors.id and id = any($5)) as settled
-  from seniors where id = any($1)`;
+      where cardinality("writeIds") > 0 and senior_id = senior.id
+        and id = any("writeIds")) as settled
+  from json_to_recordset($1) as asked (place int, id text, since bigint,
+      until bigint, ids text[], "writeIds" text[]),
+    lateral (select * from seniors where id = asked.id limit 1) senior`;
 
+// It waits for no lock, so that two batches cannot deadlock.
 const SAVE = `-- prepared
   with saved as (
     update seniors set version = new.version, review_at = new.review_at, gaps = new.gaps
-    from jsonb_to_recordset($2) as new (id text, loaded bigint, version bigint,
-      review_at bigint, gaps jsonb, records jsonb, writes jsonb, messages jsonb)
-    where seniors.id = any($1) and seniors.id = new.id and seniors.version = loaded
+    from jsonb_to_recordset($2) as new (place int, id text, loaded bigint, version bigint,
+      review_at bigint, gaps jsonb, now bigint, records jsonb, writes jsonb, messages jsonb)
+    where seniors.id = any(array(
+        select id from seniors where id = any($1) for no key update skip locked
+      )) and seniors.id = new.id and seniors.version = loaded
     returning new.*
   ), records_saved as (
     insert into records (senior_id, kind, id, version, at, data)
@@ -63,29 +71,31 @@ const SAVE = `-- prepared
     set version = excluded.version, at = excluded.at, data = excluded.data
   ), writes_saved as (
     insert into writes (senior_id, id, fingerprint, refusal, at)
-    select saved.id, write.id, fingerprint, refusal, $3
+    select saved.id, write.id, fingerprint, refusal, now
     from saved, jsonb_to_recordset(writes) as write (id text, fingerprint text, refusal jsonb)
     on conflict do nothing
-  ), messages_saved as (${insertMessagesFrom('saved', '$3')})
-  select id from saved`;
+  ), messages_saved as (${insertMessagesFrom('saved', 'now')})
+  select place from saved`;
+
+const numbered = list =>
+  JSON.stringify(list.map((one, place) => ({place, ...one})));
 
 /**
- * What rules need to judge the time from `since` to `until`, with the records
- * in `ids`, and what became of any of `writeIds` before.
+ * For each {id, since, until, ids, writeIds}: what rules need to judge the time
+ * from `since` to `until`, with the records in `ids`, and what became of any of
+ * `writeIds` before. Null if there is no such senior.
  */
-export async function loadSeniors(db, seniorIds, reach) {
-  const {
-    since,
-    until = Number.MAX_SAFE_INTEGER,
-    ids = [],
-    writeIds = [],
-  } = reach;
-  const rows = await runSql(db, LOAD, [seniorIds, since, until, ids, writeIds]);
-  return rows.map(({records, settled, ...senior}) => ({
-    ...senior,
-    household: withChanges(EMPTY_HOUSEHOLD, records ?? []),
-    settled: settled ?? [],
-  }));
+export async function loadSeniors(db, reaches) {
+  const seniors = reaches.map(() => null);
+  for (const row of await runSql(db, LOAD, [numbered(reaches)])) {
+    const {place, records, settled, ...senior} = row;
+    seniors[place] = {
+      ...senior,
+      household: withChanges(EMPTY_HOUSEHOLD, records ?? []),
+      settled: settled ?? [],
+    };
+  }
+  return seniors;
 }
 
 /** What saveSeniors needs to turn a loaded senior into `household`. */
@@ -103,6 +113,7 @@ export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
     nextReviewAt < senior.reviewAt;
   return {
     isNeeded,
+    now,
     id: senior.id,
     loaded: senior.version,
     version,
@@ -119,8 +130,16 @@ export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
   };
 }
 
-/** Saves each household that nobody has changed since it was loaded. Counts them. */
-export async function saveSeniors(db, updates, now) {
+/** Saves each household that nobody else has changed or locked. Says which. */
+export async function saveSeniors(db, updates) {
   const ids = updates.map(({id}) => id);
-  return (await runSql(db, SAVE, [ids, JSON.stringify(updates), now])).length;
+  const rows = await runSql(db, SAVE, [ids, numbered(updates)]);
+  const saved = new Set(rows.map(({place}) => place));
+  return updates.map((update, place) => saved.has(place));
 }
+
+/** Loads and saves one household at a time, on a database or in a transaction. */
+export const createStore = db => ({
+  load: together(reaches => loadSeniors(db, reaches)),
+  save: together(updates => saveSeniors(db, updates)),
+});

@@ -15,9 +15,9 @@ export function idOfCall({request, user}, {secret}) {
 
 /** Applies one write for a REST route, and returns the household after it. */
 export async function writeForCall(call, services, seniorId, fields) {
-  const {db, now, secret} = services;
+  const {now, secret} = services;
   const {method, path} = call.request;
-  const {household, results} = await applyWrites(db, {
+  const {household, results} = await applyWrites(services, {
     seniorId,
     actorId: call.user.id,
     now: now(),
@@ -31,8 +31,8 @@ export async function writeForCall(call, services, seniorId, fields) {
   return household;
 }
 
-export const householdOfCall = ({params, user}, {db, now}, reach) =>
-  readHousehold(db, {
+export const householdOfCall = ({params, user}, {store, now}, reach) =>
+  readHousehold(store, {
     seniorId: params.id,
     actorId: user.id,
     now: now(),

@@ -2,7 +2,6 @@ import * as z from 'zod';
 import {recordId} from '../../domain/input/fields.js';
 import {MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
 import {applyWrites} from '../households/changing.js';
-
 import {changesSince} from '../households/records.js';
 import {hasIssued} from '../households/store.js';
 import {versionsOf} from '../households/watching.js';
@@ -32,10 +31,11 @@ export const syncRoutes = [
     summary:
       'The app’s own route: apply queued writes and fetch changed records',
     body: syncRequest,
-    async answer({user, params: {id: seniorId}, body}, {db, now}) {
+    async answer({user, params: {id: seniorId}, body}, services) {
+      const {db, now} = services;
       const {version: known, writes} = body;
       const request = {seniorId, actorId: user.id, writes, now: now()};
-      const {version, gaps, results} = await applyWrites(db, request);
+      const {version, gaps, results} = await applyWrites(services, request);
       const from = hasIssued({version, gaps}, known) ? known : 0;
       const changes = await changesSince(db, seniorId, from, now());
       // Someone else may have written since, and that is in the changes too.
