@@ -1,10 +1,14 @@
 // Jest runs the code that only a phone would: the .native, .ios and .android files.
 const project = platform => {
   const preset = `jest-expo/${platform}`;
-  const {transformIgnorePatterns} = require(`${preset}/jest-preset`);
+  const {transform, transformIgnorePatterns} = require(`${preset}/jest-preset`);
   const alsoTransformed = [
     'p-timeout',
-
+    'victory-native',
+    '@shopify/react-native-skia',
+    'd3-',
+    'internmap',
+    'its-fine',
     '@formatjs',
     'nativewind',
     '@hookform',
@@ -15,6 +19,7 @@ const project = platform => {
     testMatch: ['<rootDir>/tests/native/*.test.js'],
     setupFiles: ['<rootDir>/tests/native/setup.js'],
     moduleNameMapper: {'\\.css$': '<rootDir>/tests/native/fakes/stylesheet.js'},
+    transform: {'\\.mjs$': transform['\\.[jt]sx?$']},
     transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
       pattern.replace('(?!(', `(?!(${alsoTransformed.join('|')}|`),
     ),
