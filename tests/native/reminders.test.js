@@ -228,6 +228,22 @@ test('family is told of a missed dose once, and is not rung for the doses', asyn
   ]);
 });
 
+test('a reminder turns to its senior, but not while that would close an unsaved form', async () => {
+  await family.add('A');
+  const {app, senior} = family.rose;
+  await app.addSenior({name: 'Albert', timezone: 'Europe/Berlin'});
+  const chosenId = () => app.account.state.get().chosenId;
+  const albert = chosenId();
+  await launch();
+  ringsUntil('08:02');
+  reminders.unsavedForms.add('a form');
+  await notifications.press('Snooze 10 min');
+  expect([chosenId(), family.doses()[0].snoozes]).toEqual([albert, 1]);
+  reminders.unsavedForms.clear();
+  await notifications.press('Taken');
+  expect(chosenId()).toBe(senior.id);
+});
+
 test('signing out clears every reminder', async () => {
   await family.add('A');
   await launch();

@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useRuntime} from '../../context/RuntimeProvider';
 import {ConfirmSheet} from '../ui/Confirm';
 
 /** Asks before typed text is lost, and goes back once the form is saved. */
@@ -10,7 +11,13 @@ export default function LeaveGuard({form, isSaved}) {
   const navigation = useNavigation();
   const {isDirty} = useFormState({control: form.control});
   const [leaving, setLeaving] = useState(null);
-  usePreventRemove(isDirty && !isSaved, ({data}) => setLeaving(data.action));
+  const {unsavedForms} = useRuntime().reminders;
+  const isUnsaved = isDirty && !isSaved;
+  usePreventRemove(isUnsaved, ({data}) => setLeaving(data.action));
+  useEffect(() => {
+    if (isUnsaved) unsavedForms.add(form);
+    return () => void unsavedForms.delete(form);
+  }, [isUnsaved, form, unsavedForms]);
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);

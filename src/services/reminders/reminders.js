@@ -23,6 +23,8 @@ const TEST_DELAY = 5 * SECOND;
 export class Reminders {
   /** `problem` says why reminders cannot work; `shown` is one on the page. */
   state = createSignal({problem: null, shown: null});
+  /** Forms with unsaved text, which a change of senior would close. */
+  unsavedForms = new Set();
   #turn = new Mutex();
   #scheduled = new Map();
   /** The doses that have had a reminder scheduled since the app started. */
@@ -81,7 +83,8 @@ export class Reminders {
     this.#noteReminded(reminder);
     const senior = this.#seniors.find(({id}) => id === reminder.seniorId);
     if (!senior) return;
-    await this.phone.account.save({chosenId: senior.id});
+    if (this.unsavedForms.size === 0)
+      await this.phone.account.save({chosenId: senior.id});
     const {copy} = senior;
     const now = this.now();
     // A button on an old reminder must not record a dose that is long past.
