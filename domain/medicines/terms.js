@@ -3,7 +3,7 @@ import {dosesAhead, lastTaken, nextDose} from '../doses/timeline.js';
 import {HOUR, localDate, localDay} from '../time.js';
 
 // Asking about a smaller shift would offer to skip a whole dose to avoid it.
-const HARMLESS_SHIFT = 2 * HOUR;
+const harmlessShift = gap => Math.max(2 * HOUR, gap / 12);
 
 const sameSchedule = (a, b) =>
   ['times', 'days', 'startDate'].every(key => `${a[key]}` === `${b[key]}`);
@@ -65,8 +65,10 @@ export function startChoices(household, medicine, changes, now) {
   const isRetimed =
     changes.zone || !sameSchedule(medicine.schedule, edited.schedule);
   if (!last || !edited.active || !isRetimed) return null;
-  const isSafe = dose =>
-    dose.dueAt - last.dueAt >= usualGap(edited, dose) - HARMLESS_SHIFT;
+  function isSafe(dose) {
+    const gap = usualGap(edited, dose);
+    return dose.dueAt - last.dueAt >= gap - harmlessShift(gap);
+  }
   const sooner = nextDose(household, edited, now);
   if (!sooner || isSafe(sooner)) return null;
   for (const later of dosesAhead(household, edited, now)) {

@@ -9,7 +9,13 @@ import {
   openConsole,
   seniorAt,
 } from '../support/care.js';
-import {addFamily, addMedicine, sendWrites, signUp} from '../support/client.js';
+import {
+  addFamily,
+  addMedicine,
+  listOf,
+  sendWrites,
+  signUp,
+} from '../support/client.js';
 import {axeFaults, layoutFaults} from '../support/layout.js';
 import {TOURS} from '../support/tours.js';
 
@@ -42,6 +48,15 @@ async function furnish() {
     times: ['8', '20'],
   });
   await addMedicine(senior, {name: 'Metformin', times: ['7:01']});
+  await addMedicine(senior, {name: 'Statin', compartment: 5, times: ['21']});
+  const weekly = await addMedicine(senior, {
+    name: 'Warfarin',
+    compartment: 4,
+    schedule: {times: ['7:02'], days: [1]},
+  });
+  const doses = await listOf(senior, 'doses');
+  const {id} = doses.find(({medicineId}) => medicineId === weekly.id);
+  await senior.post(`/doses/${id}/reports`, {state: 'taken'});
   const family = await addFamily(server, senior);
   await family.post('/seniors', {name: 'Albert', timezone: 'America/Chicago'});
   const at = server.clock.now();

@@ -121,7 +121,9 @@ test('moving a weekly dose closer offers the later start first', () => {
       {schedule: {...home.medicine('a').schedule, ...schedule}},
       home.now,
     );
-  expect(choicesFor({times: ['07:00']})).toBeNull();
+  // Hours sooner must not cost a week, though a day sooner is asked about.
+  expect(choicesFor({times: ['00:00']})).toBeNull();
+  expect(choicesFor({days: [0]}).later.dueAt).toBe(home.at('08:00', 13));
   const {sooner, later} = choicesFor({days: [3]});
   expect([sooner.dueAt, later.dueAt]).toEqual([
     home.at('08:00', 2),
