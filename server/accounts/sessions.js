@@ -11,8 +11,10 @@ import {toUser} from './users.js';
 export const SESSION_IDLE_LIMIT = 180 * DAY;
 
 const USERS_OF_SESSIONS = `-- prepared
-  select hash, id, role, display_name, email, phone, preferences, created_at, seen_at
-  from sessions join users on id = user_id where hash = any($1) and seen_at > $2`;
+  select found.* from json_array_elements_text($1) wanted, lateral (
+    select hash, id, role, display_name, email, phone, preferences, created_at, seen_at
+    from sessions join users on id = user_id where hash = wanted and seen_at > $2 limit 1
+  ) found`;
 
 export async function createSessions({db, secret, now}) {
   const algorithm = {name: 'HMAC', hash: 'SHA-256'};
@@ -34,7 +36,10 @@ export async function createSessions({db, secret, now}) {
 
   const userOfSession = together(async hashes => {
     const usedSince = now() - SESSION_IDLE_LIMIT;
-    const rows = await runSql(db, USERS_OF_SESSIONS, [hashes, usedSince]);
+    const rows = await runSql(db, USERS_OF_SESSIONS, [
+      JSON.stringify(hashes),
+      usedSince,
+    ]);
     return hashes.map(hash => rows.find(row => row.hash === hash));
   });
 

@@ -63,7 +63,8 @@ export const migrations = {
     );
     create index on records (senior_id, at);
     create index on records (senior_id, at, id) where kind = 'readings';
-    create index on records (senior_id, version);
+    -- Partial, so that only a query for changes can be planned on it.
+    create index on records (senior_id, version) where version > 0;
     create index on records (kind, id) where kind in ('members', 'medicines');
 
     create table writes (

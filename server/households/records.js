@@ -12,7 +12,11 @@ export function changesSince(db, seniorId, version, now) {
   if (version > 0) {
     // An edit can move an entry out of the phone's history; it must hear that.
     const isKept = sql`(at is null or at >= ${now - shortest} or kind = any(${NAMED_KINDS}))`;
-    return ours.where('version', '>', version).where(isKept).execute();
+    return ours
+      .where('version', '>', version)
+      .where(sql`version > 0`)
+      .where(isKept)
+      .execute();
   }
   return Object.entries(PHONE_HISTORY)
     .filter(([, length]) => length > shortest)

@@ -30,6 +30,8 @@ export const hasIssued = ({version, gaps}, known) =>
   known <= version &&
   !gaps.some(([before, after]) => before < known && known < after);
 
+// Each "lateral … limit 1" looks up one key. Given a list, the planner reads a
+// household's whole history if most households are new.
 const LOAD = `-- prepared
   select place, senior.*,
     (select max(seen_at) from records member, sessions
@@ -42,13 +44,14 @@ const LOAD = `-- prepared
         where senior_id = senior.id
           and at between least(since, review_at) - ${CONTEXT_NEEDED}
             and coalesce(until, ${Number.MAX_SAFE_INTEGER})
-      union all select kind, id, data from records
-        where cardinality(ids) > 0 and senior_id = senior.id
-          and kind = any('{${NAMED_KINDS}}') and id = any(ids) and data is not null
+      union all select named.* from unnest(ids) wanted,
+        unnest('{${NAMED_KINDS}}'::text[]) wanted_kind,
+        lateral (select kind, id, data from records where senior_id = senior.id
+          and kind = wanted_kind and id = wanted and data is not null limit 1) named
     ) record) as records,
-    (select json_agg(write) from writes write
-      where cardinality("writeIds") > 0 and senior_id = senior.id
-        and id = any("writeIds")) as settled
+    (select json_agg(write) from unnest("writeIds") wanted, lateral (
+      select * from writes where senior_id = senior.id and id = wanted limit 1
+    ) write) as settled
   from json_to_recordset($1) as asked (place int, id text, since bigint,
       until bigint, ids text[], "writeIds" text[]),
     lateral (select * from seniors where id = asked.id limit 1) senior`;

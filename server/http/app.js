@@ -47,12 +47,16 @@ export function createApp(services) {
     // The chart draws with WebAssembly.
     scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
   };
-  app.use(helmet({contentSecurityPolicy: {directives}}));
-  app.use(compression());
-  app.use(express.json({limit: '1mb', reviver: fromWire}));
+  const compress = compression();
+  const readJson = express.json({limit: '1mb', reviver: fromWire});
+  app.use(helmet.noSniff(), helmet.hsts());
   for (const route of ROUTES) {
-    app[route.method](route.path, handlerFor(route, services));
+    const {method, path, isBulky = method === 'get'} = route;
+    const before = isBulky ? [readJson, compress] : [readJson];
+    app[method](path, before, handlerFor(route, services));
   }
+  // Its other headers mean something only on a page.
+  app.use(helmet({contentSecurityPolicy: {directives}}), compress);
   addConsole(app, services);
   app.use(serveWebApp);
   app.use(() => {

@@ -10,7 +10,7 @@ import {readingRoutes} from './readings.js';
 import {referenceRoutes} from './reference.js';
 import {syncRoutes} from './sync.js';
 
-/** Every route needs a token unless it says `isPublic`. */
+/** Every route needs a token unless it says `isPublic`. A GET's reply is compressed, and one that `isBulky`. */
 export const ROUTES = [
   ...accountRoutes,
   ...circleRoutes,

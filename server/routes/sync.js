@@ -31,6 +31,7 @@ export const syncRoutes = [
     summary:
       'The app’s own route: apply queued writes and fetch changed records',
     body: syncRequest,
+    isBulky: true,
     async answer({user, params: {id: seniorId}, body}, services) {
       const {db, now} = services;
       const {version: known, writes} = body;
