@@ -5,12 +5,11 @@ import {dosesToTake} from './doses/today.js';
 import {SENIOR} from './notices.js';
 import {canManage, hasOwnAccount} from './circle.js';
 import {DAY, MINUTE} from './time.js';
-import {momentText, timeText} from './wording/clock.js';
+import {timeText} from './wording/clock.js';
 import {say} from './wording/say.js';
 
 // iOS keeps 64 pending notifications. Four are left for appointments.
 const MOST_REMINDERS = 60;
-const MOST_APPOINTMENTS = 4;
 const FEWEST_REPEATS = 3;
 const REPEATS = [20 * MINUTE, 40 * MINUTE];
 
@@ -112,48 +111,6 @@ export function planReminders(cared, now) {
     ...reminders,
     {...last, title, body: `${say('reminder.last')}\n${last.body}`},
   ];
-}
-
-function toAppointmentReminder(
-  {household: {profile}, isOwn},
-  appointment,
-  now,
-) {
-  const {id, at, remindMin, title, place} = appointment;
-  const plannedAt = at - remindMin * MINUTE;
-  const ringsAt = Math.max(plannedAt, now);
-  return {
-    id: `appointment-${id}-${plannedAt}`,
-    at: ringsAt,
-    seniorId: profile.id,
-    isLoud: true,
-    title: say(isOwn ? 'reminder.appointment' : 'reminder.appointmentFor', {
-      senior: profile.name,
-      when: momentText(at, profile.timezone, ringsAt),
-    }),
-    body: `${title}\n${place}`.trim(),
-  };
-}
-
-/**
- * Reminders of the next appointments. One whose moment passed before this phone
- * knew of it rings now. `known` has the ids of those scheduled before, and the
- * result's `known` replaces it.
- */
-export function planAppointments(cared, known, now) {
-  const all = cared
-    .flatMap(one =>
-      Object.values(one.household.appointments)
-        .filter(({at}) => at > now)
-        .map(appointment => toAppointmentReminder(one, appointment, now)),
-    )
-    .sort((a, b) => a.at - b.at);
-  const past = all.filter(({at}) => at === now);
-  const ahead = all.filter(({at}) => at > now).slice(0, MOST_APPOINTMENTS);
-  return {
-    reminders: [...past.filter(({id}) => !known.includes(id)), ...ahead],
-    known: [...past, ...ahead].map(({id}) => id),
-  };
 }
 
 /** Doses whose reminder still stands: past their time, and not snoozed. */

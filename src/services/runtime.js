@@ -83,7 +83,8 @@ export function createRuntime() {
       const {copy, box} = senior;
       watched.add(box);
       copy.state.subscribe(replanSoon);
-      copy.state.subscribe(() => calendar.follow(senior).catch(log));
+      const follow = () => calendar.follow(senior).catch(log);
+      copy.state.subscribe(() => whenToReplan(follow));
       box.state.subscribe(keepRadioAlive);
     }
     replanSoon();

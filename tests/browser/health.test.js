@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {expect} from 'expect';
 import {DAY} from '../../domain/time.js';
 import {stageForTests} from '../support/browser.js';
-import {addFamily, addMedicine, listOf} from '../support/client.js';
+import {addFamily, addMedicine, listOf, sendWrites} from '../support/client.js';
 import {eventually} from '../support/eventually.js';
 
 const stage = stageForTests();
@@ -112,6 +112,25 @@ test('an appointment shows on Today, reminds at its offset and saves as a calend
   await rose.sees('Today at 14:00', 'next-appointment');
   await stage.jumpTo('11:00:01');
   await rose.sees('Appointment today at 14:00');
+});
+
+test('reminders at one moment are each shown, the dose first', async () => {
+  const account = await stage.senior();
+  await addMedicine(account);
+  const now = stage.server.clock.now();
+  const at = Date.parse('2027-02-01T09:00+01:00');
+  await sendWrites(account, now, {
+    type: 'saveAppointment',
+    entryId: 'a',
+    appointment: {title: 'Eyes', kind: 'check', remindMin: 60, at},
+  });
+  const rose = await stage.arrive(account);
+  await rose.sees('Eyes', 'today');
+  await rose.tap('Settings');
+  await stage.jumpTo('08:00:01');
+  await rose.sees(/Time for your 0?8:00 medicine/);
+  await rose.tap('Show me');
+  await rose.sees(/Appointment today at 0?9:00/);
 });
 
 test('Medicine Info has a summary, or says that it is unavailable', async () => {

@@ -130,6 +130,30 @@ test('an appointment that rang on time does not ring again when the app opens', 
   expect(ringsUntil('23:00')).toEqual([]);
 });
 
+test('a moved or deleted appointment takes its reminder away, and a moved one rings anew', async () => {
+  async function saveAt(time, remindMin) {
+    const appointment = {
+      title: 'Eyes',
+      kind: 'check',
+      remindMin,
+      at: family.at(time),
+    };
+    await family.rose.write('saveAppointment', {entryId: 'a', appointment});
+    await reminders.update();
+    notifications.deliver();
+  }
+  const onShow = () =>
+    [...notifications.presented.values()].map(({content}) => content.title);
+  await launch();
+  ringsUntil('07:00');
+  await saveAt('09:30', 180);
+  await saveAt('07:30', 60);
+  expect(onShow()).toEqual(['Appointment today at 7:30\u00a0AM']);
+  await family.rose.write('deleteAppointment', {entryId: 'a'});
+  await reminders.update();
+  expect(onShow()).toEqual([]);
+});
+
 test('Snooze and Taken work from the reminder', async () => {
   await family.add('A');
   await launch();

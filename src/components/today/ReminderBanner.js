@@ -12,7 +12,7 @@ import Callout from '../ui/Callout';
 export default function ReminderBanner() {
   const {t} = useTranslation();
   const {reminders} = useRuntime();
-  const {shown: reminder} = useSignal(reminders.state);
+  const [reminder] = useSignal(reminders.state).shown;
   const {id} = useSenior();
   const {user} = useAccount();
   const navigation = useContext(NavigationContainerRefContext);
@@ -45,6 +45,7 @@ export default function ReminderBanner() {
     <Callout role="alert" tone="info" icon="bell-ring" title={reminder.title}>
       <Button
         label={t(reminder.id === 'test' ? 'common.ok' : 'reminders.show')}
+        steady
         onPress={open}
       />
     </Callout>

@@ -1,10 +1,10 @@
 import {Mutex} from 'async-mutex';
 import {canSnooze} from '../../../domain/doses/reports.js';
 import {dosesToTake} from '../../../domain/doses/today.js';
+import {planAppointments} from '../../../domain/health/appointmentReminders.js';
 import {SENIOR, noticesFor} from '../../../domain/notices.js';
 import {
   catchUpReminder,
-  planAppointments,
   planReminders,
   remindsByDefault,
   ringingDoses,
@@ -21,8 +21,8 @@ const TEST_DELAY = 5 * SECOND;
 
 /** Keeps the phone's notifications in step with its households. */
 export class Reminders {
-  /** `problem` says why reminders cannot work; `shown` is one on the page. */
-  state = createSignal({problem: null, shown: null});
+  /** `problem` says why reminders cannot work; `shown` are those on the page. */
+  state = createSignal({problem: null, shown: []});
   /** Forms with unsaved text, which a change of senior would close. */
   unsavedForms = new Set();
   #turn = new Mutex();
@@ -78,8 +78,8 @@ export class Reminders {
 
   /** Handles what the Notifier reports: a reminder shown, tapped or answered. */
   async receive({action, reminder}) {
-    this.state.update({shown: action === 'shown' ? reminder : null});
-    if (action === 'shown') return;
+    if (action === 'shown') return this.#show(reminder);
+    this.#hide(({id}) => id === reminder.id);
     this.#noteReminded(reminder);
     const senior = this.#seniors.find(({id}) => id === reminder.seniorId);
     if (!senior) return;
@@ -98,6 +98,24 @@ export class Reminders {
       if (action === 'snooze' && canSnooze(dose, now))
         await copy.write('snoozeDose', {doseId});
     }
+  }
+
+  /** A dose goes first, and its repeat replaces it. Others wait their turn. */
+  #show(reminder) {
+    const {id, doseIds} = reminder;
+    this.#hide(
+      old => old.id === id || old.doseIds?.every(one => doseIds?.includes(one)),
+    );
+    const {shown} = this.state.get();
+    this.state.update({
+      shown: doseIds ? [reminder, ...shown] : [...shown, reminder],
+    });
+  }
+
+  #hide(test) {
+    const {shown} = this.state.get();
+    if (shown.some(test))
+      this.state.update({shown: shown.filter(one => !test(one))});
   }
 
   #noteReminded({doseIds = []}) {
@@ -122,12 +140,12 @@ export class Reminders {
     const isObsolete = ({id, at, seniorId, doseIds}) => {
       if (!seniorId) return false;
       if (at > now) return !plan.has(id);
+      if (appointments.isStale(id)) return true;
       if (!doseIds) return !this.#seniors.some(one => one.id === seniorId);
       return !doseIds.every(doseId => ringing.some(dose => dose.id === doseId));
     };
     await this.notifier.withdraw(isObsolete);
-    const {shown} = this.state.get();
-    if (shown && isObsolete(shown)) this.state.update({shown: null});
+    this.#hide(isObsolete);
     const before = this.#scheduled;
     this.#scheduled = new Map();
     for (const [id, reminder] of plan) {
