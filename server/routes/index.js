@@ -10,7 +10,10 @@ import {readingRoutes} from './readings.js';
 import {referenceRoutes} from './reference.js';
 import {syncRoutes} from './sync.js';
 
-/** Every route needs a token unless it says `isPublic`. A GET's reply is compressed, and one that `isBulky`. */
+/**
+ * Every route needs a token unless it says `isPublic`. A reply is compressed
+ * for a GET, and for a route that says `isBulky`.
+ */
 export const ROUTES = [
   ...accountRoutes,
   ...circleRoutes,

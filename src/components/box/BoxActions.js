@@ -53,6 +53,7 @@ export default function BoxActions() {
           <Button
             tone="plain"
             label={t('box.newer.resend')}
+            steady
             onPress={() => write('resendToBox')}
           />
         </Callout>

@@ -24,6 +24,7 @@ function CompartmentWarnings({
           <Button
             tone="plain"
             label={t('common.ok')}
+            steady
             onPress={() => write('acknowledgeDropped', {no})}
           />
         </Callout>
@@ -35,6 +36,7 @@ function CompartmentWarnings({
           <Button
             tone="plain"
             label={t('box.differs.recount')}
+            steady
             onPress={() => startRefill(no)}
           />
         </Callout>

@@ -45,6 +45,7 @@ export default function LockButton({view: {no, lockChosen, refilling}}) {
         icon={lockChosen ? 'lock-open-variant' : 'lock'}
         label={t(lockChosen ? 'box.unlock' : 'box.lockIt')}
         aria-label={t(lockChosen ? 'box.unlockNo' : 'box.lockNo', {no})}
+        steady
         onPress={lockChosen ? unlock : lock}
       />
       {question && (

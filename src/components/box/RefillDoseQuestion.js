@@ -37,6 +37,7 @@ export default function RefillDoseQuestion({dose, onAnswered}) {
           key={reply}
           tone="info"
           label={t(`opening.answer.${reply}`)}
+          steady
           onPress={() => answer(reply).catch(showProblem)}
         />
       ))}

@@ -53,6 +53,7 @@ export default function RefillButton({medicine, tone = 'info'}) {
         icon="pill-multiple"
         label={t('refill.title')}
         aria-label={t('refill.named', medicine)}
+        steady
         onPress={() => (no ? startRefill(no) : setAdding(true))}
       />
       {isAdding && (

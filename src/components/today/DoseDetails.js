@@ -4,7 +4,7 @@ import {stateOf} from '../../../domain/doses/timeline';
 import {localDay} from '../../../domain/time';
 import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
-import {useSteadyWrite} from '../../hooks/useSteadyWrite';
+import {useWrite} from '../../hooks/useWrite';
 import {amountText, doseBadge, historyText} from '../../utils/doseText';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
@@ -18,7 +18,7 @@ import ReleaseButton from './ReleaseButton';
 export default function DoseDetails({dose}) {
   const {t} = useTranslation();
   const {household, zone, now} = useSenior();
-  const writing = useSteadyWrite();
+  const write = useWrite();
   const {label, ...look} = doseBadge(dose, now);
   const isToday = localDay(dose.dueAt, zone) === localDay(now, zone);
   const history = historyText(household, dose, now);
@@ -41,14 +41,17 @@ export default function DoseDetails({dose}) {
             tone="plain"
             icon="undo"
             label={t('dose.action.undo')}
-            {...writing('undoReport', {
-              doseId: dose.id,
-              reportId: dose.report.id,
-            })}
+            steady
+            onPress={() =>
+              write('undoReport', {
+                doseId: dose.id,
+                reportId: dose.report.id,
+              })
+            }
           />
         </>
       ) : (
-        <DoseButtons dose={dose} writing={writing}>
+        <DoseButtons dose={dose}>
           {history && <Text variant="strong">{history}</Text>}
           <DoseCautions dose={dose} />
         </DoseButtons>

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {openQuestions} from '../../../domain/box/openings';
 import {findDose} from '../../../domain/doses/timeline';
 import {useSenior} from '../../context/SeniorProvider';
-import {useSteadyWrite} from '../../hooks/useSteadyWrite';
+import {useWrite} from '../../hooks/useWrite';
 import {questionText} from '../../utils/openingText';
 import Button, {ButtonRow} from '../ui/Button';
 import Callout from '../ui/Callout';
@@ -10,7 +10,7 @@ import Callout from '../ui/Callout';
 export default function OpeningQuestions() {
   const {t} = useTranslation();
   const {household, now} = useSenior();
-  const writing = useSteadyWrite();
+  const write = useWrite();
   return openQuestions(household, now).map(opening => {
     const dose = opening.doseId && findDose(household, opening.doseId);
     const isWarning = opening.verdict === 'again';
@@ -26,11 +26,14 @@ export default function OpeningQuestions() {
               grow
               tone="plain"
               label={t(`opening.answer.${answer}`)}
-              {...writing('answerOpening', {
-                openingId: opening.id,
-                doseId: opening.doseId,
-                answer,
-              })}
+              steady
+              onPress={() =>
+                write('answerOpening', {
+                  openingId: opening.id,
+                  doseId: opening.doseId,
+                  answer,
+                })
+              }
             />
           ))}
         </ButtonRow>

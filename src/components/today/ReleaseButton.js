@@ -28,6 +28,7 @@ export default function ReleaseButton({dose}) {
       tone="info"
       icon="lock-open-variant"
       label={t('box.unlockNo', {no})}
+      steady
       onPress={() => write('releaseDose', {doseId: dose.id})}
     />
   );

@@ -30,6 +30,7 @@ export default function UnreadNotices({source, notices, lookOf}) {
           <Button
             tone="plain"
             label={t('common.ok')}
+            steady
             onPress={() => markRead(notice.id)}
           />
         </Callout>

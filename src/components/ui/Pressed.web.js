@@ -1,3 +1,4 @@
+import {cloneElement} from 'react';
 import {unstable_createElement as createElement} from 'react-native-web';
 import './Pressed.css';
 
@@ -6,9 +7,7 @@ import './Pressed.css';
  * draws again on hover, focus and press, all before the answer to a tap.
  */
 export default function Pressed({onPress, disabled, ...rest}) {
-  return createElement('button', {
-    ...rest,
-    'aria-disabled': disabled,
-    onClick: onPress,
-  });
+  // Given to createElement, this would also take the keyboard's focus away.
+  const state = disabled ? {'aria-disabled': true} : {onClick: onPress};
+  return cloneElement(createElement('button', rest), state);
 }

@@ -6,6 +6,7 @@ import {useLook} from '../../context/LookProvider';
 import {PHONE_WIDTH} from '../../theme/sizes';
 import Button from './Button';
 import Text from './Text';
+import {AllSteady} from './Touch';
 
 /** A bottom sheet. It is shown for as long as it is rendered. */
 export default function Sheet({title, closeLabel, onClose, children}) {
@@ -32,12 +33,14 @@ export default function Sheet({title, closeLabel, onClose, children}) {
         <ScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3 p-5" style={{marginBottom: bottom}}>
             <Text variant="heading">{title}</Text>
-            {children}
-            <Button
-              tone="plain"
-              label={closeLabel ?? t('common.close')}
-              onPress={onClose}
-            />
+            <AllSteady value>
+              {children}
+              <Button
+                tone="plain"
+                label={closeLabel ?? t('common.close')}
+                onPress={onClose}
+              />
+            </AllSteady>
           </View>
         </ScrollView>
       </View>

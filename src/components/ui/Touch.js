@@ -1,3 +1,5 @@
+import {createContext, useContext} from 'react';
+import {noteTap, useJustTapped} from '../../hooks/useJustTapped';
 import {CONTROL_RADIUS, TOUCH_TARGET} from '../../theme/sizes';
 import Pressed from './Pressed';
 
@@ -8,13 +10,24 @@ const base = {
   justifyContent: 'center',
 };
 
-/** The base of every control: large enough, and it shows a press. */
-export default function Touch({style, onPress, ...rest}) {
+/** Makes every control inside it `steady`. */
+export const AllSteady = createContext(false);
+
+/**
+ * The base of every control: large enough, and it shows a press. One that acts
+ * at once is `steady`: a double tap cannot reach it as it appears or moves.
+ */
+export default function Touch({style, onPress, steady, disabled, ...rest}) {
+  const isHeld = useJustTapped(useContext(AllSteady) || Boolean(steady));
   return (
     <Pressed
       role="button"
       style={[base, style]}
-      onPress={() => onPress()}
+      disabled={disabled || isHeld}
+      onPress={() => {
+        noteTap();
+        onPress();
+      }}
       {...rest}
     />
   );

@@ -46,7 +46,7 @@ export default function BookingReviewScreen({navigation, route}) {
         )}
       </Card>
       <Text>{t('booking.whatFollows', caretaker)}</Text>
-      <Submit entry={entry} label={t('booking.send')} />
+      <Submit steady entry={entry} label={t('booking.send')} />
     </Screen>
   );
 }

@@ -1,0 +1,57 @@
+import {test} from 'node:test';
+import {expect} from 'expect';
+import {stageForTests} from '../support/browser.js';
+import {addMedicine} from '../support/client.js';
+
+const stage = stageForTests();
+
+async function roseAtEight() {
+  const account = await stage.senior();
+  await addMedicine(account, {times: ['08:00', '20:00']});
+  const rose = await stage.arrive(account);
+  await stage.jumpTo('08:02');
+  return rose;
+}
+
+/** Taps `first`, and at once `second`, as if that had come under the finger. */
+async function doubleTap(person, first, second) {
+  const {clock} = person.context;
+  await person.control(first).click({trial: true});
+  await clock.pauseAt(await person.page.evaluate(() => Date.now() + 5000));
+  await person.control(first).dispatchEvent('click');
+  await clock.runFor(400);
+  await person.control(second).dispatchEvent('click');
+  await clock.resume();
+}
+
+test('a second tap does not undo the first', async () => {
+  const rose = await roseAtEight();
+  await doubleTap(rose, 'Skip', 'Undo');
+  await rose.sees('Skipped by Rose', 'today');
+
+  await rose.pairBox();
+  await doubleTap(rose, 'Lock compartment 1', 'Unlock compartment 1');
+  await rose.sees('Locked', 'lid-1');
+});
+
+test('a second tap does not answer the sheet that the first opened', async () => {
+  const rose = await roseAtEight();
+  await doubleTap(rose, /^20:00 · Aspirin/, 'I took it early');
+  await rose.sees('I took it early');
+  await rose.tap('Close');
+
+  await rose.tap('Settings');
+  await doubleTap(rose, 'Delete my account', /delete/i);
+  await rose.tap('Cancel');
+  await rose.tap('Today');
+  await rose.sees('Due now', 'today');
+});
+
+test('a control that waits out a second tap keeps the keyboard’s focus', async () => {
+  const rose = await roseAtEight();
+  const snooze = rose.control('Snooze 10 min');
+  await snooze.click({trial: true});
+  await snooze.press('Enter');
+  await rose.sees('Snoozed until');
+  expect(await snooze.evaluate(button => button.matches(':focus'))).toBe(true);
+});
