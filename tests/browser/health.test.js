@@ -133,6 +133,21 @@ test('reminders at one moment are each shown, the dose first', async () => {
   await rose.sees(/Appointment today at 0?9:00/);
 });
 
+test('a page that slept for months wakes to one reminder', async () => {
+  const account = await stage.senior();
+  await addMedicine(account);
+  const rose = await stage.arrive(account);
+  await rose.tap('Settings');
+  await stage.jumpTo('08:00:01');
+  await rose.tap('Show me');
+  await rose.sees('Due now', 'doses-now');
+  await rose.tap('Settings');
+  await stage.jumpTo('08:05', 50);
+  await rose.tap('Show me');
+  await rose.sees('Due now', 'doses-now');
+  await rose.seesNo('Show me');
+});
+
 test('Medicine Info has a summary, or says that it is unavailable', async () => {
   const account = await stage.senior();
   for (const name of ['LIPITOR', 'Lipitr', 'Metformin'])

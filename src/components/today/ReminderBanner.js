@@ -12,7 +12,7 @@ import Callout from '../ui/Callout';
 export default function ReminderBanner() {
   const {t} = useTranslation();
   const {reminders} = useRuntime();
-  const [reminder] = useSignal(reminders.state).shown;
+  const {shown} = useSignal(reminders.state);
   const {id} = useSenior();
   const {user} = useAccount();
   const navigation = useContext(NavigationContainerRefContext);
@@ -20,13 +20,13 @@ export default function ReminderBanner() {
     changed => navigation.addListener('state', changed),
     () => (navigation.isReady() ? navigation.getCurrentRoute().name : 'Tabs'),
   );
-  const hasCard =
-    /^(dose|notice)/.test(reminder?.id) && (reminder.seniorId ?? id) === id;
-  const isOnShow = hasCard && ['Tabs', 'Today', 'Home'].includes(route);
-  useEffect(() => {
-    if (isOnShow) reminders.receive({action: 'open', reminder});
-  }, [isOnShow, reminder, reminders]);
-  if (!reminder || !user || isOnShow) return null;
+  const isOnShow = one =>
+    ['Tabs', 'Today', 'Home'].includes(route) &&
+    /^(dose|notice)/.test(one.id) &&
+    (one.seniorId ?? id) === id;
+  useEffect(() => reminders.hide(isOnShow));
+  const reminder = shown.find(one => !isOnShow(one));
+  if (!reminder || !user) return null;
 
   function open() {
     if (reminder.id !== 'test') {

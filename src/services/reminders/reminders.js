@@ -79,7 +79,7 @@ export class Reminders {
   /** Handles what the Notifier reports: a reminder shown, tapped or answered. */
   async receive({action, reminder}) {
     if (action === 'shown') return this.#show(reminder);
-    this.#hide(({id}) => id === reminder.id);
+    this.hide(({id}) => id === reminder.id);
     this.#noteReminded(reminder);
     const senior = this.#seniors.find(({id}) => id === reminder.seniorId);
     if (!senior) return;
@@ -100,11 +100,12 @@ export class Reminders {
     }
   }
 
-  /** A dose goes first, and its repeat replaces it. Others wait their turn. */
+  /** A dose goes first, in place of that senior's last. Others wait their turn. */
   #show(reminder) {
-    const {id, doseIds} = reminder;
-    this.#hide(
-      old => old.id === id || old.doseIds?.every(one => doseIds?.includes(one)),
+    const {id, seniorId, doseIds} = reminder;
+    this.hide(
+      old =>
+        old.id === id || (doseIds && old.doseIds && old.seniorId === seniorId),
     );
     const {shown} = this.state.get();
     this.state.update({
@@ -112,7 +113,7 @@ export class Reminders {
     });
   }
 
-  #hide(test) {
+  hide(test) {
     const {shown} = this.state.get();
     if (shown.some(test))
       this.state.update({shown: shown.filter(one => !test(one))});
@@ -145,7 +146,7 @@ export class Reminders {
       return !doseIds.every(doseId => ringing.some(dose => dose.id === doseId));
     };
     await this.notifier.withdraw(isObsolete);
-    this.#hide(isObsolete);
+    this.hide(isObsolete);
     const before = this.#scheduled;
     this.#scheduled = new Map();
     for (const [id, reminder] of plan) {
