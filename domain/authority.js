@@ -1,6 +1,6 @@
 import {Refusal} from './refusal.js';
 import {DAY} from './time.js';
-import {applyWrite, reachOf, readWrite} from './writes.js';
+import {applyWrite, scopeOf, readWrite} from './writes.js';
 
 // How a server takes a phone's queue. The real server and the in-memory
 // stand-in differ only in where they keep the result.
@@ -23,13 +23,13 @@ export function readBatch(inputs, now) {
     const {value: write, refusal} = attempt(() => readWrite(input));
     return {id: input.id, write, refusal};
   });
-  const reaches = entries
+  const scopes = entries
     .filter(({write}) => write)
-    .map(({write}) => reachOf(write, now));
+    .map(({write}) => scopeOf(write, now));
   return {
     entries,
-    since: Math.min(now, ...reaches.map(({since}) => since)),
-    ids: reaches.flatMap(({ids}) => ids),
+    since: Math.min(now, ...scopes.map(({since}) => since)),
+    ids: scopes.flatMap(({ids}) => ids),
   };
 }
 

@@ -1,7 +1,7 @@
 import {EMPTY_HOUSEHOLD, mustFind, put, remove} from './household.js';
 import {saveMedicine} from './medicines/editing.js';
 import {startChoices} from './medicines/terms.js';
-import {EVERYONE, SENIOR, membersWho} from './notices.js';
+import {SENIOR_AND_FAMILY, SENIOR, membersWho} from './notices.js';
 import {Refusal, refuseBeyond} from './refusal.js';
 import {DAY} from './time.js';
 
@@ -17,11 +17,11 @@ export const INVITABLE_ROLES = ['family', 'self'];
 export function requireAccess(household, userId, now, {manages} = {}) {
   const member = mustFind(household, 'members', userId);
   if (now > member.accessEndsAt) throw new Refusal('bookingOver');
-  if (manages && !EVERYONE(member)) throw new Refusal('notAllowed');
+  if (manages && !SENIOR_AND_FAMILY(member)) throw new Refusal('notAllowed');
 }
 
 export const canManage = (household, userId) =>
-  EVERYONE(household.members[userId] ?? {});
+  SENIOR_AND_FAMILY(household.members[userId] ?? {});
 
 /** Gives a caretaker access for the bookings in `access`: id to its end. */
 export function withCaretaker(household, {id, displayName}, access, now) {
@@ -71,7 +71,7 @@ export const newHousehold = (profile, user, role, now) =>
   );
 
 const isLastMember = (household, userId) =>
-  membersWho(household, EVERYONE).every(id => id === userId);
+  membersWho(household, SENIOR_AND_FAMILY).every(id => id === userId);
 
 /** A deleted account takes its own household, and any that nobody else has. */
 export const goesWithAccount = (household, userId) =>

@@ -2,7 +2,7 @@ import {put} from './household.js';
 
 export const FAMILY = member => member.role === 'family';
 export const SENIOR = member => member.role === 'self';
-export const EVERYONE = member => SENIOR(member) || FAMILY(member);
+export const SENIOR_AND_FAMILY = member => SENIOR(member) || FAMILY(member);
 
 export const membersWho = (household, test) =>
   Object.values(household.members)

@@ -152,7 +152,7 @@ export function applyWrite(household, write, {actorId, now}) {
 }
 
 /** The earliest moment that a write is about, and the records it names. */
-export function reachOf(write, now) {
+export function scopeOf(write, now) {
   const at = Math.min(write.at, now);
   const openings = (write.events ?? []).filter(({ev}) => ev === 'opened');
   const day = write.doseId && readDoseId(write.doseId)?.day;

@@ -9,7 +9,7 @@ export const COMPARTMENTS = [1, 2, 3, 4, 5, 6, 7];
 export const nextRev = (previous, rev) => Math.max((previous ?? 0) + 1, rev);
 
 /** For a change that must not outrank a schedule which this phone has not heard of. */
-export const ONE_STEP = 0;
+export const SMALLEST_REV = 0;
 
 export const medicineIn = (household, no) =>
   Object.values(household.medicines).find(

@@ -16,7 +16,7 @@ import {
   toSeconds,
 } from '../time.js';
 import {
-  ONE_STEP,
+  SMALLEST_REV,
   changeCompartment,
   compartmentOf,
   heldIn,
@@ -123,7 +123,7 @@ export function notePlanChange(before, after, no, {at, rev, actorId}) {
     after,
     no,
     'planRev',
-    differsAt < Infinity ? rev : ONE_STEP,
+    differsAt < Infinity ? rev : SMALLEST_REV,
   );
   const earlier = isPlanWaiting(after.box, no)
     ? compartmentOf(after, no).change

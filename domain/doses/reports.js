@@ -1,4 +1,4 @@
-import {ONE_STEP, nextRev, reviseSlot} from '../box/compartments.js';
+import {SMALLEST_REV, nextRev, reviseSlot} from '../box/compartments.js';
 import {put} from '../household.js';
 import {deductDose, returnDose} from '../medicines/stock.js';
 import {Refusal} from '../refusal.js';
@@ -27,7 +27,7 @@ export function changeDose(household, dose, changes, {rev}) {
       .join();
   return timesIn(next) === timesIn(household)
     ? next
-    : reviseSlot(next, medicine.compartment, 'planRev', ONE_STEP);
+    : reviseSlot(next, medicine.compartment, 'planRev', SMALLEST_REV);
 }
 
 export function recordDose(household, dose, report, context) {

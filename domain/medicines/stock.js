@@ -1,7 +1,7 @@
 import {reviseSlot} from '../box/compartments.js';
 import {dosesAhead, isTaken} from '../doses/timeline.js';
 import {mustFind, put} from '../household.js';
-import {EVERYONE, addNotice} from '../notices.js';
+import {SENIOR_AND_FAMILY, addNotice} from '../notices.js';
 import {DAY, localDate} from '../time.js';
 
 // Stock is a ledger. Its lines are taken doses and `moves` (refills and
@@ -33,7 +33,7 @@ export function deductDose(household, doseId, {now}) {
   const medicine = next.medicines[dose.medicineId];
   if (!isLow(medicine)) return next;
   const {id: medicineId, name, stock} = medicine;
-  return addNotice(next, EVERYONE, {
+  return addNotice(next, SENIOR_AND_FAMILY, {
     id: `refill-${medicineId}-${localDate(now, next.profile.timezone)}`,
     kind: 'refill',
     at: now,

@@ -4,7 +4,7 @@ import QuickLRU from 'quick-lru';
 import {Refusal} from '../../domain/refusal.js';
 import {DAY, MINUTE} from '../../domain/time.js';
 import {runSql} from '../database/runSql.js';
-import {together} from '../database/together.js';
+import {batched} from '../database/batching.js';
 import {toUser} from './users.js';
 
 /** A session ends only when it has not been used for this long. */
@@ -34,7 +34,7 @@ export async function createSessions({db, secret, now}) {
     return verified.get(token);
   }
 
-  const userOfSession = together(async hashes => {
+  const userOfSession = batched(async hashes => {
     const usedSince = now() - SESSION_IDLE_LIMIT;
     const rows = await runSql(db, USERS_OF_SESSIONS, [
       JSON.stringify(hashes),

@@ -6,7 +6,7 @@ import {
   stateOfBooking,
 } from '../../domain/care/bookings.js';
 import {withCaretaker} from '../../domain/circle.js';
-import {EVERYONE, membersWho} from '../../domain/notices.js';
+import {SENIOR_AND_FAMILY, membersWho} from '../../domain/notices.js';
 import {Refusal} from '../../domain/refusal.js';
 import {changeHousehold} from '../households/changing.js';
 import {acceptedDuring, bookingsOf, sideOf, toBooking} from './bookings.js';
@@ -29,8 +29,8 @@ const lockBooking = (trx, id) =>
 const isBusy = (trx, caretakerId, span) =>
   acceptedDuring(trx, caretakerId, span).executeTakeFirst();
 
-/** Gives or ends the caretaker's access, and tells each side in `told`. */
-async function announce(trx, booking, caretaker, told, now) {
+/** Gives or ends the caretaker's access, and tells each side in `sidesToTell`. */
+async function announce(trx, booking, caretaker, sidesToTell, now) {
   const {household} = await changeHousehold(
     trx,
     booking.seniorId,
@@ -50,7 +50,7 @@ async function announce(trx, booking, caretaker, told, now) {
     },
   );
   const sides = {
-    circle: membersWho(household, EVERYONE),
+    circle: membersWho(household, SENIOR_AND_FAMILY),
     caretaker: [caretaker.userId],
   };
   await tellOfBooking(
@@ -58,19 +58,19 @@ async function announce(trx, booking, caretaker, told, now) {
     booking,
     {
       concerned: Object.values(sides).flat(),
-      told: told.flatMap(side => sides[side]),
+      recipients: sidesToTell.flatMap(side => sides[side]),
     },
     now,
   );
 }
 
-async function moveTo(trx, booking, state, caretaker, told, now) {
+async function moveTo(trx, booking, state, caretaker, sidesToTell, now) {
   await trx
     .updateTable('bookings')
     .set({state})
     .where('id', '=', booking.id)
     .execute();
-  await announce(trx, {...booking, state}, caretaker, told, now);
+  await announce(trx, {...booking, state}, caretaker, sidesToTell, now);
 }
 
 export const requestBooking = ({db, now}, {id, requesterId, senior, request}) =>

@@ -10,9 +10,9 @@ export const bumpNews = (trx, userIds) =>
     where id in (select id from users where id = any(${userIds}) order by id for no key update)
   `.execute(trx);
 
-export async function tellOfBooking(trx, booking, {concerned, told}, at) {
+export async function tellOfBooking(trx, booking, {concerned, recipients}, at) {
   await bumpNews(trx, concerned);
-  if (told.length === 0) return;
+  if (recipients.length === 0) return;
   const {id: bookingId, state, start, end, timezone} = booking;
   const text = bookingNoticeText(booking);
   const id = `booking-${bookingId}-${state}`;
@@ -29,10 +29,10 @@ export async function tellOfBooking(trx, booking, {concerned, told}, at) {
   };
   await trx
     .insertInto('userNotices')
-    .values(told.map(userId => ({userId, id, at, data})))
+    .values(recipients.map(userId => ({userId, id, at, data})))
     .execute();
   const messages = JSON.stringify(
-    told.map(recipient => ({recipient, ...text})),
+    recipients.map(recipient => ({recipient, ...text})),
   );
   await runSql(
     trx,

@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {messageRecipients} from '../../domain/notices.js';
 import {DAY, MINUTE, SECOND} from '../../domain/time.js';
 import {noticeText} from '../../domain/wording/notices.js';
-import {together} from '../database/together.js';
+import {batched} from '../database/batching.js';
 
 const BATCH = 20;
 const LEASE = 2 * MINUTE;
@@ -64,7 +64,7 @@ async function deliver({db, sender, now, log}, forget, message) {
 
 export async function deliverBatch(services) {
   const {db, now} = services;
-  const forget = together(async ids => {
+  const forget = batched(async ids => {
     await db.deleteFrom('messages').where('id', 'in', ids).execute();
     return ids;
   });

@@ -4,8 +4,8 @@ import {Refusal} from '../../domain/refusal.js';
 import {mayNeedReview, review} from '../../domain/review.js';
 import {createStore, updateOf} from './store.js';
 
-async function loadSenior(store, id, reach) {
-  const senior = await store.load({id, ...reach});
+async function loadSenior(store, id, scope) {
+  const senior = await store.load({id, ...scope});
   if (!senior) throw new Refusal('notFound');
   return senior;
 }
@@ -18,15 +18,15 @@ export const reviewed = (
 ) => review(household, {now, since: Math.min(since, reviewAt), phoneHeardAt});
 
 /** Returns null if the household changed meanwhile. */
-async function attempt(store, seniorId, {now, ...reach}, change) {
-  const senior = await loadSenior(store, seniorId, {since: now, ...reach});
+async function attempt(store, seniorId, {now, ...scope}, change) {
+  const senior = await loadSenior(store, seniorId, {since: now, ...scope});
   const changed = change(senior);
   const outcome =
     changed.isRoutine && senior.reviewAt > now
       ? {...changed, nextReviewAt: senior.reviewAt}
       : {
           ...changed,
-          ...reviewed(senior, changed.household, {now, since: reach.since}),
+          ...reviewed(senior, changed.household, {now, since: scope.since}),
         };
   const update = updateOf(senior, outcome, now);
   if (update.isNeeded && !(await store.save(update))) return null;
@@ -57,7 +57,7 @@ export const changeHousehold = (trx, seniorId, now, change) =>
 export async function applyWrites({db, store}, request) {
   const {seniorId, actorId, writes, now, fingerprint = null} = request;
   const batch = readBatch(writes, now);
-  const reach = {
+  const scope = {
     now,
     since: batch.since,
     ids: batch.ids,
@@ -93,16 +93,16 @@ export async function applyWrites({db, store}, request) {
 
   // Two writers rarely meet, so a lock is taken only after losing to one.
   return (
-    (await attempt(store, seniorId, reach, settle)) ??
-    db.transaction().execute(trx => attemptInTurn(trx, seniorId, reach, settle))
+    (await attempt(store, seniorId, scope, settle)) ??
+    db.transaction().execute(trx => attemptInTurn(trx, seniorId, scope, settle))
   );
 }
 
 export async function readHousehold(
   store,
-  {seniorId, actorId, now, manages, ...reach},
+  {seniorId, actorId, now, manages, ...scope},
 ) {
-  const {household} = await loadSenior(store, seniorId, reach);
+  const {household} = await loadSenior(store, seniorId, scope);
   requireAccess(household, actorId, now, {manages});
   return household;
 }

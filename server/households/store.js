@@ -6,7 +6,7 @@ import {
   withChanges,
 } from '../../domain/household.js';
 import {runSql} from '../database/runSql.js';
-import {together} from '../database/together.js';
+import {batched} from '../database/batching.js';
 import {insertMessagesFrom, messagesForNewNotices} from '../delivery/outbox.js';
 
 // A household's records are rows of JSON. Each carries the household's version
@@ -88,9 +88,9 @@ const numbered = list =>
  * from `since` to `until`, with the records in `ids`, and what became of any of
  * `writeIds` before. Null if there is no such senior.
  */
-export async function loadSeniors(db, reaches) {
-  const seniors = reaches.map(() => null);
-  for (const row of await runSql(db, LOAD, [numbered(reaches)])) {
+export async function loadSeniors(db, scopes) {
+  const seniors = scopes.map(() => null);
+  for (const row of await runSql(db, LOAD, [numbered(scopes)])) {
     const {place, records, settled, ...senior} = row;
     seniors[place] = {
       ...senior,
@@ -143,6 +143,6 @@ export async function saveSeniors(db, updates) {
 
 /** Loads and saves one household at a time, on a database or in a transaction. */
 export const createStore = db => ({
-  load: together(reaches => loadSeniors(db, reaches)),
-  save: together(updates => saveSeniors(db, updates)),
+  load: batched(scopes => loadSeniors(db, scopes)),
+  save: batched(updates => saveSeniors(db, updates)),
 });

@@ -31,13 +31,13 @@ export async function writeForCall(call, services, seniorId, fields) {
   return household;
 }
 
-export const householdOfCall = ({params, user}, {store, now}, reach) =>
+export const householdOfCall = ({params, user}, {store, now}, scope) =>
   readHousehold(store, {
     seniorId: params.id,
     actorId: user.id,
     now: now(),
     since: now(),
-    ...reach,
+    ...scope,
   });
 
 const SENIOR_OF_MEDICINE = `-- prepared

@@ -44,8 +44,8 @@ export const doseRoutes = [
       }
       const after = call.query.cursor ?? {at: from, id: ''};
       const since = Math.max(from, after.at);
-      const reach = {since, until: end + CONTEXT_NEEDED};
-      const household = await householdOfCall(call, services, reach);
+      const scope = {since, until: end + CONTEXT_NEEDED};
+      const household = await householdOfCall(call, services, scope);
       const items = dosesBetween(household, since, end)
         .filter(({dueAt, id}) => dueAt > after.at || id > after.id)
         .slice(0, PAGE + 1)

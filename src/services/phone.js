@@ -3,7 +3,7 @@ import {signatureOf} from '../../domain/authority.js';
 import {PHONE_HISTORY} from '../../domain/household.js';
 import {SENIOR} from '../../domain/notices.js';
 import {BoxAgent} from './box/boxAgent.js';
-import {createShelf} from './shelf.js';
+import {openStorage} from './storage.js';
 import {createSignal} from './signal.js';
 import {Account} from './sync/account.js';
 import {LocalCopy} from './sync/localCopy.js';
@@ -126,9 +126,9 @@ export class Phone {
         .map(({id}) => this.#openSenior(id)),
     );
     if (gone.length + added.length === 0) return;
-    for (const {box, shelf} of gone) {
+    for (const {box, storage} of gone) {
       await box.abandon();
-      await shelf.clear();
+      await storage.clear();
     }
     const seniors = [
       ...this.seniors.filter(one => !gone.includes(one)),
@@ -145,20 +145,20 @@ export class Phone {
   }
 
   async #openSenior(id) {
-    const {storage, now, newId, whenToSend} = this.parts;
-    const shelf = createShelf(storage, `senior/${id}`);
+    const {asyncStorage, now, newId, whenToSend} = this.parts;
+    const storage = openStorage(asyncStorage, `senior/${id}`);
     const copy = new LocalCopy({
       userId: this.account.user.id,
-      shelf,
+      storage,
       now,
       newId,
       exchange: request => this.account.call('sync', id, request),
       onStored: () => whenToSend?.(() => this.#send(copy)),
     });
     await copy.open();
-    const box = new BoxAgent({...this.parts, seniorId: id, copy, shelf});
+    const box = new BoxAgent({...this.parts, seniorId: id, copy, storage});
     await box.open();
-    return {id, shelf, copy, box};
+    return {id, storage, copy, box};
   }
 
   // While offline, the app's own retries take over, at their slower pace.

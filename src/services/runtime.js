@@ -13,7 +13,7 @@ import {createPracticeBox} from './practiceBox/practiceBox.js';
 import {createPracticeLink} from './practiceBox/practiceLink.js';
 import {createNotifier} from './reminders/notifier';
 import {Reminders} from './reminders/reminders.js';
-import {createShelf} from './shelf.js';
+import {openStorage} from './storage.js';
 import {createSignal} from './signal.js';
 import {keepInSync} from './sync/keepInSync.js';
 import {createUnhurried} from './unhurried.js';
@@ -32,7 +32,7 @@ const newId = () =>
 export function createRuntime() {
   const api = createHttpApi(serverUrl);
   const parts = {
-    storage: AsyncStorage,
+    asyncStorage: AsyncStorage,
     now: () => Date.now(),
     log: console.warn,
   };
@@ -53,7 +53,7 @@ export function createRuntime() {
   const notifier = createNotifier(parts);
   const reminders = new Reminders({...parts, phone, notifier});
   const calendar = createCalendar(parts);
-  const deviceShelf = createShelf(AsyncStorage, 'device');
+  const deviceStorage = openStorage(AsyncStorage, 'device');
   const device = createSignal({
     isDark: null,
     isSecondTab: false,
@@ -102,7 +102,7 @@ export function createRuntime() {
     const notice = setTimeout(() => device.update({isSecondTab: true}), SECOND);
     await whenAlone();
     clearTimeout(notice);
-    device.update({...(await deviceShelf.read('look')), isSecondTab: false});
+    device.update({...(await deviceStorage.read('look')), isSecondTab: false});
     await practice.open();
     await phone.open();
     await notifier.onReceive(event => reminders.receive(event).catch(log));
@@ -143,7 +143,7 @@ export function createRuntime() {
     started,
     chooseDark(isDark) {
       device.update({isDark});
-      return deviceShelf.save('look', {isDark});
+      return deviceStorage.save('look', {isDark});
     },
     async signIn(details) {
       await phone.signIn(details);

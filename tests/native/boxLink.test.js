@@ -33,20 +33,23 @@ async function setUp(kind, packetSize = 182) {
   const [link, deviceId] = LINKS[kind](room);
   await link.readiness({ask: true});
   const connect = (options = {}) => Conversation.open(link, deviceId, options);
-  const pair = (talk, code = box.data.code) =>
-    talk.ask({op: 'pair', code, owner: 'rose'}, ({ev}) => ev === 'paired');
-  const hello = (talk, key) =>
-    talk.ask(
+  const pair = (conversation, code = box.data.code) =>
+    conversation.ask(
+      {op: 'pair', code, owner: 'rose'},
+      ({ev}) => ev === 'paired',
+    );
+  const hello = (conversation, key) =>
+    conversation.ask(
       {op: 'hello', key, t: clock.now() / 1000, off: 60},
       ({ev}) => ev === 'welcome',
     );
   async function greet() {
-    const talk = await connect();
-    const {key} = await pair(talk);
-    await hello(talk, key);
+    const conversation = await connect();
+    const {key} = await pair(conversation);
+    await hello(conversation, key);
     const news = [];
-    talk.onNews = message => news.push(message);
-    return {talk, key, news};
+    conversation.onNews = message => news.push(message);
+    return {conversation, key, news};
   }
   return {
     clock,
@@ -122,10 +125,10 @@ describe.each([
 
   test('pairs only with the box’s code, and slows down guesses', async () => {
     const {connect, pair, clock, box} = bench;
-    const talk = await connect();
+    const conversation = await connect();
     const outcomes = [];
     for (const code of ['000001', '000002', '000003', undefined])
-      outcomes.push(await codeOf(pair(talk, code)));
+      outcomes.push(await codeOf(pair(conversation, code)));
     expect(outcomes).toEqual([
       'wrongCode',
       'wrongCode',
@@ -133,7 +136,7 @@ describe.each([
       'tooManyTries',
     ]);
     clock.advance(30_000);
-    expect(await pair(talk)).toMatchObject({
+    expect(await pair(conversation)).toMatchObject({
       serial: box.data.serial,
       features: ['full'],
     });
@@ -141,19 +144,19 @@ describe.each([
 
   test('lets an unpaired phone neither command nor listen', async () => {
     const {connect, hello, box, obeyed} = bench;
-    const talk = await connect();
-    expect(await codeOf(hello(talk, 'guess'))).toBe('needsCode');
-    talk.onNews = jest.fn();
-    await talk.send({op: 'lock', c: 1, on: true});
+    const conversation = await connect();
+    expect(await codeOf(hello(conversation, 'guess'))).toBe('needsCode');
+    conversation.onNews = jest.fn();
+    await conversation.send({op: 'lock', c: 1, on: true});
     box.openLid(1);
-    expect([obeyed, talk.onNews.mock.calls]).toEqual([
+    expect([obeyed, conversation.onNews.mock.calls]).toEqual([
       [],
       [[{ev: 'denied', why: 'key'}]],
     ]);
   });
 
   test('carries messages whole and in order, both ways', async () => {
-    const {talk, news} = await bench.greet();
+    const {conversation, news} = await bench.greet();
     const runs = Array.from({length: 24}, (_, index) => [
       1801465200 + index * 1800,
       'ffffffffffe',
@@ -165,7 +168,7 @@ describe.each([
       {op: 'alert', c: 3},
       {op: 'setCount', c: 3, n: 28},
     ];
-    await Promise.all(messages.map(message => talk.send(message)));
+    await Promise.all(messages.map(message => conversation.send(message)));
     expect(bench.obeyed).toEqual(messages);
     bench.box.openLid(2);
     bench.box.closeLid(2);
@@ -177,11 +180,11 @@ describe.each([
 
   test('closes once when out of range, and works again when near', async () => {
     const {room, connect, hello, greet, box} = bench;
-    const {talk, key} = await greet();
-    talk.onClose = jest.fn();
+    const {conversation, key} = await greet();
+    conversation.onClose = jest.fn();
     room.state.update({isNear: false});
     expect([
-      await codeOf(talk.send({op: 'alert', c: 1})),
+      await codeOf(conversation.send({op: 'alert', c: 1})),
       await codeOf(connect()),
     ]).toEqual(['dropped', 'outOfRange']);
     room.state.update({isNear: true});
@@ -190,19 +193,19 @@ describe.each([
     again.onNews = jest.fn();
     box.setBattery(50);
     expect([
-      talk.onClose.mock.calls.length,
+      conversation.onClose.mock.calls.length,
       again.onNews.mock.calls.length,
     ]).toEqual([1, 1]);
   });
 
   test('hears nothing once it is closed', async () => {
-    const {talk, news} = await bench.greet();
-    await talk.close();
+    const {conversation, news} = await bench.greet();
+    await conversation.close();
     bench.box.openLid(1);
-    expect([news, await codeOf(talk.send({op: 'alert', c: 1}))]).toEqual([
-      [],
-      'dropped',
-    ]);
+    expect([
+      news,
+      await codeOf(conversation.send({op: 'alert', c: 1})),
+    ]).toEqual([[], 'dropped']);
   });
 });
 
@@ -226,7 +229,7 @@ describe('the real BoxLink', () => {
       blePlx.faults.connectToDevice = errorCode;
       expect(await codeOf(bench.connect())).toBe(code);
       blePlx.faults = {};
-      expect((await bench.greet()).talk.isOpen).toBe(true);
+      expect((await bench.greet()).conversation.isOpen).toBe(true);
     },
   );
 
@@ -245,12 +248,12 @@ describe('the real BoxLink', () => {
     [201, 'dropped'],
     ['hang', 'timeout'],
   ])('ends the connection when a write meets %s', async (fault, code) => {
-    const {talk} = await bench.greet();
+    const {conversation} = await bench.greet();
     jest.useFakeTimers();
     blePlx.faults.writeCharacteristicForDevice = fault;
-    const outcome = codeOf(talk.send({op: 'alert', c: 1}));
+    const outcome = codeOf(conversation.send({op: 'alert', c: 1}));
     await jest.advanceTimersByTimeAsync(30_000);
-    expect([await outcome, talk.isOpen]).toEqual([code, false]);
+    expect([await outcome, conversation.isOpen]).toEqual([code, false]);
   });
 
   test('works in 20-byte packets when a larger MTU is refused', async () => {
@@ -272,7 +275,7 @@ describe('the real BoxLink', () => {
 
   test('takes over a connection that the system kept or restored', async () => {
     await blePlx.module.connectToDevice(blePlx.deviceId, {});
-    expect((await bench.greet()).talk.isOpen).toBe(true);
+    expect((await bench.greet()).conversation.isOpen).toBe(true);
     expect(blePlx.calls).toContainEqual({
       name: 'createClient',
       parts: ['pillBox'],

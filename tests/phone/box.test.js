@@ -65,7 +65,7 @@ describe('a full box', () => {
   test('fails unlocked on a flat battery, a lost clock or a plan that has run out', async () => {
     const {rose, box, go, near, view} = await pairedFamily();
     box.setBattery(4);
-    await rose.talkToBox();
+    await rose.syncBox();
     expect([box.isLocked(3), view().lock]).toEqual([false, 'flat']);
     box.setBattery(90);
     await near(false);
@@ -97,7 +97,7 @@ describe('a full box', () => {
   test('needs its code again only after a factory reset', async () => {
     const {rose, box} = await pairedFamily();
     box.factoryReset();
-    await rose.talkToBox();
+    await rose.syncBox();
     expect(rose.senior.box.state.get().pairing.needsCode).toBe(true);
     await rose.pair();
     expect(box.isLocked(3)).toBe(true);
@@ -129,7 +129,7 @@ describe('a full box', () => {
     await rose.restart();
     await near(true);
     await rose.restart();
-    await rose.talkToBox();
+    await rose.syncBox();
     expect(newCommands().map(({op, c}) => op + c)).toEqual([
       'lock5',
       'lock1',
@@ -146,7 +146,7 @@ describe('a full box', () => {
       rose.killAfter(steps);
       await near(true);
       await rose.restart();
-      await rose.talkToBox();
+      await rose.syncBox();
       expect(newCommands()).toEqual([{op: 'alert', c: 3}]);
     }
   });

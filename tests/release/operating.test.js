@@ -121,17 +121,17 @@ const BACKUPS = {
 
 for (const [name, [create, backUp, restore]] of Object.entries(BACKUPS)) {
   test(`a backup restores, and a phone that was ahead of it starts afresh: ${name}`, async t => {
-    const [old, fresh, shelf] = [
+    const [old, fresh, backups] = [
       await create(),
       await create(),
       createFolder(),
     ];
-    const file = `${shelf.env.DATA_DIR}/backup`;
+    const file = `${backups.env.DATA_DIR}/backup`;
     let server = await spawnServer(old.env);
     t.after(() =>
       server
         .stop()
-        .then(() => Promise.all([old, fresh, shelf].map(({drop}) => drop()))),
+        .then(() => Promise.all([old, fresh, backups].map(({drop}) => drop()))),
     );
     const account = await signUp(server, 'senior');
     const rose = () => ({

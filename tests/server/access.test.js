@@ -28,7 +28,7 @@ const CARETAKERS = ['asked', 'booked', 'past'];
 const CIRCLE = ['family', 'senior'];
 const SEES = [...CIRCLE, 'booked'];
 const SIGNED_IN = ['stranger', 'removed', ...CIRCLE, ...CARETAKERS];
-const EVERYONE = ['nobody', ...SIGNED_IN];
+const SENIOR_AND_FAMILY = ['nobody', ...SIGNED_IN];
 
 const NEW_MEDICINE = {name: 'B', stock: 1, schedule: {times: ['9']}};
 const PHOTO = await sharp({
@@ -42,9 +42,9 @@ const PHOTO = await sharp({
  * route is the request that `asked` has had. Rows run in this order.
  */
 const TABLE = {
-  'get /health': [EVERYONE],
+  'get /health': [SENIOR_AND_FAMILY],
   'post /auth/code': [
-    EVERYONE,
+    SENIOR_AND_FAMILY,
     () => ({contact: `${randomUUID()}@example.com`}),
   ],
   'post /auth/verify': [[], () => ({contact: 'a@example.com', code: '000000'})],
@@ -99,9 +99,9 @@ const TABLE = {
   'post /bookings/:id/accept': [['asked']],
   'post /bookings/:id/cancel': [[...CIRCLE, 'asked']],
   'put /caretakers/me/photo': [CARETAKERS, () => PHOTO],
-  'get /console': [EVERYONE],
-  'post /console/code': [EVERYONE],
-  'post /console/sign-in': [EVERYONE],
+  'get /console': [SENIOR_AND_FAMILY],
+  'post /console/code': [SENIOR_AND_FAMILY],
+  'post /console/sign-in': [SENIOR_AND_FAMILY],
   'post /console/decisions': [[]],
   'post /console/sign-out': [[]],
   'post /auth/sign-out': [SIGNED_IN],

@@ -1,7 +1,7 @@
 import {after, before, test} from 'node:test';
 import {expect} from 'expect';
 import {runSql} from '../../server/database/runSql.js';
-import {together} from '../../server/database/together.js';
+import {batched} from '../../server/database/batching.js';
 import {addMedicine, clientOf, listOf, signUp} from '../support/client.js';
 import {usesRealPostgres} from '../support/database.js';
 import {startTestServer} from '../support/server.js';
@@ -44,7 +44,7 @@ test('requests that arrive together each get their own answer, and count once', 
 
 test('one caller’s fault fails nobody who shares the statement', async () => {
   const sizes = [];
-  const divide = together(async divisors => {
+  const divide = batched(async divisors => {
     sizes.push(divisors.length);
     const rows = await runSql(
       server.db,

@@ -35,9 +35,9 @@ test('among new households, no query reads an old one’s whole history', async 
       await runSql(trx, statement, [id]);
     const total = async () => (await runSql(trx, ROWS_READ, []))[0].count;
     const {now} = server.clock;
-    const reach = {id, since: now(), ids: ['a', 'b'], writeIds: ['7', 'new']};
+    const scope = {id, since: now(), ids: ['a', 'b'], writeIds: ['7', 'new']};
     const queries = {
-      load: () => loadSeniors(trx, [reach]),
+      load: () => loadSeniors(trx, [scope]),
       firstSync: () => changesSince(trx, id, 0, now()),
       laterSync: () => changesSince(trx, id, now() - 1, now()),
       notices: () =>

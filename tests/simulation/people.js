@@ -57,7 +57,7 @@ function planDose(world, dose, {compartment: c, pillsPerDose}) {
     world.plan(dose.dueAt + minutes * MINUTE + dice.between(0, 59_999), act);
   const take = async () => {
     if (world.box.data.isBasic) await attempt(rose, 'releaseDose', {doseId});
-    await rose.talkToBox();
+    await rose.syncBox();
     openLid(world, c, -pillsPerDose);
   };
   const tapping =

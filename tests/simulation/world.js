@@ -125,7 +125,7 @@ async function letPhonesWork(world, isCalm) {
   const {dice} = world;
   for (const handset of world.handsets) {
     if (!handset.app && (isCalm || dice.chance(0.5))) await handset.start();
-    await handset.talkToBox();
+    await handset.syncBox();
     if (isCalm || dice.chance(0.15)) await handset.sync();
     const needsCode = handset.senior?.box.state.get().pairing?.needsCode;
     const isUnpaired =

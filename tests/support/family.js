@@ -56,11 +56,11 @@ export async function createFamily(options = {}) {
     newCommands: () => obeyed.splice(0),
     async go(time, days) {
       clock.set(at(time, days));
-      await rose.talkToBox();
+      await rose.syncBox();
     },
     async near(isNear, handset = rose) {
       handset.room.state.update({isNear});
-      await handset.talkToBox();
+      await handset.syncBox();
     },
     async addTom() {
       const tom = await signIn('Tom', 'family');
@@ -86,7 +86,7 @@ export async function createFamily(options = {}) {
       const moved = box.openLid(c);
       if (moved) box.movePills(c, -pills);
       box.closeLid(c);
-      await rose.talkToBox();
+      await rose.syncBox();
       return moved;
     },
   };

@@ -39,7 +39,7 @@ export class Handset {
     const connect = async (...parts) =>
       this.#mortal(life, await link.connect(...parts));
     const app = new Phone({
-      storage: this.#mortal(life, this.storage),
+      asyncStorage: this.#mortal(life, this.storage),
       secrets: this.#mortal(life, this.secrets),
       api: this.#mortal(life, this.api),
       links: {practice: this.#mortal(life, {connect})},
@@ -78,10 +78,10 @@ export class Handset {
   /** Makes a write, and lets the box hear of it if it is near. */
   async write(type, fields) {
     await this.use(() => this.senior.copy.write(type, fields));
-    await this.talkToBox();
+    await this.syncBox();
   }
 
-  talkToBox() {
+  syncBox() {
     return this.use(() => this.senior?.box.retryNow());
   }
 
@@ -96,7 +96,7 @@ export class Handset {
         },
       ),
     );
-    await this.talkToBox();
+    await this.syncBox();
     return Boolean(worked);
   }
 

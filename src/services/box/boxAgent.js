@@ -1,10 +1,10 @@
 import {FAREWELL} from '../../../domain/box/commands.js';
 import {SECOND} from '../../../domain/time.js';
 import {createSignal} from '../signal.js';
-import {BasicVisit} from './basicVisit.js';
+import {BasicSession} from './basicSession.js';
 import {BoxError} from './boxLink.js';
 import {Conversation} from './conversation.js';
-import {FullVisit} from './fullVisit.js';
+import {FullSession} from './fullSession.js';
 
 const LONGEST_BACK_OFF = 30 * SECOND;
 
@@ -12,15 +12,24 @@ const LONGEST_BACK_OFF = 30 * SECOND;
 export class BoxAgent {
   /** `pairing` is {serial, deviceId, via, needsCode}; `problem` an error code. */
   state = createSignal({pairing: null, isConnected: false, problem: null});
-  #visit = null;
+  #session = null;
   #connecting = null;
   #running = null;
   #isWanted = false;
   #failures = 0;
   #retryAt = 0;
 
-  constructor({seniorId, copy, shelf, secrets, links, now, log, replyWithin}) {
-    Object.assign(this, {seniorId, copy, shelf, secrets, links, now, log});
+  constructor({
+    seniorId,
+    copy,
+    storage,
+    secrets,
+    links,
+    now,
+    log,
+    replyWithin,
+  }) {
+    Object.assign(this, {seniorId, copy, storage, secrets, links, now, log});
     this.replyWithin = replyWithin;
     this.secretName = `boxKey.${seniorId}`;
   }
@@ -35,8 +44,8 @@ export class BoxAgent {
   }
 
   async open() {
-    this.state.update({pairing: await this.shelf.read('pairing')});
-    this.copy.state.subscribe(() => this.#visit && this.run());
+    this.state.update({pairing: await this.storage.read('pairing')});
+    this.copy.state.subscribe(() => this.#session && this.run());
   }
 
   /** Connects if it is time to, and does whatever is waiting. Never rejects. */
@@ -53,9 +62,9 @@ export class BoxAgent {
   }
 
   async pair({via, deviceId, code}) {
-    const talk = await this.#talkTo({via, deviceId});
+    const conversation = await this.#connectTo({via, deviceId});
     try {
-      const {serial, fw, features, key} = await talk.ask(
+      const {serial, fw, features, key} = await conversation.ask(
         {op: 'pair', code, owner: this.seniorId},
         ({ev}) => ev === 'paired',
       );
@@ -64,11 +73,11 @@ export class BoxAgent {
       await this.copy.write('pairBox', {serial, firmware: fw, basic});
       await this.secrets.save(this.secretName, key);
       const pairing = {serial, deviceId, via, needsCode: false};
-      await this.shelf.save('pairing', pairing);
-      this.#begin(talk, {...pairing, key});
+      await this.storage.save('pairing', pairing);
+      this.#begin(conversation, {...pairing, key});
       this.state.update({pairing, problem: null});
     } catch (error) {
-      await talk.close();
+      await conversation.close();
       throw error;
     }
     await this.retryNow();
@@ -79,8 +88,8 @@ export class BoxAgent {
     if (!this.#pairing) return;
     this.state.update({pairing: null, problem: null});
     this.#connecting?.abort();
-    await this.#visit?.talk.close();
-    await this.shelf.remove(['pairing']);
+    await this.#session?.conversation.close();
+    await this.storage.remove(['pairing']);
     await this.secrets.remove(this.secretName);
   }
 
@@ -99,45 +108,48 @@ export class BoxAgent {
     const pairing = this.#pairing;
     if (!pairing || !this.copy.household.profile) return;
     if (pairing.needsCode) return this.#isRetired ? this.abandon() : undefined;
-    if (!this.#visit) {
+    if (!this.#session) {
       if (this.now() < this.#retryAt) return;
       const key = await this.secrets.read(this.secretName);
       if (!key) throw new BoxError('needsCode');
       this.#connecting = new AbortController();
       const options = {signal: this.#connecting.signal, isPatient: true};
-      const talk = await this.#talkTo(pairing, options);
+      const conversation = await this.#connectTo(pairing, options);
       this.#connecting = null;
-      this.#begin(talk, {...pairing, key});
+      this.#begin(conversation, {...pairing, key});
     }
-    const visit = this.#visit;
-    if (this.#isRetired) return this.#sayFarewell(visit);
-    await visit.work();
+    const session = this.#session;
+    if (this.#isRetired) return this.#sayFarewell(session);
+    await session.work();
     this.#failures = 0;
-    this.state.update({isConnected: visit.talk.isOpen, problem: null});
+    this.state.update({
+      isConnected: session.conversation.isOpen,
+      problem: null,
+    });
   }
 
-  #talkTo({via, deviceId}, options) {
+  #connectTo({via, deviceId}, options) {
     const {links, replyWithin} = this;
     return Conversation.open(links[via], deviceId, {replyWithin, ...options});
   }
 
-  #begin(talk, pairing) {
+  #begin(conversation, pairing) {
     const {copy, now} = this;
-    const Visit = copy.household.box?.basic ? BasicVisit : FullVisit;
+    const Session = copy.household.box?.basic ? BasicSession : FullSession;
     const onNews = () => this.run();
-    this.#visit = new Visit({talk, pairing, copy, now, onNews});
-    talk.onClose = () => {
-      this.#visit = null;
+    this.#session = new Session({conversation, pairing, copy, now, onNews});
+    conversation.onClose = () => {
+      this.#session = null;
       this.state.update({isConnected: false});
       // At once, since iOS runs no timer in the background.
       this.run();
     };
   }
 
-  async #sayFarewell(visit) {
-    visit.talk.onNews = () => {};
-    await visit.hello();
-    for (const message of FAREWELL) await visit.talk.send(message);
+  async #sayFarewell(session) {
+    session.conversation.onNews = () => {};
+    await session.hello();
+    for (const message of FAREWELL) await session.conversation.send(message);
     await this.abandon();
   }
 
@@ -147,12 +159,12 @@ export class BoxAgent {
     // The first retry is at once; after that the pause doubles.
     const pause = SECOND * (2 ** this.#failures++ - 1);
     this.#retryAt = this.now() + Math.min(pause, LONGEST_BACK_OFF);
-    await this.#visit?.talk.close();
+    await this.#session?.conversation.close();
     this.state.update({
       problem: error instanceof BoxError ? error.code : 'failed',
     });
     if (error.code !== 'needsCode') return;
     this.state.update({pairing: {...pairing, needsCode: true}});
-    await this.shelf.save('pairing', this.#pairing).catch(this.log);
+    await this.storage.save('pairing', this.#pairing).catch(this.log);
   }
 }

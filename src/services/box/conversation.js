@@ -12,14 +12,14 @@ export class Conversation {
   #question = null;
 
   static async open(link, deviceId, {replyWithin = 10_000, ...options}) {
-    const talk = new Conversation();
-    talk.replyWithin = replyWithin;
-    talk.connection = await link.connect(deviceId, {
+    const conversation = new Conversation();
+    conversation.replyWithin = replyWithin;
+    conversation.connection = await link.connect(deviceId, {
       ...options,
-      onMessage: message => talk.#hear(message),
-      onClose: () => talk.#end(),
+      onMessage: message => conversation.#hear(message),
+      onClose: () => conversation.#end(),
     });
-    return talk;
+    return conversation;
   }
 
   send(message) {

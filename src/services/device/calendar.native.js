@@ -25,9 +25,9 @@ export function createCalendar({now}) {
   const turn = new Mutex();
 
   /** Brings the events that this phone added in step with the household. */
-  const follow = ({shelf, copy}) =>
+  const follow = ({storage, copy}) =>
     turn.runExclusive(async () => {
-      const added = (await shelf.read('calendar')) ?? {};
+      const added = (await storage.read('calendar')) ?? {};
       for (const [id, {calendarEventId, event}] of Object.entries(added)) {
         const appointment = copy.household.appointments[id];
         const wanted = appointment && eventOf(appointment);
@@ -41,16 +41,16 @@ export function createCalendar({now}) {
         else if (Date.parse(event.startDate) > now()) await stored?.delete();
         if (wanted && stored) added[id] = {calendarEventId, event: wanted};
         else delete added[id];
-        await shelf.save('calendar', added);
+        await storage.save('calendar', added);
       }
     });
 
-  async function add({shelf}, appointment) {
+  async function add({storage}, appointment) {
     if (!(await Calendar.requestCalendarPermissions()).granted) {
       throw new DeviceError('calendarDenied');
     }
     await turn.runExclusive(async () => {
-      const added = (await shelf.read('calendar')) ?? {};
+      const added = (await storage.read('calendar')) ?? {};
       const known = added[appointment.id]?.calendarEventId;
       if (
         known &&
@@ -61,7 +61,7 @@ export function createCalendar({now}) {
       const {id: calendarEventId} = await (
         await defaultCalendar()
       ).createEvent(event);
-      await shelf.save('calendar', {
+      await storage.save('calendar', {
         ...added,
         [appointment.id]: {calendarEventId, event},
       });

@@ -1,4 +1,4 @@
-import {createShelf} from '../shelf.js';
+import {openStorage} from '../storage.js';
 import {createSignal} from '../signal.js';
 import {Hardware} from './hardware.js';
 import {Room} from './room.js';
@@ -6,8 +6,8 @@ import {Room} from './room.js';
 const MOST_COMMANDS_SHOWN = 30;
 
 /** The stand-in that a person plays with. Like a real box, it outlasts the app. */
-export function createPracticeBox({storage, now}) {
-  const shelf = createShelf(storage, 'practiceBox');
+export function createPracticeBox({asyncStorage, now}) {
+  const storage = openStorage(asyncStorage, 'practiceBox');
   const state = createSignal({changes: 0, commands: []});
   const box = new Hardware({now, random: Math.random});
   const room = new Room(box, {
@@ -20,7 +20,7 @@ export function createPracticeBox({storage, now}) {
   });
 
   const save = () =>
-    shelf.save('state', {box: box.data, room: room.state.get()});
+    storage.save('state', {box: box.data, room: room.state.get()});
 
   function changed(changes) {
     state.update({changes: state.get().changes + 1, ...changes});
@@ -32,7 +32,7 @@ export function createPracticeBox({storage, now}) {
     room,
     state,
     async open() {
-      const saved = await shelf.read('state');
+      const saved = await storage.read('state');
       if (saved) {
         box.data = saved.box;
         room.state.update(saved.room);

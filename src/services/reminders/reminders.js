@@ -126,8 +126,8 @@ export class Reminders {
   async #schedule() {
     const now = this.now();
     const cared = this.#cared;
-    const {shelf} = this.phone.account;
-    const known = (await shelf.read('appointments')) ?? [];
+    const {storage} = this.phone.account;
+    const known = (await storage.read('appointments')) ?? [];
     const appointments = planAppointments(cared, known, now);
     const wanted = [
       ...cared.flatMap(one => catchUpReminder(one, this.#reminded, now)),
@@ -156,26 +156,26 @@ export class Reminders {
       this.#noteReminded(reminder);
     }
     if (`${appointments.known}` !== `${known}`)
-      await shelf.save('appointments', appointments.known);
+      await storage.save('appointments', appointments.known);
   }
 
   async #announceNotices() {
     const {account} = this.phone;
     const {user, bookingNotices} = account.state.get();
-    for (const {id: seniorId, copy, shelf} of this.#seniors) {
+    for (const {id: seniorId, copy, storage} of this.#seniors) {
       const {profile} = copy.household;
       const notices = noticesFor(copy.household, user.id);
-      await this.#announce(shelf, notices, notice => ({
+      await this.#announce(storage, notices, notice => ({
         seniorId,
         ...noticeText(notice, profile),
       }));
     }
-    await this.#announce(account.shelf, bookingNotices, bookingNoticeText);
+    await this.#announce(account.storage, bookingNotices, bookingNoticeText);
   }
 
   /** Shows each notice once. A phone that signs in announces none of the old ones. */
-  async #announce(shelf, notices, contentOf) {
-    const announced = (await shelf.read('announced')) ?? [];
+  async #announce(storage, notices, contentOf) {
+    const announced = (await storage.read('announced')) ?? [];
     const {signedInAt} = this.phone.account.state.get();
     const fresh = notices.filter(
       ({id, at}) => at >= signedInAt && !announced.includes(id),
@@ -189,7 +189,7 @@ export class Reminders {
         at: this.now(),
       });
     }
-    await shelf.save(
+    await storage.save(
       'announced',
       notices.map(({id}) => id),
     );

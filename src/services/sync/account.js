@@ -1,5 +1,5 @@
 import {Refusal} from '../../../domain/refusal.js';
-import {createShelf} from '../shelf.js';
+import {openStorage} from '../storage.js';
 import {createSignal} from '../signal.js';
 
 const SIGNED_OUT = {
@@ -24,12 +24,12 @@ export class Account {
   state = createSignal(SIGNED_OUT);
   #token = null;
 
-  constructor({storage, secrets, api, now}) {
+  constructor({asyncStorage, secrets, api, now}) {
     Object.assign(this, {
       secrets,
       api,
       now,
-      shelf: createShelf(storage, 'account'),
+      storage: openStorage(asyncStorage, 'account'),
     });
   }
 
@@ -38,7 +38,7 @@ export class Account {
   }
 
   async open() {
-    this.state.update((await this.shelf.read('state')) ?? {});
+    this.state.update((await this.storage.read('state')) ?? {});
   }
 
   save(changes) {
@@ -49,7 +49,7 @@ export class Account {
       Object.fromEntries(Object.entries(changes).filter(isNew)),
     );
     const after = this.state.get();
-    return after === before ? undefined : this.shelf.save('state', after);
+    return after === before ? undefined : this.storage.save('state', after);
   }
 
   /** Calls the API as the signed-in user. */
@@ -101,7 +101,7 @@ export class Account {
     const token = this.#token ?? (await this.secrets.read('token'));
     if (token) await this.secrets.save('tokenToRevoke', token);
     await this.save(SIGNED_OUT);
-    await this.shelf.remove(['announced']);
+    await this.storage.remove(['announced']);
     this.#token = null;
     await this.secrets.remove('token');
   }

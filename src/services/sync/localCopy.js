@@ -35,8 +35,8 @@ export class LocalCopy {
   #lastPlace = 0;
   #syncing = new Mutex();
 
-  constructor({userId, shelf, exchange, now, newId, onStored}) {
-    Object.assign(this, {userId, shelf, exchange, now, newId, onStored});
+  constructor({userId, storage, exchange, now, newId, onStored}) {
+    Object.assign(this, {userId, storage, exchange, now, newId, onStored});
   }
 
   get household() {
@@ -56,18 +56,18 @@ export class LocalCopy {
   }
 
   async open() {
-    this.#copy = (await this.shelf.read('copy')) ?? NO_COPY;
-    const entries = await this.shelf.readAll('write/');
+    this.#copy = (await this.storage.read('copy')) ?? NO_COPY;
+    const entries = await this.storage.readAll('write/');
     this.#queue = entries.sort((a, b) => a.place - b.place);
     this.#lastPlace = Math.max(this.#copy.place, entries.at(-1)?.place ?? 0);
     await this.#dropSettled();
   }
 
   /**
-   * Shows a write at once, and resolves when it is stored. A `passing` write is
+   * Shows a write at once, and resolves when it is stored. A heartbeat is
    * a sign of life, which the next one replaces if it has not been sent.
    */
-  async write(type, fields, {passing = false} = {}) {
+  async write(type, fields, {isHeartbeat = false} = {}) {
     const write = readWrite({
       ...fields,
       id: this.newId(),
@@ -77,9 +77,9 @@ export class LocalCopy {
     const household = this.#apply(this.household, write);
     const outdated = this.#queue
       .slice(-1)
-      .filter(last => passing && last.passing);
-    const entry = {place: ++this.#lastPlace, write, passing};
-    const stored = this.shelf.save(keyOf(entry), entry);
+      .filter(last => isHeartbeat && last.isHeartbeat);
+    const entry = {place: ++this.#lastPlace, write, isHeartbeat};
+    const stored = this.storage.save(keyOf(entry), entry);
     this.#queue.push({...entry, stored});
     this.#show(household);
     try {
@@ -115,7 +115,7 @@ export class LocalCopy {
   dismissRefusals() {
     this.#copy = {...this.#copy, refusals: []};
     this.#show(this.household);
-    return this.shelf.save('copy', this.#copy);
+    return this.storage.save('copy', this.#copy);
   }
 
   async #adopt({version, results, changes, isWhole}, batch) {
@@ -130,7 +130,7 @@ export class LocalCopy {
       place: batch.at(-1)?.place ?? before.place,
       refusals: [...before.refusals, ...refused].slice(-MOST_REFUSALS),
     };
-    await this.shelf.save('copy', copy);
+    await this.storage.save('copy', copy);
     this.#copy = copy;
     await this.#dropSettled();
   }
@@ -144,7 +144,7 @@ export class LocalCopy {
   #drop(test) {
     const keys = this.#queue.filter(test).map(keyOf);
     this.#queue = this.#queue.filter(entry => !test(entry));
-    return keys.length > 0 && this.shelf.remove(keys);
+    return keys.length > 0 && this.storage.remove(keys);
   }
 
   #apply(household, write) {
@@ -165,7 +165,7 @@ export class LocalCopy {
   }
 
   #show(household) {
-    const waiting = this.#queue.filter(({passing}) => !passing).length;
+    const waiting = this.#queue.filter(({isHeartbeat}) => !isHeartbeat).length;
     this.state.update({household, waiting, refusals: this.#copy.refusals});
   }
 }

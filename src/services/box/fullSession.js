@@ -3,7 +3,7 @@ import {heldIn} from '../../../domain/box/compartments.js';
 import {openingId} from '../../../domain/box/openings.js';
 import {MINUTE, SECOND} from '../../../domain/time.js';
 import {BoxError} from './boxLink.js';
-import {Visit} from './visit.js';
+import {Session} from './session.js';
 
 // A box that still differs after this many tries is not taking its commands.
 const MOST_ROUNDS = 5;
@@ -17,7 +17,7 @@ const readSlots = ({slots}) =>
   );
 
 /** A connection to a box that can be asked what it holds. */
-export class FullVisit extends Visit {
+export class FullSession extends Session {
   #held = null;
   #phone = null;
   #asked = 0;
@@ -46,7 +46,7 @@ export class FullVisit extends Visit {
       await this.#doubtLocks(commands);
       await this.copy.whenStored();
       for (const message of messagesFor(commands))
-        await this.talk.send(message);
+        await this.conversation.send(message);
       await this.#look();
     }
     throw new BoxError('disobeys');
@@ -84,10 +84,10 @@ export class FullVisit extends Visit {
       const ack = this.#unacknowledged;
       this.#unacknowledged = null;
       await this.whenOpeningsStored();
-      if (ack) await this.talk.send(ack);
+      if (ack) await this.conversation.send(ack);
       const n = ++this.#asked;
       const isAnswer = message => message.ev === 'state' && message.n === n;
-      const state = await this.talk.ask({op: 'report', n}, isAnswer);
+      const state = await this.conversation.ask({op: 'report', n}, isAnswer);
       this.#hasNews = Boolean(this.#unacknowledged);
       if (state.kept === 0) return state;
       const isFurther = this.#unacknowledged?.seq > (ack?.seq ?? 0);

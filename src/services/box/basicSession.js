@@ -1,15 +1,15 @@
 import {commandsFor} from '../../../domain/box/commands.js';
 import {heldIn} from '../../../domain/box/compartments.js';
-import {Visit} from './visit.js';
+import {Session} from './session.js';
 
 /** A connection to a box that knows only pairing and the spec's six messages. */
-export class BasicVisit extends Visit {
+export class BasicSession extends Session {
   #isGreeted = false;
 
   hear(message) {
     if (message.ev === 'opened') this.storeOpenings([message]);
     // It may have been an opening. Connecting afresh shows that as a gap.
-    if (message.ev === 'unreadable') this.talk.close();
+    if (message.ev === 'unreadable') this.conversation.close();
   }
 
   async work() {
@@ -34,7 +34,7 @@ export class BasicVisit extends Visit {
     };
     const isAlert = message.op === 'alert';
     await this.confirm(isAlert ? done : unknown);
-    await this.talk.send(message);
+    await this.conversation.send(message);
     if (!isAlert) await this.confirm(done);
   }
 }

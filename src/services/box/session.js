@@ -4,15 +4,15 @@ import {BoxError} from './boxLink.js';
 const HEARTBEAT = 5 * MINUTE;
 
 /** What a basic and a full box have in common, for one connection. */
-export class Visit {
+export class Session {
   /** The latest `status` message that the household has not had yet. */
   status = null;
   #clockSet = null;
   #storing = Promise.resolve();
 
-  constructor({talk, pairing, copy, now, onNews}) {
-    Object.assign(this, {talk, pairing, copy, now});
-    talk.onNews = message => {
+  constructor({conversation, pairing, copy, now, onNews}) {
+    Object.assign(this, {conversation, pairing, copy, now});
+    conversation.onNews = message => {
       if (message.ev === 'status') this.status = message;
       this.hear(message);
       onNews();
@@ -41,7 +41,7 @@ export class Visit {
     const at = this.now();
     const offset = this.#offsetAt(at);
     const {key, serial} = this.pairing;
-    const welcome = await this.talk.ask(
+    const welcome = await this.conversation.ask(
       {op: 'hello', key, t: toSeconds(at), off: offset / MINUTE},
       ({ev}) => ev === 'welcome',
     );
@@ -59,7 +59,7 @@ export class Visit {
   storeOpenings(events) {
     const stored = this.write('hearBoxEvents', {events, caughtUp: false});
     this.#storing = Promise.all([this.#storing, stored]);
-    this.#storing.catch(() => this.talk.close());
+    this.#storing.catch(() => this.conversation.close());
   }
 
   whenOpeningsStored() {
@@ -84,9 +84,9 @@ export class Visit {
       (status.batt !== box.battery ||
         `${status.counts}` !== `${counts}` ||
         box.compartments.some(({countDiffers}) => countDiffers));
-    if (!this.talk.isOpen || (!isNews && !this.isHeartbeatDue)) return;
+    if (!this.conversation.isOpen || (!isNews && !this.isHeartbeatDue)) return;
     const events = status ? [status] : [];
-    await this.write('hearBoxEvents', {events}, {passing: true});
+    await this.write('hearBoxEvents', {events}, {isHeartbeat: true});
   }
 
   #offsetAt(at) {

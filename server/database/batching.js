@@ -5,7 +5,7 @@ import DataLoader from 'dataloader';
  * the event loop share a round trip and a commit. `run` answers a list in order,
  * and must be safe to repeat.
  */
-export function together(run) {
+export function batched(run) {
   const alone = async one => (await run([one]))[0];
   const loader = new DataLoader(
     all =>
