@@ -1,12 +1,18 @@
 import {Refusal} from './refusal.js';
 import {DAY} from './time.js';
-import {applyWrite, scopeOf, readWrite} from './writes.js';
+import {FORMAT, applyWrite, scopeOf, readWrite} from './writes.js';
 
 // How a server takes a phone's queue. The real server and the in-memory
 // stand-in differ only in where they keep the result.
 
 /** Rules look this far behind the moment that they are about. */
 export const CONTEXT_NEEDED = 2 * DAY;
+
+/** An app of another format would misread prescriptions, and program the box so. */
+export function requireFormat(format = 1) {
+  if (format === FORMAT) return;
+  throw new Refusal(format < FORMAT ? 'updateApp' : 'updateServer');
+}
 
 function attempt(work) {
   try {

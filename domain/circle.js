@@ -1,9 +1,12 @@
 import {EMPTY_HOUSEHOLD, mustFind, put, remove} from './household.js';
 import {saveMedicine} from './medicines/editing.js';
-import {startChoices} from './medicines/terms.js';
+import {latestOf} from './medicines/prescriptions.js';
+import {startChoices} from './medicines/questions.js';
+import {revised} from './medicines/revising.js';
 import {SENIOR_AND_FAMILY, SENIOR, membersWho} from './notices.js';
 import {Refusal, refuseBeyond} from './refusal.js';
 import {DAY} from './time.js';
+import {editOfFields, requireUnchanged, withEdits} from './versions.js';
 
 const MOST_MEMBERS = 20;
 export const MOST_CIRCLES = 20;
@@ -64,7 +67,10 @@ export function addMember(household, user, role, now) {
 
 export const newHousehold = (profile, user, role, now) =>
   addMember(
-    {...EMPTY_HOUSEHOLD, profile: {...profile, ownerUserId: user.id}},
+    {
+      ...EMPTY_HOUSEHOLD,
+      profile: {...profile, ownerUserId: user.id, version: {}},
+    },
     user,
     role,
     now,
@@ -85,20 +91,37 @@ export function removeMember(household, {userId: id}) {
   return remove(household, 'members', id);
 }
 
+/** A medicine in another zone, and the `later` dose to wait for if one comes too soon. */
+export function movedToZone(household, medicine, zone, context) {
+  const moved = revised(medicine, {zone}, context);
+  const {later} = startChoices(household, medicine, moved, context.at) ?? {};
+  return {moved, later};
+}
+
+const PROFILE_TEXTS = {area: area => area?.name || area?.geohash};
+
 /** With `waits`, a change of zone brings no dose closer than is usual for it. */
-export function editProfile(household, {changes, waits}, context) {
-  const next = {...household, profile: {...household.profile, ...changes}};
-  if (next.profile.timezone === household.profile.timezone) return next;
-  const firstDoseAt = medicine =>
-    waits
-      ? startChoices(household, medicine, {zone: changes.timezone}, context.at)
-          ?.later?.dueAt
-      : undefined;
+export function editProfile(household, {changes, version, waits}, context) {
+  const {profile} = household;
+  const edit = editOfFields(profile, changes, PROFILE_TEXTS);
+  requireUnchanged(household, profile, edit, version, context);
+  const next = {
+    ...household,
+    profile: withEdits({...profile, ...changes}, edit, context),
+  };
+  if (!edit.timezone) return next;
+  const zone = changes.timezone;
   return Object.values(next.medicines)
-    .filter(medicine => medicine.active)
-    .reduce(
-      (moved, medicine) =>
-        saveMedicine(moved, medicine, context, firstDoseAt(medicine)),
-      next,
-    );
+    .filter(medicine => latestOf(medicine).active)
+    .reduce((all, medicine) => {
+      const {later} = waits
+        ? movedToZone(household, medicine, zone, context)
+        : {};
+      const moved = revised(
+        medicine,
+        {zone, firstDoseAt: later?.dueAt},
+        context,
+      );
+      return saveMedicine(all, moved, context);
+    }, next);
 }

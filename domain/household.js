@@ -11,6 +11,7 @@ export const PHONE_HISTORY = {
   doses: 15 * DAY,
   openings: 15 * DAY,
   moves: 15 * DAY,
+  pauses: 15 * DAY,
   notices: 15 * DAY,
   appointments: 15 * DAY,
   readings: 90 * DAY,
@@ -43,7 +44,7 @@ export function mustFind(household, kind, id) {
 
 /** Where a record stands in history; null for one that never grows old. */
 export const instantOfRecord = ({kind, data}) =>
-  HISTORY.includes(kind) ? (data.dueAt ?? data.at) : null;
+  HISTORY.includes(kind) ? (data.dueAt ?? data.at ?? data.until) : null;
 
 /** The changed records, as {kind, id, data}. A removed one has null data. */
 export function changesBetween(before, after) {

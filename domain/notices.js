@@ -25,7 +25,21 @@ export const noticesFor = (household, userId) =>
 export const messageRecipients = (household, {kind, to}) =>
   to.filter(id => kind === 'boxBehind' || FAMILY(household.members[id] ?? {}));
 
-/** A missed-dose notice all of whose doses have since been accounted for. */
+/** A dose as a notice lists it. `outcome` is what the notice says of it. */
+export const doseForNotice = (dose, outcome) => ({
+  doseId: dose.id,
+  name: dose.name,
+  strength: dose.strength,
+  amount: dose.amount,
+  unit: dose.unit,
+  dueAt: dose.dueAt,
+  actedAt: dose.report?.at ?? null,
+  outcome,
+});
+
+const STANDS = {missed: dose => dose?.alertedIds, tooMuch: dose => dose};
+
+/** An alert all of whose doses have since been accounted for, or taken back. */
 export const isCorrected = (household, {kind, doses}) =>
-  kind === 'missed' &&
-  doses.every(({doseId}) => !household.doses[doseId]?.told);
+  kind in STANDS &&
+  !doses.some(({doseId}) => STANDS[kind](household.doses[doseId]));

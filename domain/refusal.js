@@ -17,6 +17,13 @@ export class Refusal extends Error {
   }
 }
 
+/** Bad input in one field, with the reason's key among the input texts. */
+export const invalid = (field, key, values) =>
+  new Refusal('invalid', {
+    field,
+    reason: `${field}: ${say(`input.${key}`, values)}`,
+  });
+
 /** The clean value of some input, or a Refusal that names the first fault. */
 export function accept(schema, input) {
   const {data, error} = schema.safeParse(input);

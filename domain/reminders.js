@@ -2,9 +2,12 @@ import {openingFor} from './box/openings.js';
 import {MISSED_AFTER} from './doses/schedule.js';
 import {dosesAhead, stateOf} from './doses/timeline.js';
 import {dosesToTake} from './doses/today.js';
+import {namesakesOf} from './medicines/namesakes.js';
+import {latestOf} from './medicines/prescriptions.js';
 import {SENIOR} from './notices.js';
 import {canManage, hasOwnAccount} from './circle.js';
 import {DAY, MINUTE} from './time.js';
+import {amountText, nameText, sentenceText} from './wording/amounts.js';
 import {timeText} from './wording/clock.js';
 import {say} from './wording/say.js';
 
@@ -18,29 +21,27 @@ export const remindsByDefault = (household, userId) =>
   SENIOR(household.members[userId] ?? {}) ||
   (canManage(household, userId) && !hasOwnAccount(household));
 
-export const doseLabel = ({name, strength}) =>
-  `${name} ${strength.replace(/(\d) /g, '$1\u00a0')}`.trim();
-
-/** A recorded dose keeps the strength that it was taken at. */
-export const labelOfDose = ({medicines}, {medicineId, report}) =>
-  doseLabel({
-    ...medicines[medicineId],
-    ...(report && {strength: report.strength}),
-  });
-
-function doseLine(household, dose) {
+function doseLine(household, dose, at) {
   const zone = household.profile.timezone;
-  const medicine = household.medicines[dose.medicineId];
   const opening = openingFor(household, dose);
+  const isBoxed = household.box && dose.compartment;
   const values = {
-    name: doseLabel(medicine),
-    pills: say('pills', {count: medicine.pillsPerDose}),
-    no: medicine.compartment,
+    name: nameText(dose),
+    amount: amountText(dose),
+    no: dose.compartment,
     time: opening && timeText(opening.at, zone),
   };
-  if (opening) return say('reminder.opened', values);
-  const isBoxed = household.box && medicine.compartment;
-  return say(isBoxed ? 'reminder.boxed' : 'reminder.loose', values);
+  const medicine = household.medicines[dose.medicineId];
+  return [
+    say(isBoxed ? 'reminder.boxed' : 'reminder.loose', values),
+    sentenceText(dose.instructions),
+    opening
+      ? say('reminder.opened', values)
+      : isBoxed && say('reminder.mayBeOpened'),
+    namesakesOf(household, medicine, at).length > 0 && say('reminder.double'),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function toReminder({household, isOwn, at, doses}) {
@@ -54,7 +55,7 @@ function toReminder({household, isOwn, at, doses}) {
     isLoud: true,
     doseIds: doses.map(({id}) => id),
     title: say(isOwn ? 'reminder.title' : 'reminder.titleFor', {senior, time}),
-    body: doses.map(dose => doseLine(household, dose)).join('\n'),
+    body: doses.map(dose => doseLine(household, dose, at)).join('\n'),
   };
 }
 
@@ -77,7 +78,7 @@ function ringsOf({household, isOwn}, now) {
       medicine,
       now - 2 * MISSED_AFTER,
     )) {
-      if (!medicine.active || count++ > MOST_REMINDERS + 24) break;
+      if (!latestOf(medicine).active || count++ > MOST_REMINDERS + 24) break;
       const ringsAt = dose.ringsAgainAt ?? dose.dueAt;
       add(ringsAt, dose, 0);
       REPEATS.map(delay => dose.dueAt + delay)

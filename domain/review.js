@@ -1,10 +1,22 @@
 import {changeCompartment} from './box/compartments.js';
 import {WRONG_LID_PATIENCE} from './box/openings.js';
 import {undeliveredChanges} from './box/plan.js';
-import {MISSED_AFTER} from './doses/schedule.js';
-import {DOSE_HORIZON, dosesBetween, isRecorded} from './doses/timeline.js';
+import {pauseAnnouncements, wasThoughtPaused} from './doses/pauses.js';
+import {MISSED_AFTER, wasKnownInTime} from './doses/schedule.js';
+import {
+  DOSE_HORIZON,
+  dosesBetween,
+  isPaused,
+  isRecorded,
+} from './doses/timeline.js';
 import {put, remove, withChanges} from './household.js';
-import {FAMILY, SENIOR, addNotice, membersWho} from './notices.js';
+import {
+  FAMILY,
+  SENIOR,
+  addNotice,
+  doseForNotice,
+  membersWho,
+} from './notices.js';
 import {HOUR, MINUTE} from './time.js';
 
 // The server's timed work for one household. It runs after every write and
@@ -20,72 +32,77 @@ const storeDoses = (household, doses) =>
     doses.map(data => ({kind: 'doses', id: data.id, data})),
   );
 
-const describe = (household, dose, outcome) => ({
-  doseId: dose.id,
-  name: household.medicines[dose.medicineId].name,
-  dueAt: dose.dueAt,
-  actedAt: dose.report?.at,
-  outcome,
-});
+/** A dose can be missed and corrected again, and each time is told. */
+function noticeId(household, kind, [{id, rev = 0}], now) {
+  const first = `${kind}-${id}-${rev}`;
+  return household.notices[first] ? `${first}-${now}` : first;
+}
 
 function tellMissed(household, doses, {now, phoneHeardAt}) {
   if (doses.length === 0) return household;
-  const told = membersWho(household, FAMILY);
-  const isBoxed = dose => household.medicines[dose.medicineId].compartment;
+  const alertedIds = membersWho(household, FAMILY);
   const heard = [];
   if (membersWho(household, SENIOR).length > 0) {
     heard.push({device: 'phone', at: phoneHeardAt});
   }
-  if (household.box && doses.some(isBoxed)) {
+  if (household.box && doses.some(({compartment}) => compartment)) {
     heard.push({device: 'box', at: household.box.lastSyncAt});
   }
-  const marked = doses.map(dose => ({...dose, told}));
+  const marked = doses.map(dose => ({...dose, alertedIds}));
   return addNotice(storeDoses(household, marked), FAMILY, {
-    id: `missed-${doses[0].id}-${doses[0].rev ?? 0}`,
+    id: noticeId(household, 'missed', doses, now),
     kind: 'missed',
     at: now,
-    doses: doses.map(dose => describe(household, dose, 'missed')),
+    doses: doses.map(dose => doseForNotice(dose, 'missed')),
     heard,
   });
 }
 
-function correctionOf({report}) {
-  if (!report) return 'unscheduled';
+function correctionOf(household, {report, medicineId, dueAt}) {
+  if (!report) {
+    return isPaused(household, medicineId, dueAt) ? 'paused' : 'unscheduled';
+  }
   return report.source === 'box' ? 'opened' : report.state;
 }
 
 function tellCorrections(household, doses, {now}) {
   if (doses.length === 0) return household;
-  const wasTold = ({id}) => doses.some(({told}) => told.includes(id));
-  const cleared = doses.map(dose => ({...dose, told: null}));
-  return addNotice(storeDoses(household, cleared), wasTold, {
-    id: `corrected-${doses[0].id}-${doses[0].rev ?? 0}`,
+  const wasAlerted = ({id}) => doses.some(dose => dose.alertedIds.includes(id));
+  const cleared = doses.map(dose => ({...dose, alertedIds: null}));
+  return addNotice(storeDoses(household, cleared), wasAlerted, {
+    id: noticeId(household, 'corrected', doses, now),
     kind: 'corrected',
     at: now,
-    doses: doses.map(dose => describe(household, dose, correctionOf(dose))),
+    doses: doses.map(dose =>
+      doseForNotice(dose, correctionOf(household, dose)),
+    ),
   });
 }
 
 const wrongLidWarnings = household =>
   Object.values(household.openings)
-    .filter(({verdict, told}) => verdict === 'wrong' && !told)
+    .filter(({verdict, isAnnounced}) => verdict === 'wrong' && !isAnnounced)
     .filter(({answer}) => answer !== 'no')
     .map(opening => ({
       at: opening.at + (opening.answer ? 0 : WRONG_LID_PATIENCE),
       run: (next, now) =>
-        addNotice(put(next, 'openings', {...opening, told: true}), FAMILY, {
-          id: `wrong-${opening.id}`,
-          kind: 'wrongCompartment',
-          at: now,
-          happenedAt: opening.at,
-          no: opening.no,
-          dueNo: opening.dueNo,
-        }),
+        addNotice(
+          put(next, 'openings', {...opening, isAnnounced: true}),
+          FAMILY,
+          {
+            id: `wrong-${opening.id}`,
+            kind: 'wrongCompartment',
+            at: now,
+            happenedAt: opening.at,
+            no: opening.no,
+            dueNo: opening.dueNo,
+          },
+        ),
     }));
 
 const boxBehindWarnings = household =>
   undeliveredChanges(household)
-    .filter(({told}) => !told)
+    .filter(({isAnnounced}) => !isAnnounced)
     .map(({no, ...change}) => ({
       at: Math.max(
         change.affectsAt - BOX_BEHIND_WARNING,
@@ -96,7 +113,7 @@ const boxBehindWarnings = household =>
       ),
       run: (next, now) =>
         addNotice(
-          changeCompartment(next, no, {change: {...change, told: true}}),
+          changeCompartment(next, no, {change: {...change, isAnnounced: true}}),
           member => SENIOR(member) || member.id === change.by,
           {
             id: `behind-${no}-${change.at}`,
@@ -119,27 +136,36 @@ const accessEndings = household =>
 /** Recording a dose that nobody was told about cannot give the review work. */
 export const mayNeedReview = (household, writes) =>
   writes.some(({type}) => type !== 'reportDose') ||
-  (writes.length > 0 && Object.values(household.doses).some(({told}) => told));
+  (writes.length > 0 &&
+    Object.values(household.doses).some(dose => dose.alertedIds));
+
+/** Family is never alerted about a dose that fell before the server knew of it. */
+const wasExpected = (household, dose) =>
+  wasKnownInTime(household.medicines[dose.medicineId], dose) &&
+  !wasThoughtPaused(household, dose);
 
 /** `since` is the earliest moment that may have changed or gone unreviewed. */
 export function review(household, context) {
   const {now} = context;
   const from = context.since - LOOK_BACK;
   const doses = dosesBetween(household, from, now + DOSE_HORIZON);
-  const untold = doses.filter(dose => !isRecorded(dose) && !dose.told);
+  const open = doses.filter(dose => !isRecorded(dose) && !dose.alertedIds);
   const missedAt = dose => dose.dueAt + MISSED_AFTER;
   const scheduled = new Set(doses.map(({id}) => id));
   const disproved = Object.values(household.doses)
-    .filter(dose => dose.told && dose.dueAt >= from)
+    .filter(dose => dose.alertedIds && dose.dueAt >= from)
     .filter(dose => isRecorded(dose) || !scheduled.has(dose.id))
     .sort((a, b) => a.dueAt - b.dueAt);
-  const missed = untold.filter(dose => missedAt(dose) <= now);
+  const missed = open.filter(
+    dose => missedAt(dose) <= now && wasExpected(household, dose),
+  );
   const tasks = [
     ...wrongLidWarnings(household),
     ...boxBehindWarnings(household),
     ...accessEndings(household),
+    ...pauseAnnouncements(household, now),
   ];
-  const told = tasks
+  const reviewed = tasks
     .filter(({at}) => at <= now)
     .reduce(
       (next, {run}) => run(next, now),
@@ -149,9 +175,9 @@ export function review(household, context) {
         context,
       ),
     );
-  const ahead = [...untold.map(missedAt), ...tasks.map(({at}) => at)];
+  const ahead = [...open.map(missedAt), ...tasks.map(({at}) => at)];
   const nextReviewAt = Math.ceil(
     Math.min(now + DOSE_HORIZON, ...ahead.filter(at => at > now)),
   );
-  return {household: told, nextReviewAt};
+  return {household: reviewed, nextReviewAt};
 }

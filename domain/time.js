@@ -50,7 +50,7 @@ export const toWall = (at, zone) => ({
 });
 
 /**
- * The instant of a wall-clock time. A skipped time moves on by the gap, and a
+ * The instant of a wall-clock time. A skipped time moves on by as much, and a
  * repeated one counts at its first occurrence. TZDate is not used here because
  * its answer depends on the host's own zone.
  */

@@ -1,7 +1,7 @@
 // On the wire, instants are ISO 8601. A key that holds one is listed here or
-// ends in "At", apart from the spec's refillAt, which is a number of pills.
+// ends in "At", apart from the spec's refillAt, which is an amount.
 const holdsInstant = key =>
-  ['at', 'start', 'end'].includes(key) ||
+  ['at', 'start', 'end', 'from', 'until', 'unknownUntil'].includes(key) ||
   (key.endsWith('At') && key !== 'refillAt');
 
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d.*(Z|[+-]\d\d:\d\d)$/;

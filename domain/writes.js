@@ -4,14 +4,30 @@ import * as messages from './box/messages.js';
 import {answerOpening, isPlausible, openingId} from './box/openings.js';
 import * as box from './box/reports.js';
 import {editProfile, removeMember, requireAccess} from './circle.js';
-import {reportDose, snoozeDose, undoReport} from './doses/reports.js';
+import {correctTime, undoReport} from './doses/corrections.js';
+import {takeExtraDose} from './doses/extras.js';
+import {addPause, movePauseEnd} from './doses/pauses.js';
+import {reportDose} from './doses/reports.js';
 import {readDoseId} from './doses/schedule.js';
+import {snoozeDose} from './doses/snoozing.js';
+import {DAYS_TO_CORRECT} from './doses/timeline.js';
 import * as log from './health/log.js';
+import {amount, stockCount} from './input/amount.js';
 import * as health from './input/health.js';
-import {instant, recordId} from './input/fields.js';
+import {
+  calendarDate,
+  instant,
+  recordId,
+  recordVersion,
+} from './input/fields.js';
 import * as medicine from './input/medicine.js';
 import {profileChanges} from './input/people.js';
-import {addMedicine, editMedicine} from './medicines/editing.js';
+import {
+  addMedicine,
+  deleteMedicine,
+  editMedicine,
+} from './medicines/editing.js';
+import {keepBoth} from './medicines/namesakes.js';
 import {moveStock} from './medicines/stock.js';
 import {Refusal, accept} from './refusal.js';
 import {CLOCK_TOLERANCE, DAY, SECOND, toSeconds} from './time.js';
@@ -22,39 +38,77 @@ import {CLOCK_TOLERANCE, DAY, SECOND, toSeconds} from './time.js';
 export const MOST_WRITES_AT_ONCE = 100;
 export const OLDEST_WRITE = 366 * DAY;
 
-const doseId = recordId;
-const medicineId = z.string().regex(/^[a-zA-Z\d][\w-]{0,63}$/);
+/** The format of records and writes. A phone and a server sync only in the same one. */
+export const FORMAT = 2;
+
+const doseId = z.string().regex(/^[a-zA-Z\d][\w.:-]{0,199}$/);
+export const medicineId = z.string().regex(/^[a-zA-Z\d][\w-]{0,63}$/);
 const no = medicine.compartmentNo;
 const serial = messages.boxName;
 const emptied = z.boolean().optional();
-const pills = medicine.stockCount;
+const keptWith = z.array(medicineId).max(200).optional();
+const version = recordVersion.optional();
+const {unit, strength} = medicine.medicineFields;
 
 const RULES = {
   editProfile: [
     editProfile,
-    {changes: profileChanges, waits: z.boolean().optional()},
+    {changes: profileChanges, version, waits: z.boolean().optional()},
   ],
   removeMember: [removeMember, {userId: recordId}],
   addMedicine: [
     addMedicine,
-    {medicineId, medicine: medicine.newMedicine, emptied},
+    {medicineId, medicine: medicine.newMedicine, emptied, keptWith},
   ],
   editMedicine: [
     editMedicine,
     {
       medicineId,
       changes: medicine.medicineChanges,
+      version,
       emptied,
+      keptWith,
+      startsOn: calendarDate.optional(),
       firstDoseAt: instant.optional(),
+      insteadOf: doseId.optional(),
     },
   ],
+  deleteMedicine: [deleteMedicine, {medicineId}],
+  keepBoth: [keepBoth, {medicineIds: z.array(medicineId).length(2)}],
   moveStock: [
     moveStock,
-    {medicineId, kind: z.enum(['refill', 'recount']), pills},
+    {
+      medicineId,
+      kind: z.enum(['refill', 'recount', 'delivery']),
+      amount: stockCount,
+    },
   ],
-  reportDose: [reportDose, {doseId, state: z.enum(['taken', 'skipped'])}],
+  reportDose: [
+    reportDose,
+    {
+      doseId,
+      state: z.enum(['taken', 'skipped']),
+      takenAt: instant.optional(),
+      shown: z.object({amount, unit, strength}).optional(),
+    },
+  ],
   snoozeDose: [snoozeDose, {doseId}],
   undoReport: [undoReport, {doseId, reportId: recordId}],
+  correctTime: [correctTime, {doseId, reportId: recordId, takenAt: instant}],
+  takeExtraDose: [
+    takeExtraDose,
+    {medicineId, amount: amount.optional(), takenAt: instant.optional()},
+  ],
+  addPause: [
+    addPause,
+    {
+      pauseId: recordId,
+      medicineId: medicineId.nullable().default(null),
+      from: instant,
+      until: instant,
+    },
+  ],
+  movePauseEnd: [movePauseEnd, {pauseId: recordId, until: instant, version}],
   saveReading: [log.saveReading, {entryId: recordId, reading: health.reading}],
   saveMilestone: [
     log.saveMilestone,
@@ -68,6 +122,10 @@ const RULES = {
     log.saveAppointment,
     {entryId: recordId, appointment: health.appointment},
   ],
+  editAppointment: [
+    log.editAppointment,
+    {entryId: recordId, changes: health.appointmentChanges, version},
+  ],
   deleteAppointment: [log.deleteAppointment, {entryId: recordId}],
   pairBox: [
     box.pairBox,
@@ -80,7 +138,7 @@ const RULES = {
   startRefill: [locks.startRefill, {no}],
   finishRefill: [
     locks.finishRefill,
-    {no, medicineId: medicineId.optional(), pills: pills.optional()},
+    {no, medicineId: medicineId.optional(), amount: stockCount.optional()},
   ],
   requestAlert: [locks.requestAlert, {no}],
   acknowledgeDropped: [locks.acknowledgeDropped, {no}],
@@ -120,6 +178,8 @@ const OPEN_TO_CARETAKERS = [
   'reportDose',
   'snoozeDose',
   'undoReport',
+  'correctTime',
+  'takeExtraDose',
   'saveReading',
   'saveMilestone',
   'deleteEntry',
@@ -151,17 +211,31 @@ export function applyWrite(household, write, {actorId, now}) {
   });
 }
 
+/** Whether a write can bear on any of the days that are open to correction. */
+function reachesBack(write) {
+  const {schedule, schedules = []} = write.changes ?? {};
+  const mayEndCourse = [schedule, ...schedules].some(one => one?.endDate);
+  const isAboutExtra = write.doseId?.includes(':');
+  return (
+    mayEndCourse ||
+    isAboutExtra ||
+    ['deleteMedicine', 'movePauseEnd'].includes(write.type)
+  );
+}
+
 /** The earliest moment that a write is about, and the records it names. */
 export function scopeOf(write, now) {
   const at = Math.min(write.at, now);
   const openings = (write.events ?? []).filter(({ev}) => ev === 'opened');
-  const day = write.doseId && readDoseId(write.doseId)?.day;
+  const day = readDoseId(write.doseId ?? write.insteadOf ?? '')?.day;
+  const daysBack = DAYS_TO_CORRECT + 1;
+  const stated = write.takenAt ?? write.from;
   const openedSecond = Number(write.openingId?.split('-')[1]);
   const moments = [
     at,
     ...(day ? [(day - 1) * DAY] : []),
-    // A weekly medicine was last taken up to a week ago.
-    ...(write.waits ? [at - 7 * DAY] : []),
+    ...(stated ? [Math.max(stated, at - daysBack * DAY)] : []),
+    ...(write.waits || reachesBack(write) ? [at - daysBack * DAY] : []),
     ...[...openings, {t: openedSecond}]
       .filter(event => isPlausible(event, at))
       .map(({t}) => t * SECOND),
@@ -171,6 +245,7 @@ export function scopeOf(write, now) {
     ids: [
       write.openingId,
       write.entryId,
+      write.pauseId,
       ...openings.map(event => openingId(event, at)),
     ].filter(Boolean),
   };

@@ -25,6 +25,8 @@ function describe(schema) {
   return described;
 }
 
+const PARAMETER = /:(\w+)/g;
+
 const json = schema => ({content: {'application/json': {schema}}});
 
 function operationOf({path, summary, isPublic, query, body, status = 200}) {
@@ -33,9 +35,12 @@ function operationOf({path, summary, isPublic, query, body, status = 200}) {
     summary,
     security: isPublic ? [] : undefined,
     parameters: [
-      ...(path.includes(':id')
-        ? [{name: 'id', in: 'path', required: true, schema: {type: 'string'}}]
-        : []),
+      ...[...path.matchAll(PARAMETER)].map(([, name]) => ({
+        name,
+        in: 'path',
+        required: true,
+        schema: {type: 'string'},
+      })),
       ...Object.entries(properties).map(([name, schema]) => ({
         name,
         in: 'query',
@@ -53,7 +58,7 @@ function operationOf({path, summary, isPublic, query, body, status = 200}) {
 
 const paths = {};
 for (const route of ROUTES) {
-  (paths[route.path.replace(':id', '{id}')] ??= {})[route.method] =
+  (paths[route.path.replace(PARAMETER, '{$1}')] ??= {})[route.method] =
     operationOf(route);
 }
 

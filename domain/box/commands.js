@@ -1,6 +1,6 @@
+import {WINDOW_LONGEST} from '../doses/schedule.js';
 import {
   DOSE_HORIZON,
-  WINDOW_LONGEST,
   isRecorded,
   medicineDoses,
   stateOf,

@@ -1,3 +1,4 @@
+import {latestOf} from '../medicines/prescriptions.js';
 import {Refusal} from '../refusal.js';
 
 export const COMPARTMENTS = [1, 2, 3, 4, 5, 6, 7];
@@ -13,7 +14,7 @@ export const SMALLEST_REV = 0;
 
 export const medicineIn = (household, no) =>
   Object.values(household.medicines).find(
-    ({compartment}) => compartment === no,
+    medicine => latestOf(medicine).compartment === no,
   );
 
 export function requireBox(household) {

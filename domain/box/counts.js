@@ -1,12 +1,22 @@
 import {isTaken} from '../doses/timeline.js';
+import {prescriptionAt} from '../medicines/prescriptions.js';
 import {heldIn, medicineIn} from './compartments.js';
 import {doseToRelease} from './locks.js';
 
-/** The stock, plus a dose that was marked taken but still lies in the box. */
+/** The stock in pieces, plus a dose that was marked taken but still lies in the box. */
 export function expectedCount(household, no, at) {
   const dose = doseToRelease(household, no, at);
-  const stillInside = dose && isTaken(dose) ? dose.deduction.pills : 0;
-  return (medicineIn(household, no)?.stock ?? 0) + stillInside;
+  const stillInside = dose && isTaken(dose) ? dose.deduction.amount : 0;
+  return Math.ceil((medicineIn(household, no)?.stock ?? 0) + stillInside);
+}
+
+/** A box senses pieces, which says nothing of fractions, drops or an uncounted stock. */
+function isCountedInPieces(medicine, at) {
+  const {unit, asNeeded, schedules} = prescriptionAt(medicine, at);
+  const amounts = (asNeeded ? [asNeeded] : schedules).map(one => one.amount);
+  return (
+    unit === 'pill' && [medicine.stock, ...amounts].every(Number.isInteger)
+  );
 }
 
 export const isCountWaiting = (box, no) =>
@@ -17,6 +27,7 @@ export function countDiffers(household, no, pillCount, at) {
   const medicine = medicineIn(household, no);
   return (
     Boolean(medicine) &&
+    isCountedInPieces(medicine, at) &&
     !isCountWaiting(household.box, no) &&
     ![medicine.stock, expectedCount(household, no, at)].includes(pillCount)
   );

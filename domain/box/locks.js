@@ -8,7 +8,8 @@ import {
   nextDose,
   windowOf,
 } from '../doses/timeline.js';
-import {moveStock} from '../medicines/stock.js';
+import {latestOf} from '../medicines/prescriptions.js';
+import {countAfterFilling} from '../medicines/stock.js';
 import {Refusal} from '../refusal.js';
 import {MINUTE, SECOND} from '../time.js';
 import {momentText} from '../wording/clock.js';
@@ -35,10 +36,20 @@ export function doseToRelease(household, no, at) {
   return dose && !isFinished(dose) ? dose : undefined;
 }
 
+function holdsAsNeeded(household, no) {
+  const medicine = medicineIn(household, no);
+  return Boolean(medicine && latestOf(medicine).asNeeded);
+}
+
 /** Why Unlock is not allowed without "Refill", or null when it is. */
 export function unlockRefusal(household, no, at) {
   const medicine = medicineIn(household, no);
-  if (!medicine || doseToRelease(household, no, at)) return null;
+  if (
+    !medicine ||
+    holdsAsNeeded(household, no) ||
+    doseToRelease(household, no, at)
+  )
+    return null;
   const next = nextDose(household, medicine, at);
   if (!next || next.dueAt - at <= WINDOW_LEAD) return null;
   const {opensAt} = windowOf(household, next);
@@ -55,6 +66,7 @@ export function setLock(household, {no, on}, {at, rev}) {
   const refusal =
     !on && !isRefilling(compartment, at) && unlockRefusal(household, no, at);
   if (refusal) throw refusal;
+  if (on && holdsAsNeeded(household, no)) throw new Refusal('asNeededLock');
   // A choice that waited on an offline phone loses to a newer one.
   if (at < lock.at) return household;
   return changeCompartment(household, no, {
@@ -79,8 +91,8 @@ export function startRefill(household, {no}, {at, rev}) {
   });
 }
 
-/** Ends a refill. Without `pills` it was called off, and no stock moves. */
-export function finishRefill(household, {no, medicineId, pills}, context) {
+/** Ends a refill. Without an `amount` it was called off, and no stock moves. */
+export function finishRefill(household, {no, medicineId, amount}, context) {
   const compartment = compartmentOf(household, no);
   const {refill} = compartment;
   const ended = isRefilling(compartment, context.at)
@@ -92,9 +104,9 @@ export function finishRefill(household, {no, medicineId, pills}, context) {
         },
       })
     : household;
-  return pills === undefined
+  return amount === undefined
     ? ended
-    : moveStock(ended, {medicineId, kind: 'recount', pills}, context);
+    : countAfterFilling(ended, {medicineId, amount}, context);
 }
 
 export const requestAlert = (household, {no, isTest = true}, {at, rev}) =>

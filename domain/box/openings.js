@@ -1,15 +1,18 @@
-import {changeDose, recordDose} from '../doses/reports.js';
-import {termsAt} from '../doses/schedule.js';
+import {recordExtra} from '../doses/extras.js';
+import {canRecordTaken, changeDose, recordDose} from '../doses/reports.js';
 import {
   doseInWindow,
   findDose,
   formerDose,
   isRecorded,
   isTaken,
+  lookUpDose,
   medicineDoses,
   stateOf,
+  takenDoses,
 } from '../doses/timeline.js';
 import {mustFind, perRecord, put} from '../household.js';
+import {prescriptionAt} from '../medicines/prescriptions.js';
 import {FAMILY, addNotice} from '../notices.js';
 import {
   CLOCK_TOLERANCE,
@@ -44,16 +47,15 @@ export const openingId = (event, heardAt) =>
 const medicineAt = (household, no, at) =>
   Object.values(household.medicines).find(
     medicine =>
-      medicine.terms[0].fromAt <= at + CLOCK_TOLERANCE &&
-      termsAt(medicine, at).compartment === no,
+      medicine.prescriptions[0].fromAt <= at + CLOCK_TOLERANCE &&
+      prescriptionAt(medicine, at).compartment === no,
   );
 
 /** The dose that the box rang for, under a schedule since changed. */
 function doseBoxMeant(household, occupant, {c, due}) {
   const dueAt = due * SECOND;
   const day = localDay(dueAt, household.profile.timezone);
-  const matches = (dose, terms) =>
-    dose.dueAt === dueAt && terms.compartment === c;
+  const matches = dose => dose.dueAt === dueAt && dose.compartment === c;
   return (occupant ? [occupant] : Object.values(household.medicines))
     .map(medicine => formerDose(household, medicine, day, matches))
     .find(Boolean);
@@ -101,8 +103,15 @@ function judge(household, event, {no, at, trusted}) {
   if (event.refill || isRefilling(compartmentOf(household, no), at)) {
     return {verdict: 'refill', dose: dose && !isRecorded(dose) ? dose : null};
   }
-  if (dose && !isRecorded(dose)) return {verdict: 'dose', dose};
+  if (dose && canRecordTaken(dose, at)) return {verdict: 'dose', dose};
   if (dose) return {verdict: followsTap(dose, at) ? 'confirms' : 'again', dose};
+  const medicine = medicineAt(household, no, at);
+  if (medicine && prescriptionAt(medicine, at).asNeeded) {
+    const tapped = takenDoses(household, medicine.id).find(
+      one => !one.openedAt && Math.abs(at - one.report.at) <= TAP_THEN_OPEN,
+    );
+    return {verdict: tapped ? 'confirms' : 'asNeeded', dose: tapped};
+  }
   const dueNo = compartmentDue(household, at);
   return dueNo ? {verdict: 'wrong', dueNo} : unclear();
 }
@@ -120,6 +129,14 @@ const EFFECTS = {
       {id, state: 'taken', at, by: null, source: 'box'},
       context,
     ),
+  asNeeded: (household, {id, no, at}, dose, context) =>
+    recordExtra(
+      household,
+      medicineAt(household, no, at),
+      null,
+      {id, at, by: null, source: 'box'},
+      context,
+    ),
   confirms: markOpened,
   again: (household, opening, dose, context) =>
     addNotice(markOpened(household, opening, dose, context), FAMILY, {
@@ -128,7 +145,7 @@ const EFFECTS = {
       at: context.now,
       happenedAt: opening.at,
       no: opening.no,
-      name: household.medicines[dose.medicineId].name,
+      name: dose.name,
     }),
   wrong: (household, {at, dueNo}) =>
     requestAlert(
@@ -178,8 +195,8 @@ export const openQuestions = (household, now) =>
     .filter(({verdict, doseId}) => {
       if (['wrong', 'again'].includes(verdict)) return true;
       if (!['unclear', 'refill'].includes(verdict) || !doseId) return false;
-      const dose = findDose(household, doseId);
-      if (isRecorded(dose)) return false;
+      const dose = lookUpDose(household, doseId);
+      if (!dose || isRecorded(dose)) return false;
       return verdict === 'unclear' || stateOf(dose, now) !== 'pending';
     })
     .sort((a, b) => a.at - b.at);
@@ -202,7 +219,7 @@ export const openingFor = (household, dose) =>
 export const mayBeUnheard = (household, dose) =>
   Object.values(household.openings).some(
     ({verdict, fromAt, at}) =>
-      verdict === 'gap' &&
+      verdict === 'unheard' &&
       fromAt <= dose.dueAt + HOUR &&
       at >= dose.dueAt - HOUR / 2,
   );

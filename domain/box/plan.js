@@ -5,8 +5,10 @@ import {
   isRecorded,
   medicineDoses,
   nextDose,
+  pausesOf,
 } from '../doses/timeline.js';
 import {perRecord} from '../household.js';
+import {latestOf, plannedChange} from '../medicines/prescriptions.js';
 import {
   DAY,
   MINUTE,
@@ -57,23 +59,42 @@ export function planFor(household, no, now) {
   const medicine = medicineIn(household, no);
   const weekStart = now - (now % WEEK);
   const {planRev} = compartmentOf(household, no);
-  // Due times change only with the terms, the revision or the week.
-  const last = medicine ? lastPlanOf(medicine.terms) : {};
-  if (last.key !== `${weekStart} ${planRev}`) {
+  // Due times change only with the prescriptions, pauses, revision or week.
+  const last = medicine ? lastPlanOf(medicine.prescriptions) : {};
+  const key = `${weekStart} ${planRev} ${JSON.stringify(household.pauses)}`;
+  if (last.key !== key) {
     const endsAt = weekStart + PLAN_LENGTH;
     const runs = toRuns(dueTimes(household, medicine, weekStart - DAY, endsAt));
     const until = toSeconds(endsAt);
     const id = crc32.str(JSON.stringify([until, runs])) >>> 0;
-    last.key = `${weekStart} ${planRev}`;
+    last.key = key;
     last.plan = {id, until, runs};
   }
   return last.plan;
 }
 
-const runsEveryDay = ({schedule}, zone, now) =>
-  schedule.days.length === EVERY_DAY.length &&
-  !schedule.endDate &&
-  schedule.startDate <= localDate(now, zone);
+/** The times at which a medicine is taken every day, with no end, change or pause ahead. */
+function steadyTimes(household, medicine, now) {
+  const isPausing = pausesOf(household, medicine.id).some(
+    ({until}) => until > now,
+  );
+  if (isPausing || plannedChange(medicine, now)) return [];
+  const {schedules, zone} = latestOf(medicine);
+  const open = schedules.filter(
+    ({startDate, endDate}) => !endDate && startDate <= localDate(now, zone),
+  );
+  const isDaily = time =>
+    EVERY_DAY.every(weekday =>
+      open.some(
+        ({times, days, everyDays}) =>
+          times.includes(time) && (everyDays === 1 || days?.includes(weekday)),
+      ),
+    );
+  return timesOf(open).filter(isDaily);
+}
+
+export const timesOf = schedules =>
+  [...new Set(schedules.flatMap(({times}) => times))].sort();
 
 /**
  * The times that a basic box may ring by itself. It rings them daily for ever,
@@ -82,12 +103,12 @@ const runsEveryDay = ({schedule}, zone, now) =>
 export function dailyTimesFor(household, no, now) {
   const medicine = medicineIn(household, no);
   const zone = household.profile.timezone;
-  if (!medicine || !runsEveryDay(medicine, zone, now)) return [];
+  if (!medicine) return [];
   // The box's clock may run a little behind the phone's.
   const from = now - 2 * MINUTE;
   const today = localDay(from, zone);
-  const startsAt = medicine.terms.at(-1).firstDoseAt ?? 0;
-  return medicine.schedule.times.filter(time => {
+  const startsAt = latestOf(medicine).firstDoseAt ?? 0;
+  return steadyTimes(household, medicine, now).filter(time => {
     const day = instantOf(today, time, zone) >= from ? today : today + 1;
     return dosesOn(household, medicine, day).some(
       dose => dose.time === time && dose.dueAt >= startsAt && !isRecorded(dose),
@@ -129,7 +150,7 @@ export function notePlanChange(before, after, no, {at, rev, actorId}) {
     ? compartmentOf(after, no).change
     : null;
   const affectsAt = Math.min(differsAt, earlier?.affectsAt ?? Infinity);
-  const change = {by: actorId, at, affectsAt, told: false};
+  const change = {by: actorId, at, affectsAt, isAnnounced: false};
   return changeCompartment(revised, no, {
     change: affectsAt === Infinity ? null : change,
   });

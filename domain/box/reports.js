@@ -63,7 +63,7 @@ function hearStatus(household, {batt, counts}, {at}) {
 
 /**
  * `caughtUp` says that the box has handed over every opening up to now. Only
- * then does it count as heard from, since a later gap starts at that moment.
+ * then does it count as heard from, since a later unheard spell starts at that moment.
  */
 export function hearBoxEvents(household, write, context) {
   const {serial, events, caughtUp} = write;
@@ -82,7 +82,7 @@ export function hearBoxEvents(household, write, context) {
     : next;
 }
 
-/** A connection has begun. Shows the gap if openings may have been lost. */
+/** A connection has begun. Notes the spell in which openings may have been lost. */
 export function greetBox(household, {serial, memory}, {at, writeId}) {
   const box = requireSameBox(household, serial);
   if (at < box.lastSyncAt) return household;
@@ -90,8 +90,8 @@ export function greetBox(household, {serial, memory}, {at, writeId}) {
   const next = changeBox(household, {memory, held: forgot ? {} : box.held});
   if (!forgot && !(box.basic && box.memory)) return next;
   return put(next, 'openings', {
-    id: `gap-${writeId}`,
-    verdict: 'gap',
+    id: `unheard-${writeId}`,
+    verdict: 'unheard',
     cause: forgot ? 'reset' : 'away',
     fromAt: box.lastSyncAt ?? box.pairedAt,
     at,

@@ -1,3 +1,4 @@
+import {asItStands} from '../medicines/prescriptions.js';
 import {SECOND} from '../time.js';
 import {isNewerOnBox, wantedLock} from './commands.js';
 import {heldIn, medicineIn} from './compartments.js';
@@ -8,7 +9,7 @@ import {
   isRefilling,
   isUnlockStale,
 } from './locks.js';
-import {PLAN_LASTS_AT_LEAST, isPlanWaiting} from './plan.js';
+import {PLAN_LASTS_AT_LEAST, isPlanWaiting, timesOf} from './plan.js';
 
 const LOW_BATTERY = 20;
 const FLAT_BATTERY = 5;
@@ -44,7 +45,7 @@ export function compartmentView(household, no, now) {
   const listOf = flags => Object.keys(flags).filter(name => flags[name]);
   return {
     no,
-    medicine,
+    medicine: medicine && asItStands(medicine, now),
     pillCount: compartment.pillCount,
     countDiffers:
       compartment.countDiffers &&
@@ -80,6 +81,6 @@ export function compartmentView(household, no, now) {
 }
 
 /** Whether the box will ring for a medicine with no phone near. */
-export const ringsByItself = ({box}, {compartment, schedule}) =>
+export const ringsByItself = ({box}, {compartment, schedules}) =>
   !box.basic ||
-  heldIn(box.held, `plan${compartment}`).value === schedule.times.join();
+  heldIn(box.held, `plan${compartment}`).value === timesOf(schedules).join();

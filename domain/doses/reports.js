@@ -1,60 +1,114 @@
 import {SMALLEST_REV, nextRev, reviseSlot} from '../box/compartments.js';
-import {put} from '../household.js';
+import {put, remove} from '../household.js';
+import {latestOf} from '../medicines/prescriptions.js';
 import {deductDose, returnDose} from '../medicines/stock.js';
 import {Refusal} from '../refusal.js';
-import {MINUTE} from '../time.js';
-import {termsAt} from './schedule.js';
+import {CLOCK_TOLERANCE, DAY} from '../time.js';
+import {plannedOn} from './schedule.js';
+import {isTooSoonAfter, usualGap} from './spacing.js';
 import {
   DOSE_HORIZON,
   dosesOn,
   findDose,
+  isExtra,
   isRecorded,
   isTaken,
+  nextDose,
   stateOf,
+  windowOf,
 } from './timeline.js';
-
-const SNOOZE_LENGTH = 10 * MINUTE;
-const MOST_SNOOZES = 3;
 
 /** Stores a change to a dose, in a way that the box will hear of. */
 export function changeDose(household, dose, changes, {rev}) {
   const changed = {...dose, ...changes, rev: nextRev(dose.rev, rev)};
-  const next = put(household, 'doses', changed);
   const medicine = household.medicines[dose.medicineId];
+  const added = isRecorded(changed) - isRecorded(dose);
+  const stored = put(household, 'doses', changed);
+  const next = added
+    ? put(stored, 'medicines', {
+        ...medicine,
+        recordedDoses: medicine.recordedDoses + added,
+      })
+    : stored;
   const timesIn = state =>
     dosesOn(state, medicine, dose.day)
       .map(({dueAt}) => dueAt)
       .join();
+  const {compartment} = latestOf(medicine);
   return timesIn(next) === timesIn(household)
     ? next
-    : reviseSlot(next, medicine.compartment, 'planRev', SMALLEST_REV);
+    : reviseSlot(next, compartment, 'planRev', SMALLEST_REV);
+}
+
+/** A weekly dose taken on its old day must not be taken again on its new one. */
+function skipItsDouble(household, dose, context) {
+  const medicine = household.medicines[dose.medicineId];
+  const isPlanned = plannedOn(medicine, dose.day).some(
+    ({id}) => id === dose.id,
+  );
+  const next =
+    !isPlanned && !isExtra(dose) && nextDose(household, medicine, dose.dueAt);
+  const isDouble =
+    next &&
+    usualGap(medicine, next) > 1.5 * DAY &&
+    isTooSoonAfter(medicine, next, dose);
+  if (!isDouble) return household;
+  const report = {
+    ...dose.report,
+    state: 'skipped',
+    by: null,
+    source: 'app',
+    takenAs: dose.id,
+  };
+  return changeDose(household, next, {report}, context);
 }
 
 export function recordDose(household, dose, report, context) {
-  const medicine = household.medicines[dose.medicineId];
-  const {pillsPerDose: pills} = termsAt(medicine, report.at);
   const openedAt = report.source === 'box' ? report.at : null;
-  const changes = {
-    report: {...report, pills, strength: medicine.strength},
-    openedAt,
-  };
-  const next = changeDose(household, dose, changes, context);
-  return report.state === 'taken' ? deductDose(next, dose.id, context) : next;
+  const next = changeDose(household, dose, {report, openedAt}, context);
+  if (report.state !== 'taken') return next;
+  const single = skipItsDouble(next, next.doses[dose.id], context);
+  return deductDose(single, dose.id, context);
 }
 
-export function reportDose(household, {doseId, state}, context) {
+/** The first report wins, except that a Taken made earlier replaces a Skip. */
+export const canRecordTaken = ({report}, madeAt) =>
+  !report || (report.state === 'skipped' && madeAt < report.at);
+
+export function requirePast(takenAt, {now}) {
+  if (takenAt > now + CLOCK_TOLERANCE) {
+    throw new Refusal('inFuture', {field: 'at'});
+  }
+}
+
+export function requireLikelyTime(dose, takenAt, context) {
+  requirePast(takenAt, context);
+  if (!isExtra(dose) && takenAt < dose.dueAt - DOSE_HORIZON) {
+    throw new Refusal('longBeforeDue', {field: 'at'});
+  }
+}
+
+/** `shown` is what the phone showed, which an edit on its way cannot change. */
+export function reportDose(household, write, context) {
+  const {doseId, state, takenAt, shown} = write;
   const {writeId: id, at, actorId: by} = context;
   const dose = findDose(household, doseId);
   if (dose.dueAt > context.now + DOSE_HORIZON) throw new Refusal('notFound');
-  if (isRecorded(dose)) return household;
-  const report = {id, state, at, by, source: 'app'};
-  return recordDose(household, dose, report, context);
+  if (state === 'taken' ? !canRecordTaken(dose, at) : isRecorded(dose)) {
+    return household;
+  }
+  if (takenAt) requireLikelyTime(dose, takenAt, context);
+  const report = {id, state, at: takenAt ?? at, by, source: 'app'};
+  return recordDose(household, {...dose, ...shown}, report, context);
 }
 
-/** Names the report that it undoes, so that it cannot undo someone else's. */
-export function undoReport(household, {doseId, reportId}, context) {
-  const dose = findDose(household, doseId);
-  if (dose.report?.id !== reportId) return household;
+/** Whether "just now" is too doubtful a time for a dose being marked taken. */
+export const needsItsTime = (household, dose, now) =>
+  now >= windowOf(household, dose).closesAt ||
+  (stateOf(dose, now) === 'missed' &&
+    household.medicines[dose.medicineId].countedAt > dose.dueAt);
+
+export function clearReport(household, dose, context) {
   const restocked = isTaken(dose) ? returnDose(household, dose) : household;
   const changes = {
     report: null,
@@ -62,24 +116,9 @@ export function undoReport(household, {doseId, reportId}, context) {
     openedAt: null,
     undoneAt: context.at,
   };
-  return changeDose(restocked, dose, changes, context);
-}
-
-export const snoozesLeft = dose => MOST_SNOOZES - (dose.snoozes ?? 0);
-
-export const canSnooze = (dose, now) =>
-  stateOf(dose, now) === 'due' && snoozesLeft(dose) > 0;
-
-export function snoozeDose(household, {doseId}, context) {
-  const dose = findDose(household, doseId);
-  if (isRecorded(dose)) return household;
-  if (stateOf(dose, context.at) !== 'due') throw new Refusal('notDue');
-  if (snoozesLeft(dose) === 0) {
-    throw new Refusal('snoozedEnough', {most: MOST_SNOOZES});
-  }
-  const changes = {
-    snoozes: (dose.snoozes ?? 0) + 1,
-    ringsAgainAt: context.at + SNOOZE_LENGTH,
-  };
-  return changeDose(household, dose, changes, context);
+  const cleared = changeDose(restocked, dose, changes, context);
+  if (isExtra(dose)) return remove(cleared, 'doses', dose.id);
+  return Object.values(cleared.doses)
+    .filter(({report}) => report?.takenAs === dose.id)
+    .reduce((next, double) => clearReport(next, double, context), cleared);
 }

@@ -1,16 +1,23 @@
 import {lookUp, perRecord} from '../household.js';
+import {latestOf} from '../medicines/prescriptions.js';
 import {Refusal} from '../refusal.js';
-import {DAY, HOUR, MINUTE, dayOfDate, nearestTo} from '../time.js';
+import {DAY, HOUR, MINUTE, localDay} from '../time.js';
+import {firstDayFrom} from './repeats.js';
 import {
   MISSED_AFTER,
-  dosesSinceSaved,
+  WINDOW_LONGEST,
+  byTime,
+  dosesOfPrescription,
+  matchDoses,
   plannedOn,
   readDoseId,
 } from './schedule.js';
 
 export const DOSE_HORIZON = 48 * HOUR;
 export const WINDOW_LEAD = 30 * MINUTE;
-export const WINDOW_LONGEST = 4 * HOUR;
+
+/** How many days back a dose, a pause or a last day can be put right. */
+export const DAYS_TO_CORRECT = 14;
 
 export const isRecorded = dose => Boolean(dose.report);
 
@@ -22,48 +29,68 @@ export function stateOf(dose, now) {
 
 export const isTaken = dose => dose.report?.state === 'taken';
 
+/** A dose outside the schedules: as needed, or taken by mistake. */
+export const isExtra = dose => dose.scheduleId === null;
+
 /** As stateOf, but tells a dose taken late from one taken on time. */
 export const outcomeOf = (dose, now) =>
   isTaken(dose) && dose.report.at >= dose.dueAt + MISSED_AFTER
     ? 'late'
     : stateOf(dose, now);
 
-const byTime = (a, b) => a.dueAt - b.dueAt || (a.id < b.id ? -1 : 1);
+export const pausesOf = ({pauses}, medicineId) =>
+  Object.values(pauses).filter(
+    pause => (pause.medicineId ?? medicineId) === medicineId,
+  );
+
+export const isPaused = (household, medicineId, at) =>
+  pausesOf(household, medicineId).some(
+    ({from, until}) => from <= at && at < until,
+  );
 
 const recordedByDay = perRecord(doses => {
   const index = new Map();
   for (const dose of Object.values(doses)) {
     if (!index.has(dose.day)) index.set(dose.day, []);
-    if (isRecorded(dose)) index.get(dose.day).push(dose);
+    if (isRecorded(dose) && !isExtra(dose)) index.get(dose.day).push(dose);
   }
   return index;
 });
 
+/** The one of a day's `doses` that a dose of an earlier prescription became. */
+function successorOf({id, prescriptions}, dose, doses) {
+  const ownDay = prescriptions
+    .map(prescription => dosesOfPrescription(id, prescription, dose.day))
+    .findLast(day => day.some(other => other.id === dose.id));
+  return matchDoses(ownDay ?? [], doses).get(dose.id);
+}
+
 /**
- * A medicine's doses on a day. One recorded under a schedule that has since
- * changed still stands, and takes the place of the nearest planned one.
+ * A medicine's scheduled doses on a day. One recorded under a prescription that
+ * has since changed still stands, and takes the place of the one that it became.
  */
 export function dosesOn(household, medicine, day) {
-  const planned = plannedOn(medicine, day);
-  let doses = planned.doses.map(dose => {
+  let doses = plannedOn(medicine, day).map(dose => {
     const stored = household.doses[dose.id];
     if (!stored) return dose;
-    return isRecorded(stored) ? stored : {...stored, dueAt: dose.dueAt};
+    return isRecorded(stored) ? stored : {...stored, ...dose};
   });
   for (const stray of recordedByDay(household.doses).get(day) ?? []) {
     if (stray.medicineId !== medicine.id || doses.includes(stray)) continue;
-    const open = doses.filter(dose => !isRecorded(dose));
-    const replaced =
-      doses.length >= planned.limit && nearestTo(stray.dueAt, open);
-    doses = [...doses.filter(dose => dose !== replaced), stray].sort(byTime);
+    const successor = successorOf(medicine, stray, doses);
+    const others = doses.filter(dose => dose !== successor || isRecorded(dose));
+    doses = [...others, stray].sort(byTime);
   }
-  return doses;
+  return doses.filter(
+    dose => isRecorded(dose) || !isPaused(household, medicine.id, dose.dueAt),
+  );
 }
 
 /** One medicine's doses that are due from `from` up to, but not at, `to`. */
 export function medicineDoses(household, medicine, from, to) {
   const doses = [];
-  const firstDay = Math.floor(Math.max(from, medicine.terms[0].fromAt) / DAY);
+  const addedAt = medicine.prescriptions[0].fromAt;
+  const firstDay = Math.floor(Math.max(from, addedAt - DAY) / DAY);
   for (let day = firstDay - 1; day <= to / DAY + 1; day++) {
     for (const dose of dosesOn(household, medicine, day)) {
       if (dose.dueAt >= from && dose.dueAt < to) doses.push(dose);
@@ -77,22 +104,26 @@ export const dosesBetween = (household, from, to) =>
     .flatMap(medicine => medicineDoses(household, medicine, from, to))
     .sort(byTime);
 
+/** As dosesBetween, with the extra doses among them. */
+export const allDosesBetween = (household, from, to) =>
+  [
+    ...dosesBetween(household, from, to),
+    ...Object.values(household.doses).filter(
+      dose => isExtra(dose) && dose.dueAt >= from && dose.dueAt < to,
+    ),
+  ].sort(byTime);
+
 /** A medicine's unrecorded doses from `from` on. It may never end. */
 export function* dosesAhead(household, medicine, from) {
-  const terms = medicine.terms.at(-1);
-  const startsAt = Math.max(
-    (dayOfDate(terms.startDate) - 1) * DAY,
-    terms.firstDoseAt ?? 0,
-  );
-  const settledAt = Math.max(from, terms.fromAt) + 2 * DAY;
-  const lastDay = Math.max(
-    settledAt / DAY,
-    terms.active ? dayOfDate(terms.endDate ?? '9999-12-31') : 0,
-  );
-  for (let day = Math.floor(from / DAY) - 1; day <= lastDay; day++) {
-    if (day > settledAt / DAY) {
-      day = Math.max(day, Math.floor(startsAt / DAY) - 1);
-    }
+  const {fromAt, active, schedules} = latestOf(medicine);
+  // From this day on only the latest prescription counts, so its rests can be leapt.
+  const settledDay = fromAt / DAY + 2;
+  const dayFrom = day =>
+    day < settledDay
+      ? day
+      : Math.min(...(active ? schedules : []).map(s => firstDayFrom(s, day)));
+  let day = dayFrom(Math.floor(from / DAY) - 1);
+  for (; day < Infinity; day = dayFrom(day + 1)) {
     for (const dose of dosesOn(household, medicine, day)) {
       if (dose.dueAt >= from && !isRecorded(dose)) yield dose;
     }
@@ -102,20 +133,24 @@ export function* dosesAhead(household, medicine, from) {
 export const nextDose = (household, medicine, from) =>
   dosesAhead(household, medicine, from).next().value;
 
-export const lastTaken = (household, medicineId) =>
+/** A medicine's taken doses, extra ones too, the latest first. */
+export const takenDoses = (household, medicineId) =>
   Object.values(household.doses)
     .filter(dose => dose.medicineId === medicineId && isTaken(dose))
-    .sort((a, b) => b.report.at - a.report.at)[0];
+    .sort((a, b) => b.report.at - a.report.at);
+
+export const lastTaken = (household, medicineId) =>
+  takenDoses(household, medicineId)[0];
 
 /** When a dose can be taken from the box. Windows never overlap. */
 export function windowOf(household, {medicineId, dueAt}) {
   const medicine = household.medicines[medicineId];
-  const reach = 2 * WINDOW_LONGEST;
+  const around = 2 * WINDOW_LONGEST;
   const halfways = medicineDoses(
     household,
     medicine,
-    dueAt - reach,
-    dueAt + reach,
+    dueAt - around,
+    dueAt + around,
   )
     .filter(other => other.dueAt !== dueAt)
     .map(other => (other.dueAt + dueAt) / 2);
@@ -142,38 +177,44 @@ export const doseInWindow = (household, medicine, at) =>
     return opensAt <= at && at < closesAt;
   });
 
+/** A prescription's doses on a day, with those of its first day that came before it. */
+export const recordableOn = (medicineId, prescription, day) =>
+  day < localDay(prescription.fromAt, prescription.zone)
+    ? []
+    : dosesOfPrescription(medicineId, prescription, day).filter(
+        ({dueAt}) => dueAt >= prescription.firstDoseAt,
+      );
+
 /**
- * The dose that a phone or box means when it still follows an older schedule:
- * that dose itself, or the one that replaced it if that is already recorded.
+ * The dose that a phone or box means when it is not in the day's list, as under
+ * an older schedule: that dose itself, or the one it became if that is recorded.
  */
 export function formerDose(household, medicine, day, matches) {
-  for (const terms of [...medicine.terms].reverse()) {
-    const dose = dosesSinceSaved(medicine.id, terms, day).find(candidate =>
-      matches(candidate, terms),
-    );
-    if (!dose) continue;
-    const replacement = nearestTo(
-      dose.dueAt,
-      dosesOn(household, medicine, day).filter(
-        ({time}) => !terms.times.includes(time),
-      ),
-    );
-    const stored = household.doses[dose.id];
-    if (stored && isRecorded(stored)) return stored;
-    return replacement && isRecorded(replacement)
-      ? replacement
-      : {...stored, ...dose};
-  }
+  const dose = medicine.prescriptions
+    .flatMap(prescription => recordableOn(medicine.id, prescription, day))
+    .findLast(matches);
+  if (!dose) return undefined;
+  const stored = household.doses[dose.id];
+  if (stored && isRecorded(stored)) return stored;
+  const doses = dosesOn(household, medicine, day);
+  const successor = successorOf(medicine, dose, doses);
+  return successor && isRecorded(successor) ? successor : {...stored, ...dose};
+}
+
+export function lookUpDose(household, id) {
+  const {medicineId, day} = readDoseId(id) ?? {};
+  const medicine = lookUp(household, 'medicines', medicineId);
+  if (!medicine) return undefined;
+  if (day === undefined) return lookUp(household, 'doses', id);
+  const hasId = dose => dose.id === id;
+  return (
+    dosesOn(household, medicine, day).find(hasId) ??
+    formerDose(household, medicine, day, hasId)
+  );
 }
 
 export function findDose(household, id) {
-  const {medicineId, day} = readDoseId(id) ?? {};
-  const medicine = lookUp(household, 'medicines', medicineId);
-  const hasId = dose => dose.id === id;
-  const dose =
-    medicine &&
-    (dosesOn(household, medicine, day).find(hasId) ??
-      formerDose(household, medicine, day, hasId));
+  const dose = lookUpDose(household, id);
   if (!dose) throw new Refusal('notFound');
   return dose;
 }

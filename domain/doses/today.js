@@ -1,12 +1,17 @@
 import {appointmentsBetween} from '../health/log.js';
+import {latestOf, prescriptionInForce} from '../medicines/prescriptions.js';
 import {DAY, localDay, startOfDay} from '../time.js';
+import {WINDOW_LONGEST, dosesOfPrescription, matchDoses} from './schedule.js';
 import {
   WINDOW_LEAD,
-  WINDOW_LONGEST,
+  allDosesBetween,
   dosesBetween,
+  dosesOn,
+  isPaused,
   isRecorded,
   nextDose,
   outcomeOf,
+  recordableOn,
   windowOf,
 } from './timeline.js';
 
@@ -16,9 +21,29 @@ export function eventsOfDay(household, now, daysAhead) {
   const day = localDay(now, zone) + daysAhead;
   const span = [startOfDay(day, zone), startOfDay(day + 1, zone)];
   return [
-    ...dosesBetween(household, ...span),
+    ...allDosesBetween(household, ...span),
     ...appointmentsBetween(household, ...span),
   ].sort((a, b) => (a.dueAt ?? a.at) - (b.dueAt ?? b.at));
+}
+
+/**
+ * Today's doses whose time had passed when their schedule was saved. They never
+ * ring and are never missed, but can be recorded.
+ */
+export function dosesBeforeSaving(household, medicine, now) {
+  const prescription = prescriptionInForce(medicine, now);
+  const today = localDay(now, household.profile.timezone);
+  if (localDay(prescription.fromAt, prescription.zone) < today) return [];
+  const moves = matchDoses(
+    dosesOfPrescription(medicine.id, prescription, today),
+    dosesOn(household, medicine, today),
+  );
+  return recordableOn(medicine.id, prescription, today).filter(
+    ({id, dueAt}) =>
+      dueAt < prescription.fromAt &&
+      !moves.has(id) &&
+      !isPaused(household, medicine.id, dueAt),
+  );
 }
 
 function isInWindow(household, dose, now) {
@@ -29,7 +54,7 @@ function isInWindow(household, dose, now) {
 const dosesInWindow = (household, now) =>
   dosesBetween(household, now - WINDOW_LONGEST, now + WINDOW_LEAD + 1).filter(
     dose =>
-      household.medicines[dose.medicineId].active &&
+      latestOf(household.medicines[dose.medicineId]).active &&
       isInWindow(household, dose, now),
   );
 

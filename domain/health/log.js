@@ -1,6 +1,9 @@
 import {lookUp, mustFind, put, remove} from '../household.js';
 import {Refusal} from '../refusal.js';
 import {CLOCK_TOLERANCE} from '../time.js';
+import {editOfFields, requireUnchanged, withEdits} from '../versions.js';
+import {momentText} from '../wording/clock.js';
+import {say} from '../wording/say.js';
 
 function requireAuthor(entry, actorId) {
   if (entry && entry.authorId !== actorId) throw new Refusal('notYours');
@@ -26,11 +29,36 @@ export function deleteEntry(household, {kind, entryId}, {actorId}) {
   return remove(household, kind, entryId);
 }
 
-export function saveAppointment(household, {entryId: id, appointment}, {at}) {
-  const isMoved = lookUp(household, 'appointments', id)?.at !== appointment.at;
-  if (isMoved && appointment.at < at)
-    throw new Refusal('inPast', {field: 'at'});
-  return put(household, 'appointments', {...appointment, id});
+function requireAhead(moment, {at}) {
+  if (moment < at) throw new Refusal('inPast', {field: 'at'});
+}
+
+export function editAppointment(household, write, context) {
+  const {entryId, changes, version} = write;
+  const appointment = lookUp(household, 'appointments', entryId);
+  if (!appointment) throw new Refusal('deletedMeanwhile');
+  const edit = editOfFields(appointment, changes, {
+    at: at => momentText(at, household.profile.timezone),
+    kind: kind => say(`stale.${kind}`),
+    remindMin: String,
+  });
+  requireUnchanged(household, appointment, edit, version, context);
+  if (edit.at) requireAhead(changes.at, context);
+  const edited = withEdits({...appointment, ...changes}, edit, context);
+  return put(household, 'appointments', edited);
+}
+
+/** Adds an appointment, or sets every field of one that is there. */
+export function saveAppointment(household, {entryId, appointment}, context) {
+  if (lookUp(household, 'appointments', entryId)) {
+    return editAppointment(household, {entryId, changes: appointment}, context);
+  }
+  requireAhead(appointment.at, context);
+  return put(household, 'appointments', {
+    ...appointment,
+    id: entryId,
+    version: {},
+  });
 }
 
 export const deleteAppointment = (household, {entryId}) =>

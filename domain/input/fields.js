@@ -19,7 +19,7 @@ export const typed = clean =>
     }),
   );
 
-const isBlank = value =>
+export const isBlank = value =>
   value == null || (typeof value === 'string' && value.trim() === '');
 
 /** What was typed, with full-width and spaced forms made plain. */
@@ -43,23 +43,14 @@ export const text = (most, {required = false, lines = false} = {}) =>
     return clean.length > most ? refuse('tooLong', {most}) : clean;
   }).meta({type: 'string', maxLength: most});
 
-const FRACTION = /^\d* ?([.,]\d+|\d[/⁄]\d+)$|half/i;
-
-export const wholeNumber = (least, most, {fraction = 'wholeNumber'} = {}) =>
+export const wholeNumber = (least, most) =>
   typed((value, refuse) => {
     if (isBlank(value)) return refuse('required');
     // "2.0" is 2, but "1.000" could be a thousand.
     const digits = plain(value).replace(/[.,]00?$/, '');
     const inRange = /^\d+$/.test(digits) && digits >= least && digits <= most;
-    if (inRange) return Number(digits);
-    return refuse(FRACTION.test(digits) ? fraction : 'wholeNumber', {
-      least,
-      most,
-    });
+    return inRange ? Number(digits) : refuse('wholeNumber', {least, most});
   }).meta({type: 'integer', minimum: least, maximum: most});
-
-export const pillNumber = (least, most) =>
-  wholeNumber(least, most, {fraction: 'wholePills'});
 
 // No comma: "8,15" could be two times.
 const TIME = /^(\d\d?)(?: ?[:.h]? ?(\d\d)(?::00)?)? ?(?:([ap])\.? ?m?\.?|h)?$/;
@@ -88,23 +79,47 @@ const DATE_FORMS = [
   'MMMM d yyyy',
 ];
 
-export const calendarDate = typed((value, refuse) => {
-  const parts = plain(value)
-    .replace(/(\d)(st|nd|rd|th)\b/gi, '$1')
-    .replace(/[\s,./-]+/g, ' ');
-  const readings = new Set(
-    DATE_FORMS.map(form => parse(parts, form, 0))
-      .filter(date => isValid(date))
-      .filter(date => date.getFullYear() >= 2000 && date.getFullYear() <= 2100)
-      .map(date =>
-        new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()))
-          .toISOString()
-          .slice(0, 10),
-      ),
+const datesIn = (parts, forms) =>
+  forms
+    .map(form => parse(parts, form, 0))
+    .filter(date => isValid(date))
+    .filter(date => date.getFullYear() >= 2000 && date.getFullYear() <= 2100)
+    .map(date =>
+      new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()))
+        .toISOString()
+        .slice(0, 10),
+    );
+
+/** For each way to read a day and month, the first such date from `earliest` on. */
+function nextDatesIn(parts, earliest) {
+  // Enough years to come to a February 29.
+  const years = [0, 1, 2, 3, 4].map(n => Number(earliest.slice(0, 4)) + n);
+  return DATE_FORMS.flatMap(
+    form =>
+      years
+        .flatMap(year => datesIn(`${parts} ${year}`, [form]))
+        .find(date => date >= earliest) ?? [],
   );
-  if (readings.size > 1) return refuse('dateAmbiguous', {text: plain(value)});
-  return [...readings][0] ?? refuse('date');
-}).meta({type: 'string', format: 'date'});
+}
+
+/** With `earliest`, a date may lack its year, and is the first such from then on. */
+export const dateFrom = earliest =>
+  typed((value, refuse) => {
+    const parts = plain(value)
+      .replace(/(\d)(st|nd|rd|th)\b( of\b)?/gi, '$1')
+      .replace(/\bsept\b/i, 'sep')
+      .replace(/[\s,./-]+/g, ' ')
+      .trim();
+    const readings = new Set(
+      earliest && parts.split(' ').length === 2
+        ? nextDatesIn(parts, earliest)
+        : datesIn(parts, DATE_FORMS),
+    );
+    if (readings.size > 1) return refuse('dateAmbiguous', {text: plain(value)});
+    return [...readings][0] ?? refuse('date');
+  }).meta({type: 'string', format: 'date'});
+
+export const calendarDate = dateFrom(null);
 
 const instantError = {error: say('input.instant')};
 export const instant = z
@@ -140,6 +155,12 @@ export const drugCode = code(/^\d{1,10}$/, 'drugCode');
 
 export const recordId = z.string().regex(/^[a-zA-Z\d][\w.:-]{0,99}$/);
 
+/** The version of a record that an edit was made from, as it was handed out. */
+export const recordVersion = z.record(
+  z.string().max(20),
+  z.object({id: recordId}),
+);
+
 /** A number with a decimal point or comma. "1,234" could be either, so is refused. */
 export const decimal = typed((value, refuse) => {
   if (isBlank(value)) return refuse('required');
@@ -158,9 +179,9 @@ export function fault({issues}, path, key, values) {
 }
 
 /** A form's {date, time}, as an instant in a zone. */
-export const wallMoment = zone =>
+export const wallMoment = (zone, earliest) =>
   z
-    .object({date: calendarDate, time: timeOfDay})
+    .object({date: dateFrom(earliest), time: timeOfDay})
     .transform(({date, time}) => instantOf(dayOfDate(date), time, zone));
 
 /** For matching names: lower case, with no accents or punctuation. */

@@ -14,6 +14,7 @@ import {
 export const APPOINTMENT_KINDS = ['doctor', 'check'];
 
 const note = text(500, {lines: true}).default('');
+const place = text(200);
 const title = text(120, {required: true});
 
 /** "F", "°f" and "lbs" name a unit as well as its own spelling does. */
@@ -84,10 +85,11 @@ export const appointmentWith = at =>
     title,
     kind: z.enum(APPOINTMENT_KINDS),
     at,
-    place: text(200).default(''),
+    place: place.default(''),
     remindMin: wholeNumber(0, 7 * 24 * 60),
   });
 
 export const reading = readingWith(instant);
 export const milestone = milestoneWith(instant);
 export const appointment = appointmentWith(instant);
+export const appointmentChanges = appointment.extend({place}).partial();

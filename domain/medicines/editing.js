@@ -1,93 +1,184 @@
 import {medicineIn, reviseSlot} from '../box/compartments.js';
 import {setLock} from '../box/locks.js';
 import {notePlanChange} from '../box/plan.js';
-import {lookUp, mustFind, put} from '../household.js';
-import {folded} from '../input/fields.js';
+import {clearReport} from '../doses/reports.js';
+import {findDose, isRecorded, isTaken} from '../doses/timeline.js';
+import {lookUp, mustFind, put, remove} from '../household.js';
 import {Refusal, refuseBeyond} from '../refusal.js';
+import {dayOfDate, localDate, localDay, startOfDay} from '../time.js';
+import {requireUnchanged, withEdits} from '../versions.js';
+import {keepBoth} from './namesakes.js';
+import {editOfMedicine} from './parts.js';
+import {hasEnded, isCurrent, latestOf} from './prescriptions.js';
+import {firstPrescription, pick, requireSound, revised} from './revising.js';
+import {spelledOut} from './shorthand.js';
 import {moveStock} from './stock.js';
-import {withNewTerms} from './terms.js';
 
 const MOST_MEDICINES = 200;
 const MOST_EDITS = 500;
+const MOST_DAYS_TO_START = 366;
+
+/** What a medicine holds beside its prescriptions, and an edit sets as it is. */
+const OWN_FIELDS = ['rxcui', 'form', 'refillAt', 'spare'];
+
+const compartmentOf = medicine =>
+  medicine ? latestOf(medicine).compartment : null;
 
 /** Stores a medicine, and marks what the box must now be told. */
-export function saveMedicine(household, fields, context, firstDoseAt) {
-  const before = household.medicines[fields.id];
-  const medicine = withNewTerms(
-    {...fields, compartment: fields.active ? fields.compartment : null},
-    {zone: household.profile.timezone, at: context.at, firstDoseAt},
-  );
-  const {startDate, endDate} = medicine.schedule;
-  if (endDate && endDate < startDate)
-    throw new Refusal('alreadyEnded', {field: 'schedule.endDate'});
+export function saveMedicine(household, medicine, context) {
+  const before = household.medicines[medicine.id];
   let next = put(household, 'medicines', medicine);
-  if (medicine.terms === before?.terms) return next;
-  const touched = new Set([before?.compartment, medicine.compartment]);
+  if (medicine.prescriptions === before?.prescriptions) return next;
+  const touched = new Set([before, medicine].map(compartmentOf));
   for (const no of touched) {
     next = notePlanChange(household, next, no, context);
     if (touched.size > 1) next = reviseSlot(next, no, 'countRev', context.rev);
   }
-  // A medicine still being taken must not have its pills locked in behind it.
-  const left = medicine.active && touched.size > 1 && before?.compartment;
-  const isLocked = left && next.box?.compartments[left - 1].lock.on;
-  return isLocked ? setLock(next, {no: left, on: false}, context) : next;
+  const {active, asNeeded, compartment} = latestOf(medicine);
+  // Pills still being taken must not be locked in, left behind or needed at will.
+  const toUnlock = [
+    active && touched.size > 1 && compartmentOf(before),
+    asNeeded && compartment,
+  ].filter(no => no && next.box?.compartments[no - 1].lock.on);
+  return toUnlock.reduce(
+    (unlocked, no) => setLock(unlocked, {no, on: false}, context),
+    next,
+  );
 }
 
 function makeRoom(household, medicine, emptied, context) {
-  const no = medicine.active ? medicine.compartment : null;
+  const no = compartmentOf(medicine);
   const holder = no && medicineIn(household, no);
   if (!holder || holder.id === medicine.id) return household;
   if (emptied) {
-    return saveMedicine(household, {...holder, compartment: null}, context);
+    const unboxed = revised(holder, {compartment: null}, context);
+    return saveMedicine(household, unboxed, context);
   }
-  const {name} = holder;
+  const {name} = latestOf(holder);
   throw new Refusal('compartmentTaken', {field: 'compartment', no, name});
 }
 
-export function addMedicine(household, write, context) {
-  const {medicineId: id, medicine: fields, emptied} = write;
-  if (lookUp(household, 'medicines', id)) throw new Refusal('idTaken');
-  refuseBeyond(MOST_MEDICINES, Object.keys(household.medicines), 'medicines');
-  const medicine = {...fields, id, countedAt: null, terms: []};
+function settle(household, medicine, {emptied, keptWith = []}, context) {
   const roomy = makeRoom(household, medicine, emptied, context);
-  return saveMedicine(roomy, medicine, context);
-}
-
-export function editMedicine(household, write, context) {
-  const {medicineId, changes, emptied, firstDoseAt} = write;
-  const {stock, ...fields} = changes;
-  const medicine = {...mustFind(household, 'medicines', medicineId), ...fields};
-  if (medicine.active) refuseBeyond(MOST_EDITS, medicine.terms, 'edits');
-  const roomy = makeRoom(household, medicine, emptied, context);
-  const next = saveMedicine(roomy, medicine, context, firstDoseAt);
-  return stock === undefined
-    ? next
-    : moveStock(next, {medicineId, kind: 'recount', pills: stock}, context);
-}
-
-/** The other medicine whose pills may still lie in a compartment. */
-export function formerOccupant(household, no, medicineId) {
-  const leftAt = ({terms}) => {
-    const last = terms.findLastIndex(({compartment}) => compartment === no);
-    return last < 0 ? 0 : (terms[last + 1]?.fromAt ?? Number.MAX_VALUE);
-  };
-  const [latest] = Object.values(household.medicines)
-    .filter(leftAt)
-    .sort((a, b) => leftAt(b) - leftAt(a));
-  return latest?.id === medicineId ? undefined : latest;
-}
-
-/** The compartment that a stopped medicine had, if nothing has used it since. */
-export function formerCompartment(household, {id, terms}) {
-  const no = terms.findLast(({active}) => active)?.compartment;
-  return no && !formerOccupant(household, no, id) ? no : null;
-}
-
-/** Another medicine being taken that has this name, which may be a double. */
-export const namesake = (household, name, medicineId) =>
-  Object.values(household.medicines).find(
-    other =>
-      other.active &&
-      other.id !== medicineId &&
-      folded(other.name) === folded(name),
+  return keptWith.reduce(
+    (next, id) => keepBoth(next, {medicineIds: [medicine.id, id]}),
+    saveMedicine(roomy, medicine, context),
   );
+}
+
+/** The medicine that an addMedicine write makes. */
+export function addedMedicine({profile}, write, context) {
+  const {timezone: zone} = profile;
+  const fields = spelledOut(write.medicine, null, localDate(context.at, zone));
+  const prescription = firstPrescription(fields, zone, context);
+  requireSound(prescription, context.at);
+  return {
+    id: write.medicineId,
+    ...pick(fields, ['stock', ...OWN_FIELDS]),
+    countedAt: null,
+    recordedDoses: 0,
+    keptWith: [],
+    version: {},
+    prescriptions: [prescription],
+  };
+}
+
+export function addMedicine(household, write, context) {
+  if (lookUp(household, 'medicines', write.medicineId)) {
+    throw new Refusal('idTaken');
+  }
+  refuseBeyond(MOST_MEDICINES, Object.keys(household.medicines), 'medicines');
+  const medicine = addedMedicine(household, write, context);
+  return settle(household, medicine, write, context);
+}
+
+function startOf(household, {startsOn, insteadOf}, {at}) {
+  if (insteadOf) return Math.min(findDose(household, insteadOf).dueAt, at);
+  if (!startsOn) return undefined;
+  const zone = household.profile.timezone;
+  if (dayOfDate(startsOn) > localDay(at, zone) + MOST_DAYS_TO_START) {
+    throw new Refusal('startsTooLate', {field: 'startsOn'});
+  }
+  return Math.max(at, startOfDay(dayOfDate(startsOn), zone));
+}
+
+/** The medicine that an editMedicine write makes, apart from its stock. */
+export function editedMedicine(household, write, context) {
+  const {at} = context;
+  const before = mustFind(household, 'medicines', write.medicineId);
+  const present = latestOf(before);
+  const today = localDate(at, household.profile.timezone);
+  const changes = {
+    ...spelledOut(write.changes, present, today),
+    ...pick(write, ['firstDoseAt']),
+    zone: household.profile.timezone,
+  };
+  const startsAt = startOf(household, write, context);
+  const medicine = revised(before, changes, {...context, startsAt});
+  const edited = latestOf(medicine);
+  requireSound(edited, at);
+  if (changes.active && !present.active && hasEnded(edited, at)) {
+    throw new Refusal('alreadyEnded', {field: 'schedule.endDate'});
+  }
+  const isAsKept = isCurrent(before, at) && edited.name === present.name;
+  return {
+    ...medicine,
+    ...pick(changes, OWN_FIELDS),
+    keptWith: isAsKept ? before.keptWith : [],
+  };
+}
+
+/** The dose that an edit takes the place of must not have been taken. */
+function withoutReplaced(household, {insteadOf}, context) {
+  const dose = insteadOf && findDose(household, insteadOf);
+  if (!dose || !isRecorded(dose)) return household;
+  if (isTaken(dose)) throw new Refusal('takenMeanwhile', {name: dose.name});
+  return clearReport(household, dose, context);
+}
+
+export function editMedicine(start, write, context) {
+  const {medicineId, changes, version} = write;
+  if (version && !lookUp(start, 'medicines', medicineId)) {
+    throw new Refusal('deletedMeanwhile');
+  }
+  const household = withoutReplaced(start, write, context);
+  const medicine = editedMedicine(household, write, context);
+  const before = household.medicines[medicineId];
+  if (latestOf(medicine).active) {
+    refuseBeyond(MOST_EDITS, before.prescriptions, 'edits');
+  }
+  const edit = editOfMedicine(before, medicine, context.now);
+  const named = {...before, name: latestOf(before).name};
+  requireUnchanged(household, named, edit, version, context);
+  const next = settle(
+    household,
+    withEdits(medicine, edit, context),
+    write,
+    context,
+  );
+  return changes.stock === undefined
+    ? next
+    : moveStock(
+        next,
+        {medicineId, kind: 'recount', amount: changes.stock},
+        context,
+      );
+}
+
+export function deleteMedicine(household, {medicineId}, context) {
+  const medicine = mustFind(household, 'medicines', medicineId);
+  if (medicine.recordedDoses > 0) {
+    throw new Refusal('hasRecords', {name: latestOf(medicine).name});
+  }
+  const stopped = revised(medicine, {active: false}, context);
+  return Object.values(household.pauses)
+    .filter(pause => pause.medicineId === medicineId)
+    .reduce(
+      (next, {id}) => remove(next, 'pauses', id),
+      remove(
+        saveMedicine(household, stopped, context),
+        'medicines',
+        medicineId,
+      ),
+    );
+}

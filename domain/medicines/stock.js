@@ -1,45 +1,49 @@
 import {reviseSlot} from '../box/compartments.js';
-import {dosesAhead, isTaken} from '../doses/timeline.js';
+import {isTaken} from '../doses/timeline.js';
 import {mustFind, put} from '../household.js';
 import {SENIOR_AND_FAMILY, addNotice} from '../notices.js';
-import {DAY, localDate} from '../time.js';
+import {localDate} from '../time.js';
+import {withEdits} from '../versions.js';
+import {stockNeed} from './forecast.js';
+import {latestOf, prescriptionInForce} from './prescriptions.js';
 
 // Stock is a ledger. Its lines are taken doses and `moves` (refills and
 // recounts). A recount sums up every line before it, whenever those arrive.
+// Amounts are quarters, which floating point adds exactly.
 
-const FORECAST_LIMIT = 366 * DAY;
-
-const withStock = (household, medicine, stock) =>
-  put(household, 'medicines', {...medicine, stock});
-
-export const isLow = medicine =>
-  medicine.active && medicine.stock <= medicine.refillAt;
+const withStockAdded = (household, medicine, amount) =>
+  medicine.stock === null
+    ? household
+    : put(household, 'medicines', {
+        ...medicine,
+        stock: medicine.stock + amount,
+      });
 
 function deduct(household, dose) {
   const medicine = household.medicines[dose.medicineId];
   const {stock, countedAt} = medicine;
-  const pills =
-    dose.report.at < countedAt ? 0 : Math.min(stock, dose.report.pills);
+  const amount =
+    dose.report.at < countedAt ? 0 : Math.min(stock ?? 0, dose.amount);
   const next = put(household, 'doses', {
     ...dose,
-    deduction: {pills, countedAt},
+    deduction: {amount, countedAt},
   });
-  return withStock(next, medicine, stock - pills);
+  return withStockAdded(next, medicine, -amount);
 }
 
 export function deductDose(household, doseId, {now}) {
   const dose = household.doses[doseId];
   const next = deduct(household, dose);
   const medicine = next.medicines[dose.medicineId];
-  if (!isLow(medicine)) return next;
-  const {id: medicineId, name, stock} = medicine;
+  const need = stockNeed(next, medicine, now);
+  if (!need) return next;
+  const {id: medicineId, stock, spare} = medicine;
+  const {name, unit, compartment: no} = prescriptionInForce(medicine, now);
   return addNotice(next, SENIOR_AND_FAMILY, {
     id: `refill-${medicineId}-${localDate(now, next.profile.timezone)}`,
     kind: 'refill',
     at: now,
-    medicineId,
-    name,
-    stock,
+    ...{medicineId, name, unit, no, stock, spare, need},
   });
 }
 
@@ -48,17 +52,17 @@ export function returnDose(household, {medicineId, deduction}) {
   const wasCountedSince = deduction.countedAt !== medicine.countedAt;
   return wasCountedSince
     ? household
-    : withStock(household, medicine, medicine.stock + deduction.pills);
+    : withStockAdded(household, medicine, deduction.amount);
 }
 
-function addPills(household, {medicineId, pills, at}) {
+function refill(household, {medicineId, amount, at}) {
   const medicine = household.medicines[medicineId];
   return at < medicine.countedAt
     ? household
-    : withStock(household, medicine, medicine.stock + pills);
+    : withStockAdded(household, medicine, amount);
 }
 
-function recount(household, {medicineId, pills, at}) {
+function recount(household, {medicineId, amount, at}) {
   const medicine = household.medicines[medicineId];
   if (at < medicine.countedAt) return household;
   const laterLines = [
@@ -71,31 +75,48 @@ function recount(household, {medicineId, pills, at}) {
       })),
     ...Object.values(household.moves)
       .filter(move => move.kind === 'refill')
-      .map(move => ({...move, replay: h => addPills(h, move)})),
+      .map(move => ({...move, replay: h => refill(h, move)})),
   ]
     .filter(line => line.medicineId === medicineId && line.at > at)
     .sort((a, b) => a.at - b.at);
   return laterLines.reduce(
     (next, line) => line.replay(next),
-    withStock(household, {...medicine, countedAt: at}, pills),
+    put(household, 'medicines', {...medicine, stock: amount, countedAt: at}),
   );
 }
 
-export function moveStock(household, {medicineId, kind, pills}, context) {
-  const {writeId: id, at, actorId: by, rev} = context;
-  const {compartment} = mustFind(household, 'medicines', medicineId);
-  const move = {id, medicineId, kind, pills, at, by};
-  const moved = (kind === 'refill' ? addPills : recount)(household, move);
-  return reviseSlot(put(moved, 'moves', move), compartment, 'countRev', rev);
+function withSpareAdded(household, medicineId, amount, context) {
+  const medicine = household.medicines[medicineId];
+  if (amount <= 0 && !(medicine.spare && amount)) return household;
+  const spare = Math.max(0, medicine.spare + amount);
+  const moved = withEdits({...medicine, spare}, {spare}, context);
+  return put(household, 'medicines', moved);
 }
 
-/** The first dose that the stock cannot cover, if there is one within a year. */
-export function firstDoseShort(household, medicine, now) {
-  let left = medicine.stock;
-  for (const dose of dosesAhead(household, medicine, now)) {
-    if (dose.dueAt > now + FORECAST_LIMIT) break;
-    left -= medicine.pillsPerDose;
-    if (left < 0) return dose;
+/** A refill comes out of the spare, and a delivery goes into it. */
+export function moveStock(household, {medicineId, kind, amount}, context) {
+  const {writeId: id, at, actorId: by, rev} = context;
+  const {compartment} = latestOf(mustFind(household, 'medicines', medicineId));
+  const move = {id, medicineId, kind, amount, at, by};
+  const noted = put(household, 'moves', move);
+  if (kind === 'delivery') {
+    return withSpareAdded(noted, medicineId, amount, context);
   }
-  return null;
+  const moved =
+    kind === 'recount'
+      ? recount(noted, move)
+      : withSpareAdded(refill(noted, move), medicineId, -amount, context);
+  return reviseSlot(moved, compartment, 'countRev', rev);
+}
+
+/** A count made after filling: what it adds to the stock came out of the spare. */
+export function countAfterFilling(household, {medicineId, amount}, context) {
+  const {stock} = mustFind(household, 'medicines', medicineId);
+  const next = moveStock(
+    household,
+    {medicineId, kind: 'recount', amount},
+    context,
+  );
+  const added = stock === null ? 0 : next.medicines[medicineId].stock - stock;
+  return withSpareAdded(next, medicineId, -Math.max(0, added), context);
 }

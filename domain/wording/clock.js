@@ -1,4 +1,4 @@
-import {DAY, MINUTE, localDay, offsetAt} from '../time.js';
+import {DAY, MINUTE, dateOfDay, localDay, offsetAt} from '../time.js';
 import {say} from './say.js';
 
 const STYLES = {
@@ -6,6 +6,8 @@ const STYLES = {
   date: {weekday: 'long', day: 'numeric', month: 'long'},
   weekday: {weekday: 'long'},
   fullDate: {weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'},
+  day: {day: 'numeric', month: 'long'},
+  dayAndYear: {day: 'numeric', month: 'long', year: 'numeric'},
   shortDate: {day: 'numeric', month: 'short'},
 };
 
@@ -45,6 +47,12 @@ export const dateText = day => write('date', day * DAY);
 export const fullDateText = day => write('fullDate', day * DAY);
 export const shortDateText = day => write('shortDate', day * DAY);
 export const weekdayText = weekday => write('weekday', (weekday + 3) * DAY);
+
+const yearOf = day => dateOfDay(day).slice(0, 4);
+
+/** "March 14", with its year if that is not the year of `today`. */
+export const dayText = (day, today) =>
+  write(yearOf(day) === yearOf(today) ? 'day' : 'dayAndYear', day * DAY);
 
 const NEARBY_DAYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
 

@@ -1,3 +1,5 @@
+import prescriptions from './enPrescriptions.js';
+
 export default {
   clock: {
     yesterday: 'yesterday at {{time}}',
@@ -6,8 +8,7 @@ export default {
     dated: '{{date}} at {{time}}',
     span: '{{start}} to {{end}}',
   },
-  pills_one: '1 pill',
-  pills_other: '{{count}} pills',
+  ...prescriptions,
   input: {
     required: 'Please fill this in.',
     choose: 'Please choose one.',
@@ -25,8 +26,21 @@ export default {
     endBeforeStart: 'The last day is before the first day.',
     instant: 'Give a time in ISO 8601 with its offset: 2027-03-14T08:00:00Z.',
     wholeNumber: 'Type a whole number from {{least}} to {{most}}.',
-    wholePills:
-      'Use whole pills only. If you split tablets, count each piece as one pill, here and in the stock.',
+    quantity: 'Type just the amount, such as 2, ½, 1/2, 0.5 or 1 1/2.',
+    quarters: 'Use wholes, halves or quarters, such as 1, 0.5 or 0.25.',
+    quantityRange: 'Type an amount from {{least}} to {{most}}.',
+    amountTooLarge:
+      'One dose can be at most {{most}}. Check the unit, and that this is not the strength.',
+    otherUnit: 'This is not the unit chosen for this medicine.',
+    oneRepeat: 'Give only one of days, everyDays and everyMonths.',
+    unknownField: 'There is no field “{{field}}” here.',
+    schedulesCount: 'A medicine can have at most {{most}} schedules or steps.',
+    schedulesOrAsNeeded: 'Give either schedules or asNeeded, and not both.',
+    scheduleOrSchedules: 'Give either schedule or schedules, and not both.',
+    gapHours: 'Type a number of hours, at most {{most}}.',
+    overDayLimit: 'One dose is more than this. Check both amounts.',
+    noAmounts: 'Give an amount for at least one day.',
+    pastStart: 'A change cannot start in the past. Leave this empty for today.',
     drugCode: 'A drug code (RxCUI) is made of digits only. It can be left out.',
     zone: 'Choose a time zone such as Europe/Berlin.',
     contact: 'Type an e-mail address or a phone number.',
@@ -101,7 +115,38 @@ export default {
     },
     sendFailed: 'The code could not be sent. Please try again in a moment.',
     alreadyEnded: 'The last day has already passed. Check its date and year.',
-    idTaken: 'A medicine with this id already exists.',
+    idTaken: 'A record with this id already exists.',
+    schedulesClash:
+      'Two schedules both give a dose on {{date}} at {{time}}. Make them one, with the whole amount.',
+    severalSchedules:
+      'This medicine has several schedules. Send them all, as “schedules”.',
+    severalAmounts:
+      'This medicine has several amounts. Send “schedules”, each with its amount.',
+    startsTooLate: 'A change can start at most a year from now.',
+    tooFarBack: 'This can lie at most {{most}} days in the past.',
+    longBeforeDue:
+      'This is over 2 days before the dose was due. Check the date.',
+    pauseTooLong:
+      'A pause can end at most {{most}} days from now. It can be made longer later.',
+    pauseBackwards: 'A pause must end after it starts.',
+    hasRecords:
+      '{{name}} has recorded doses, so it cannot be deleted. Stop it instead.',
+    staleEdit:
+      '{{what}} was changed by {{who}} in the meantime, so your change was not saved.\n\nIt now says: {{theirs}}\n\nYou had: {{yours}}',
+    deletedMeanwhile:
+      'This was deleted in the meantime, so your change was not saved.',
+    takenMeanwhile:
+      'That dose of {{name}} was taken in the meantime, so your change was not saved. Please make it again.',
+    recordChanged:
+      'The record of this dose was changed in the meantime. Please look at it again.',
+    updateApp:
+      'This app is too old for the server. Please update it. Your changes are kept on the phone until then.',
+    updateServer:
+      'The server is too old for this app. Your changes are kept on the phone until it is updated.',
+    asNeededLock:
+      'This medicine is taken as needed. The box cannot know when to open for it, so its compartment stays unlocked.',
+    tooLateToSnooze:
+      'This dose is about to count as missed, so it cannot be snoozed.',
     compartmentTaken:
       'Compartment {{no}} holds {{name}}. A compartment holds one medicine.',
     notDue: 'Only a dose that is due can be snoozed.',
@@ -115,6 +160,7 @@ export default {
   things: {
     medicines: 'medicines',
     edits: 'changes to one medicine',
+    pauses: 'pauses',
     members: 'people in a care circle',
     seniors: 'care circles',
   },
@@ -147,13 +193,18 @@ export default {
     appointmentFor: '{{senior}} has an appointment {{when}}',
     title: 'Time for your {{time}} medicine',
     titleFor: 'Time for {{senior}}’s {{time}} medicine',
-    loose: '{{name}}: {{pills}}.',
-    boxed:
-      '{{name}}: {{pills}} from compartment {{no}}. If it was already opened, do not take more.',
+    loose: '{{name}}: {{amount}}.',
+    boxed: '{{name}}: {{amount}} from compartment {{no}}.',
+    mayBeOpened: 'If it was already opened, do not take more.',
     opened:
-      '{{name}}: compartment {{no}} was opened at {{time}}. If the dose was taken then, do not take more.',
+      'Its compartment was opened at {{time}}. If the dose was taken then, do not take more.',
+    double: 'It is on the list twice. Check before taking both.',
     lastTitle: 'Medicine is due. Please open the app',
     last: 'This is the last reminder until the app is opened.',
+  },
+  update: {
+    title: 'Please update Senior Medicine Reminder',
+    body: 'The app on one of your phones is too old for the server. Until it is updated, it gets no changes to medicines and sends no doses. Nothing on it is lost.',
   },
   signIn: {
     title: 'Your sign-in code',
@@ -167,9 +218,25 @@ export default {
     corrected: {title: 'Correction: news of {{senior}}’s medicine'},
     refill: {
       title: '{{senior}} needs a refill',
-      body_zero: '{{name}} has run out.',
-      body_one: '{{name}} has 1 pill left.',
-      body_other: '{{name}} has {{count}} pills left.',
+      title_order: '{{senior}} needs to order more medicine',
+      title_fillAndOrder: '{{senior}} needs to order more medicine',
+      none: '{{name}} has run out.',
+      left: '{{name}} has {{amount}} left.',
+      fill: 'Fill compartment {{no}} from the {{amount}} at home.',
+      topUp: 'Top it up from the {{amount}} at home.',
+      order: 'Order more.',
+    },
+    tooMuch: {title: '{{senior}} may have taken too much'},
+    paused: {
+      title: 'Medicine is paused for {{senior}}',
+      body: 'All medicines are paused from {{from}} until {{until}}. They do not ring, and no dose counts as missed.',
+      body_named:
+        '{{name}} is paused from {{from}} until {{until}}. It does not ring, and no dose counts as missed.',
+    },
+    resumed: {
+      title: 'A pause has ended for {{senior}}',
+      body: 'The pause of all medicines from {{from}} ended on {{until}}.',
+      body_named: 'The pause of {{name}} from {{from}} ended on {{until}}.',
     },
     openedAgain: {
       title: '{{senior}}’s pill box was opened again',
@@ -184,11 +251,21 @@ export default {
       body: 'Compartment {{no}} still follows its old schedule, which is wrong from {{when}}. Bring a paired phone near the box, with the app open.',
     },
     dose: {
-      missed: '{{name}}, due {{due}}: nothing recorded.',
-      taken: '{{name}}, due {{due}}: marked taken on {{acted}}.',
-      opened: '{{name}}, due {{due}}: box opened on {{acted}}.',
-      skipped: '{{name}}, due {{due}}: skipped on purpose.',
-      unscheduled: '{{name}}, due {{due}}: the schedule had been changed.',
+      missed: '{{name}}, {{amount}}, due {{due}}: nothing recorded.',
+      taken: '{{name}}, {{amount}}, due {{due}}: marked taken on {{acted}}.',
+      opened: '{{name}}, {{amount}}, due {{due}}: box opened on {{acted}}.',
+      skipped: '{{name}}, {{amount}}, due {{due}}: skipped on purpose.',
+      unscheduled:
+        '{{name}}, {{amount}}, due {{due}}: the schedule had been changed.',
+      paused: '{{name}}, {{amount}}, due {{due}}: it was paused.',
+      unplanned:
+        '{{name}}, {{amount}}, on {{due}}: an extra dose, outside its schedule.',
+      tooSoon:
+        '{{name}}, {{amount}}, on {{due}}: closer to another dose than its label allows.',
+      overDayLimit:
+        '{{name}}, {{amount}}, on {{due}}: more than its label allows in 24 hours.',
+      undone:
+        '{{name}}, {{amount}}, on {{due}}: that record was a mistake, and was taken back.',
     },
     earlier_one: 'And 1 earlier dose.',
     earlier_other: 'And {{count}} earlier doses.',

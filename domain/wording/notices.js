@@ -1,3 +1,4 @@
+import {amountText, nameText} from './amounts.js';
 import {momentText, spanText, zoneText} from './clock.js';
 import {say} from './say.js';
 
@@ -6,7 +7,8 @@ const MOST_DOSES_LISTED = 8;
 function doseLines(doses, zone) {
   const lines = doses.slice(-MOST_DOSES_LISTED).map(dose =>
     say(`notice.dose.${dose.outcome}`, {
-      name: dose.name,
+      name: nameText(dose),
+      amount: amountText(dose),
       due: momentText(dose.dueAt, zone),
       acted: dose.actedAt && momentText(dose.actedAt, zone),
     }),
@@ -22,24 +24,56 @@ const heardLines = ({heard, doses}, zone) =>
       : say(`notice.unheard.${device}`),
   );
 
-/** A notice in words. Its title never names a medicine: lock screens show it. */
-export function noticeText(notice, {name: senior, timezone: zone}) {
-  const {kind, doses, happenedAt} = notice;
-  const values = {
-    ...notice,
-    senior,
-    count: doses?.length ?? notice.stock,
-    when: happenedAt && momentText(happenedAt, zone),
-  };
+/** What is left of a medicine, and what to do about it. */
+export function refillText({name, unit, no, stock, spare, need}) {
+  const amount = number => amountText({amount: number, unit});
+  return [
+    say(stock > 0 ? 'notice.refill.left' : 'notice.refill.none', {
+      name,
+      amount: amount(stock),
+    }),
+    need.startsWith('fill') &&
+      say(no ? 'notice.refill.fill' : 'notice.refill.topUp', {
+        no,
+        amount: amount(spare),
+      }),
+    /order/i.test(need) && say('notice.refill.order'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function bodyLines(notice, zone) {
+  const {kind, doses, name, happenedAt, from, until} = notice;
+  if (kind === 'refill') return [refillText(notice)];
+  const moment = at => at && momentText(at, zone);
   const lines = doses
     ? doseLines(doses, zone)
-    : [say(`notice.${kind}.body`, values)];
-  if (notice.heard) lines.push(...heardLines(notice, zone));
-  if (doses || happenedAt) {
-    lines.push(say('notice.zone', {place: zoneText(zone)}));
-  }
-  return {title: say(`notice.${kind}.title`, values), body: lines.join('\n')};
+    : [
+        say(`notice.${kind}.body`, {
+          ...notice,
+          context: name ? 'named' : undefined,
+          when: moment(happenedAt),
+          from: moment(from),
+          until: moment(until),
+        }),
+      ];
+  return [
+    ...lines,
+    ...(notice.heard ? heardLines(notice, zone) : []),
+    say('notice.zone', {place: zoneText(zone)}),
+  ];
 }
+
+/** A notice in words. Its title never names a medicine: lock screens show it. */
+export const noticeText = (notice, {name: senior, timezone: zone}) => ({
+  title: say(`notice.${notice.kind}.title`, {
+    senior,
+    count: notice.doses?.length,
+    context: notice.need,
+  }),
+  body: bodyLines(notice, zone).join('\n'),
+});
 
 export const bookingNoticeText = ({state, start, end, timezone: zone}) => ({
   title: say(`bookingNotice.${state}`),

@@ -16,6 +16,7 @@ const LIMITS = {
   invitationTries: [10, 15],
   bookingRequests: [30, 60],
   photos: [20, 60],
+  updateMessages: [1, 24 * 60],
 };
 
 const MOST_REQUESTS_A_MINUTE = 12_000;

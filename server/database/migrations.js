@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {toFormat2} from './toFormat2.js';
 
 const statements = text => ({
   async up(db) {
@@ -151,4 +152,5 @@ export const migrations = {
     create index on bookings (requester_id);
     create index on bookings (expires_at) where state = 'requested';
   `),
+  '002-prescriptions': {up: toFormat2},
 };

@@ -33,7 +33,7 @@ async function attempt(store, seniorId, {now, ...scope}, change) {
   return {
     ...outcome,
     version: update.version,
-    gaps: update.gaps,
+    skippedVersions: update.skipped_versions,
   };
 }
 

@@ -19,16 +19,17 @@ export const NAMED_KINDS = [
   'readings',
   'milestones',
   'appointments',
+  'pauses',
 ];
 
 // Versions are made from the time. If the server was restored from a backup, a
-// phone may hold one that was lost, which then lies in a gap across a restart.
+// phone may hold one that was lost, which then lies in a range skipped at a restart.
 const STARTED_AT = Date.now();
-const GAPS_KEPT = 50;
+const MOST_SKIPS_KEPT = 50;
 
-export const hasIssued = ({version, gaps}, known) =>
+export const hasIssued = ({version, skippedVersions}, known) =>
   known <= version &&
-  !gaps.some(([before, after]) => before < known && known < after);
+  !skippedVersions.some(([before, after]) => before < known && known < after);
 
 // Each "lateral … limit 1" looks up one key. Given a list, the planner reads a
 // household's whole history if most households are new.
@@ -44,6 +45,9 @@ const LOAD = `-- prepared
         where senior_id = senior.id
           and at between least(since, review_at) - ${CONTEXT_NEEDED}
             and coalesce(until, ${Number.MAX_SAFE_INTEGER})
+      union all select kind, id, data from (select kind, id, data, at from records
+        where senior_id = senior.id and kind = 'pauses' and until is not null offset 0
+      ) pause where at > until
       union all select named.* from unnest(ids) wanted,
         unnest('{${NAMED_KINDS}}'::text[]) wanted_kind,
         lateral (select kind, id, data from records where senior_id = senior.id
@@ -59,9 +63,9 @@ const LOAD = `-- prepared
 // It waits for no lock, so that two batches cannot deadlock.
 const SAVE = `-- prepared
   with saved as (
-    update seniors set version = new.version, review_at = new.review_at, gaps = new.gaps
+    update seniors set version = new.version, review_at = new.review_at, skipped_versions = new.skipped_versions
     from jsonb_to_recordset($2) as new (place int, id text, loaded bigint, version bigint,
-      review_at bigint, gaps jsonb, now bigint, records jsonb, writes jsonb, messages jsonb)
+      review_at bigint, skipped_versions jsonb, now bigint, records jsonb, writes jsonb, messages jsonb)
     where seniors.id = any(array(
         select id from seniors where id = any($1) for no key update skip locked
       )) and seniors.id = new.id and seniors.version = loaded
@@ -121,9 +125,11 @@ export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
     loaded: senior.version,
     version,
     review_at: nextReviewAt,
-    gaps: spansRestart
-      ? [...senior.gaps, [senior.version, version]].slice(-GAPS_KEPT)
-      : senior.gaps,
+    skipped_versions: spansRestart
+      ? [...senior.skippedVersions, [senior.version, version]].slice(
+          -MOST_SKIPS_KEPT,
+        )
+      : senior.skippedVersions,
     records: changes.map(change => ({
       ...change,
       at: change.data && instantOfRecord(change),

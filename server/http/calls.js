@@ -59,6 +59,13 @@ export async function seniorOfMedicine({user}, {db}, medicineId = '') {
   return seniorsOfMedicines.get(key);
 }
 
+/** As writeForCall, for a route whose id is a medicine's. */
+export async function writeForMedicine(call, services, fields) {
+  const medicineId = call.params.id;
+  const seniorId = await seniorOfMedicine(call, services, medicineId);
+  return writeForCall(call, services, seniorId, {medicineId, ...fields});
+}
+
 export const paging = z.object({
   cursor: z
     .string()

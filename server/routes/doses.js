@@ -1,21 +1,25 @@
 import * as z from 'zod';
 import {CONTEXT_NEEDED} from '../../domain/authority.js';
+import {extraDoseId} from '../../domain/doses/extras.js';
 import {readDoseId} from '../../domain/doses/schedule.js';
 import {
   DOSE_HORIZON,
-  dosesBetween,
+  allDosesBetween,
   findDose,
 } from '../../domain/doses/timeline.js';
+import {amount} from '../../domain/input/amount.js';
 import {instant} from '../../domain/input/fields.js';
 import {Refusal} from '../../domain/refusal.js';
 import {DAY} from '../../domain/time.js';
 import {
   householdOfCall,
+  idOfCall,
   pageOf,
   paging,
   queryInstant,
   seniorOfMedicine,
   writeForCall,
+  writeForMedicine,
 } from '../http/calls.js';
 import {doseResource} from '../http/resources.js';
 
@@ -27,6 +31,8 @@ const report = z.object({
   state: z.enum(['taken', 'skipped']),
   at: instant.optional(),
 });
+
+const extraDose = z.object({at: instant, amount}).partial();
 
 export const doseRoutes = [
   {
@@ -46,7 +52,7 @@ export const doseRoutes = [
       const since = Math.max(from, after.at);
       const scope = {since, until: end + CONTEXT_NEEDED};
       const household = await householdOfCall(call, services, scope);
-      const items = dosesBetween(household, since, end)
+      const items = allDosesBetween(household, since, end)
         .filter(({dueAt, id}) => dueAt > after.at || id > after.id)
         .slice(0, PAGE + 1)
         .map(dose => doseResource(household, dose, now));
@@ -66,6 +72,24 @@ export const doseRoutes = [
       const write = {type: 'reportDose', doseId, state, at};
       const household = await writeForCall(call, services, seniorId, write);
       const dose = findDose(household, doseId);
+      return doseResource(household, dose, services.now());
+    },
+  },
+  {
+    method: 'post',
+    path: '/medicines/:id/doses',
+    summary: 'Record an extra dose: as needed, or outside the schedules',
+    body: extraDose,
+    status: 201,
+    async answer(call, services) {
+      const id = idOfCall(call, services);
+      const household = await writeForMedicine(call, services, {
+        id,
+        type: 'takeExtraDose',
+        takenAt: call.body.at,
+        amount: call.body.amount,
+      });
+      const dose = findDose(household, extraDoseId(call.params.id, id));
       return doseResource(household, dose, services.now());
     },
   },

@@ -6,6 +6,7 @@ import {circleRoutes} from './circle.js';
 import {doseRoutes} from './doses.js';
 import {medicineRoutes} from './medicines.js';
 import {noticeRoutes} from './notices.js';
+import {pauseRoutes} from './pauses.js';
 import {readingRoutes} from './readings.js';
 import {referenceRoutes} from './reference.js';
 import {syncRoutes} from './sync.js';
@@ -19,6 +20,7 @@ export const ROUTES = [
   ...circleRoutes,
   ...medicineRoutes,
   ...doseRoutes,
+  ...pauseRoutes,
   ...boxRoutes,
   ...readingRoutes,
   ...referenceRoutes,

@@ -1,13 +1,17 @@
 import * as z from 'zod';
+import {requireFormat} from '../../domain/authority.js';
 import {recordId} from '../../domain/input/fields.js';
-import {MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
+import {FORMAT, MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
+import {askToUpdate} from '../accounts/oldApps.js';
 import {applyWrites} from '../households/changing.js';
 import {changesSince} from '../households/records.js';
 import {hasIssued} from '../households/store.js';
 import {versionsOf} from '../households/watching.js';
 
 const syncRequest = z.object({
-  version: z.int().min(0),
+  format: z.int().min(1).default(1),
+  // Not "version", so that a server of format 1 refuses what it would misread.
+  knownVersion: z.int().min(0).default(0),
   writes: z.array(z.looseObject({id: recordId})).max(MOST_WRITES_AT_ONCE),
 });
 
@@ -34,10 +38,15 @@ export const syncRoutes = [
     isBulky: true,
     async answer({user, params: {id: seniorId}, body}, services) {
       const {db, now} = services;
-      const {version: known, writes} = body;
+      const {format, knownVersion: known, writes} = body;
+      if (format < FORMAT) await askToUpdate(services, user);
+      requireFormat(format);
       const request = {seniorId, actorId: user.id, writes, now: now()};
-      const {version, gaps, results} = await applyWrites(services, request);
-      const from = hasIssued({version, gaps}, known) ? known : 0;
+      const {version, skippedVersions, results} = await applyWrites(
+        services,
+        request,
+      );
+      const from = hasIssued({version, skippedVersions}, known) ? known : 0;
       const changes = await changesSince(db, seniorId, from, now());
       // Someone else may have written since, and that is in the changes too.
       const latest = changes.reduce(

@@ -8,13 +8,19 @@ import {createSignal} from './signal.js';
 import {Account} from './sync/account.js';
 import {LocalCopy} from './sync/localCopy.js';
 
+const LINK_AFTER = {
+  signedOut: 'expired',
+  updateApp: 'updateApp',
+  updateServer: 'updateServer',
+};
+
 /**
  * Everything the app does apart from drawing and keeping time: the account,
  * and for each senior a local copy and a box. Its parts are passed in, so the
  * tests and the fault simulation run this same code.
  */
 export class Phone {
-  /** `link` is "online", "offline", or "expired" when sign-in is needed. */
+  /** `link` is "online", "offline", or one of LINK_AFTER's reasons not to sync. */
   state = createSignal({isOpen: false, seniors: [], link: 'online'});
   #arranging = new Mutex();
 
@@ -107,7 +113,7 @@ export class Phone {
     } catch (error) {
       if (error.name !== 'CanceledError') {
         this.state.update({
-          link: error.code === 'signedOut' ? 'expired' : 'offline',
+          link: LINK_AFTER[error.code] ?? 'offline',
         });
       }
       throw error;

@@ -17,6 +17,7 @@ import {openStorage} from './storage.js';
 import {createSignal} from './signal.js';
 import {keepInSync} from './sync/keepInSync.js';
 import {createUnhurried} from './unhurried.js';
+import {upgradeStorage} from './upgradeStorage.js';
 
 const BOX_TICK = 5 * SECOND;
 const SEND_DELAY = 50;
@@ -102,6 +103,7 @@ export function createRuntime() {
     const notice = setTimeout(() => device.update({isSecondTab: true}), SECOND);
     await whenAlone();
     clearTimeout(notice);
+    await upgradeStorage(AsyncStorage);
     device.update({...(await deviceStorage.read('look')), isSecondTab: false});
     await practice.open();
     await phone.open();

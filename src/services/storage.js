@@ -1,10 +1,10 @@
 import {Mutex} from 'async-mutex';
 
-const FORMAT = 'v1';
+import {FORMAT} from '../../domain/writes.js';
 
 /** JSON values in AsyncStorage, under one name, saved in the order asked. */
 export function openStorage(asyncStorage, name) {
-  const prefix = `${FORMAT}/${name}/`;
+  const prefix = `v${FORMAT}/${name}/`;
   const turn = new Mutex();
   let isCleared = false;
   const change = work => turn.runExclusive(() => isCleared || work());

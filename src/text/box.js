@@ -178,7 +178,7 @@ export default {
       refill: 'During a refill.',
       unclear: 'No dose could be matched to it.',
     },
-    gap: {
+    unheard: {
       reset: 'The box lost its memory.',
       away: 'The box was not connected.',
       span: 'Openings from {{from}} to {{to}} may have gone unheard.',

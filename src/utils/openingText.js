@@ -24,7 +24,7 @@ export function questionText({profile, medicines}, opening, dose, now) {
 
 /** A line of the box's history. */
 export function historyLine({profile: {timezone: zone}}, opening, now) {
-  if (opening.verdict !== 'gap') {
+  if (opening.verdict !== 'unheard') {
     return {
       title: whatHappened(opening, zone, now),
       detail: say(`opening.verdict.${opening.verdict}`),
@@ -33,7 +33,7 @@ export function historyLine({profile: {timezone: zone}}, opening, now) {
   const from = momentText(opening.fromAt, zone, now);
   const to = momentText(opening.at, zone, now);
   return {
-    title: say(`opening.gap.${opening.cause}`),
-    detail: say('opening.gap.span', {from, to}),
+    title: say(`opening.unheard.${opening.cause}`),
+    detail: say('opening.unheard.span', {from, to}),
   };
 }

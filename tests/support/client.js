@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {FORMAT} from '../../domain/writes.js';
+import {medicineWith} from './medicines.js';
 
 /** Calls the API over HTTP as a program would. Resolves to {status, body}. */
 export function clientOf(server, token) {
@@ -50,8 +52,8 @@ export async function addFamily(server, senior, details) {
   return {...family, seniorId: senior.seniorId, home: senior.home};
 }
 
-export async function addMedicine(person, {times = ['08:00'], ...fields} = {}) {
-  const medicine = {name: 'Aspirin', stock: 30, schedule: {times}, ...fields};
+export async function addMedicine(person, fields = {}) {
+  const medicine = medicineWith(fields);
   const {status, body} = await person.post(
     `${person.home}/medicines`,
     medicine,
@@ -66,6 +68,6 @@ export const listOf = async (person, what) =>
 /** Sends writes as a phone's queue would. */
 export const sendWrites = (person, at, ...writes) =>
   person.post(`${person.home}/sync`, {
-    version: 0,
+    format: FORMAT,
     writes: writes.map(write => ({id: randomUUID(), at, ...write})),
   });

@@ -6,6 +6,7 @@ import {Room} from '../../src/services/practiceBox/room.js';
 import {createClock} from './clock.js';
 import {createDice} from './dice.js';
 import {Handset} from './handset.js';
+import {medicineWith} from './medicines.js';
 
 /** Rose's phone and box on the real phone-side code, with a memory server. */
 export async function createFamily(options = {}) {
@@ -71,13 +72,8 @@ export async function createFamily(options = {}) {
       await rose.sync();
       return tom;
     },
-    add(medicineId, {times = ['08:00'], days, endDate, ...fields} = {}) {
-      const medicine = {
-        name: medicineId,
-        stock: 30,
-        schedule: {times, days, endDate},
-        ...fields,
-      };
+    add(medicineId, fields) {
+      const medicine = medicineWith({name: medicineId, ...fields});
       return rose.write('addMedicine', {medicineId, medicine});
     },
     doses: (days = 0) =>

@@ -1,6 +1,7 @@
 import {createStandInApi} from '../../src/services/api/memoryApi.js';
 import {Phone} from '../../src/services/phone.js';
 import {createPracticeLink} from '../../src/services/practiceBox/practiceLink.js';
+import {upgradeStorage} from '../../src/services/upgradeStorage.js';
 import {createSecretsFake, createStorageFake} from './storage.js';
 
 const NEVER = () => new Promise(() => {});
@@ -48,6 +49,7 @@ export class Handset {
       replyWithin: 1,
       log,
     });
+    await upgradeStorage(this.storage);
     await app.open();
     this.app = app;
   }

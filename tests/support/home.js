@@ -1,8 +1,11 @@
 import {addMember, newHousehold} from '../../domain/circle.js';
 import {dosesBetween, stateOf} from '../../domain/doses/timeline.js';
+import {asItStands} from '../../domain/medicines/prescriptions.js';
 import {review} from '../../domain/review.js';
 import {DAY, dayOfDate, instantOf, toSeconds} from '../../domain/time.js';
 import {applyWrite, readWrite} from '../../domain/writes.js';
+
+import {medicineWith} from './medicines.js';
 
 /** A household with Rose and her son Tom, changed by the rules alone. */
 export class Home {
@@ -52,20 +55,24 @@ export class Home {
     return this;
   }
 
-  add(
-    medicineId,
-    {times = ['08:00'], days, startDate, endDate, ...fields} = {},
-  ) {
-    const schedule = {times, days, startDate, endDate};
+  add(medicineId, fields) {
     return this.write('addMedicine', {
       medicineId,
-      medicine: {name: medicineId, stock: 30, schedule, ...fields},
+      medicine: medicineWith({name: medicineId, ...fields}),
     });
+  }
+
+  edit(medicineId, changes, fields, actorId) {
+    return this.write(
+      'editMedicine',
+      {medicineId, changes, ...fields},
+      actorId,
+    );
   }
 
   reschedule(medicineId, schedule, fields, actorId) {
     const changes = {
-      schedule: {...this.medicine(medicineId).schedule, ...schedule},
+      schedule: {...this.medicine(medicineId).schedules[0], ...schedule},
     };
     return this.write(
       'editMedicine',
@@ -79,7 +86,7 @@ export class Home {
   }
 
   medicine(id) {
-    return this.household.medicines[id];
+    return asItStands(this.household.medicines[id], this.now);
   }
 
   doses(days = 0) {

@@ -6,7 +6,7 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 
 const MOST_SHOWN = 12;
-const WORRYING = ['again', 'wrong', 'gap'];
+const WORRYING = ['again', 'wrong', 'unheard'];
 
 export default function HistoryCard() {
   const {t} = useTranslation();

@@ -8,7 +8,7 @@ export class BasicSession extends Session {
 
   hear(message) {
     if (message.ev === 'opened') this.storeOpenings([message]);
-    // It may have been an opening. Connecting afresh shows that as a gap.
+    // It may have been an opening. Connecting afresh shows that as unheard.
     if (message.ev === 'unreadable') this.conversation.close();
   }
 

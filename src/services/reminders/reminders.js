@@ -1,5 +1,5 @@
 import {Mutex} from 'async-mutex';
-import {canSnooze} from '../../../domain/doses/reports.js';
+import {snoozeRefusal} from '../../../domain/doses/snoozing.js';
 import {dosesToTake} from '../../../domain/doses/today.js';
 import {planAppointments} from '../../../domain/health/appointmentReminders.js';
 import {SENIOR, noticesFor} from '../../../domain/notices.js';
@@ -94,8 +94,8 @@ export class Reminders {
     for (const dose of doses) {
       const doseId = dose.id;
       if (action === 'taken')
-        await copy.write('reportDose', {doseId, state: action});
-      if (action === 'snooze' && canSnooze(dose, now))
+        await copy.write('reportDose', {doseId, state: action, shown: dose});
+      if (action === 'snooze' && !snoozeRefusal(dose, now))
         await copy.write('snoozeDose', {doseId});
     }
   }

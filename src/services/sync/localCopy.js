@@ -6,6 +6,7 @@ import {
 } from '../../../domain/household.js';
 import {Refusal} from '../../../domain/refusal.js';
 import {
+  FORMAT,
   MOST_WRITES_AT_ONCE,
   applyWrite,
   readWrite,
@@ -106,7 +107,11 @@ export class LocalCopy {
         const batch = this.#queue.slice(0, MOST_WRITES_AT_ONCE);
         await this.whenStored();
         const writes = batch.map(({write}) => write);
-        const reply = await this.exchange({version: this.version, writes});
+        const reply = await this.exchange({
+          format: FORMAT,
+          knownVersion: this.version,
+          writes,
+        });
         await this.#adopt(reply, batch);
       } while (this.hasQueue);
     });

@@ -1,0 +1,108 @@
+// Turns what format 1 stored into format 2, on the phone and on the server. It is
+// part of a migration, so it imports nothing that could change under it.
+
+const EVERY_RECORD = {
+  profile: profile => ({...profile, version: {}}),
+  appointments: appointment => ({...appointment, version: {}}),
+  moves: ({pills, ...move}) => ({...move, amount: pills}),
+  openings: ({told, ...opening}) => ({
+    ...opening,
+    verdict: opening.verdict === 'gap' ? 'unheard' : opening.verdict,
+    ...(told && {isAnnounced: true}),
+  }),
+  box: box => ({
+    ...box,
+    compartments: box.compartments.map(compartment => {
+      if (!compartment.change) return compartment;
+      const {told, ...change} = compartment.change;
+      return {...compartment, change: {...change, isAnnounced: told}};
+    }),
+  }),
+};
+
+function toMedicine(medicine, doses) {
+  const {id, rxcui, form, stock, refillAt, countedAt, name, strength} =
+    medicine;
+  return {
+    ...{id, rxcui, form, stock, refillAt, countedAt},
+    spare: null,
+    recordedDoses: doses.filter(dose => dose.medicineId === id && dose.report)
+      .length,
+    keptWith: [],
+    version: {},
+    prescriptions: medicine.terms.map(terms => {
+      const {times, days, startDate, endDate, pillsPerDose: amount} = terms;
+      const {fromAt, zone, active, compartment, firstDoseAt} = terms;
+      return {
+        ...{name, strength, fromAt, zone, active, compartment, firstDoseAt},
+        unit: 'pill',
+        instructions: '',
+        schedules: [{times, amount, days, startDate, endDate}],
+        asNeeded: null,
+        knownAt: fromAt,
+        isPlanned: false,
+      };
+    }),
+  };
+}
+
+function labelWhenDue({name, strength, terms}, dueAt) {
+  const {pillsPerDose, compartment} =
+    terms.findLast(({fromAt}) => fromAt <= dueAt) ?? terms[0];
+  return {name, strength, amount: pillsPerDose, unit: 'pill', compartment};
+}
+
+function toDose({told, report, deduction, ...dose}, medicine) {
+  const {pills, strength, ...kept} = report ?? {};
+  return {
+    ...dose,
+    ...labelWhenDue(medicine, dose.dueAt),
+    scheduleId: dose.medicineId,
+    instructions: '',
+    ...(report && {amount: pills, strength, report: kept}),
+    ...(deduction && {
+      deduction: {amount: deduction.pills, countedAt: deduction.countedAt},
+    }),
+    ...(told && {alertedIds: told}),
+  };
+}
+
+function toNotice(notice, medicines) {
+  if (notice.kind === 'refill') {
+    return {...notice, unit: 'pill', no: null, spare: null, need: 'refill'};
+  }
+  if (!notice.doses) return notice;
+  const doses = notice.doses.map(dose => {
+    const medicine = medicines[dose.doseId.replace(/_[\d-]{10}_\d{4}$/, '')];
+    const {strength, amount, unit} = labelWhenDue(medicine, dose.dueAt);
+    return {actedAt: null, ...dose, strength, amount, unit};
+  });
+  return {...notice, doses};
+}
+
+/** One household's records, each {kind, id, data}. Those that change are returned. */
+export function recordsFromFormat1(records) {
+  const all = kind =>
+    records.filter(record => record.kind === kind).map(({data}) => data);
+  const medicines = Object.fromEntries(
+    all('medicines').map(one => [one.id, one]),
+  );
+  const doses = all('doses');
+  const upgrades = {
+    ...EVERY_RECORD,
+    medicines: medicine => toMedicine(medicine, doses),
+    doses: dose => toDose(dose, medicines[dose.medicineId]),
+    notices: notice => toNotice(notice, medicines),
+  };
+  return records
+    .filter(({kind}) => kind in upgrades)
+    .map(({kind, id, data}) => ({kind, id, data: upgrades[kind](data)}));
+}
+
+export function writeFromFormat1({pills, ...write}) {
+  if (write.type === 'addMedicine') {
+    const added = {unit: 'pill', instructions: '', spare: null};
+    return {...write, medicine: {...write.medicine, ...added}};
+  }
+  return pills === undefined ? write : {...write, amount: pills};
+}

@@ -1,0 +1,22 @@
+import {Refusal} from '../../domain/refusal.js';
+import {say} from '../../domain/wording/say.js';
+
+/** An app of format 1 shows any refused sync as "offline", so its user gets a message. */
+export async function askToUpdate({db, now, spend}, user) {
+  try {
+    await spend('updateMessages', user.id);
+  } catch (error) {
+    if (error instanceof Refusal) return;
+    throw error;
+  }
+  await db
+    .insertInto('messages')
+    .values({
+      userId: user.id,
+      title: say('update.title'),
+      body: say('update.body'),
+      createdAt: now(),
+      sendAt: now(),
+    })
+    .execute();
+}
