@@ -44,7 +44,9 @@ export function mustFind(household, kind, id) {
 
 /** Where a record stands in history; null for one that never grows old. */
 export const instantOfRecord = ({kind, data}) =>
-  HISTORY.includes(kind) ? (data.dueAt ?? data.at ?? data.until) : null;
+  HISTORY.includes(kind)
+    ? (data.dueAt ?? data.at ?? Math.max(data.until, data.unknownUntil))
+    : null;
 
 /** The changed records, as {kind, id, data}. A removed one has null data. */
 export function changesBetween(before, after) {

@@ -37,9 +37,12 @@ export const doseForNotice = (dose, outcome) => ({
   outcome,
 });
 
-const STANDS = {missed: dose => dose?.alertedIds, tooMuch: dose => dose};
+const STANDS = {
+  missed: dose => dose?.alertedIds,
+  tooMuch: (dose, id) => dose?.warningId === id,
+};
 
 /** An alert all of whose doses have since been accounted for, or taken back. */
-export const isCorrected = (household, {kind, doses}) =>
+export const isCorrected = (household, {id, kind, doses}) =>
   kind in STANDS &&
-  !doses.some(({doseId}) => STANDS[kind](household.doses[doseId]));
+  !doses.some(({doseId}) => STANDS[kind](household.doses[doseId], id));

@@ -216,10 +216,13 @@ function reachesBack(write) {
   const {schedule, schedules = []} = write.changes ?? {};
   const mayEndCourse = [schedule, ...schedules].some(one => one?.endDate);
   const isAboutExtra = write.doseId?.includes(':');
+  // An old dose may have been taken since the count was made.
+  const isCount = write.kind === 'recount' || write.changes?.stock >= 0;
   return (
     mayEndCourse ||
     isAboutExtra ||
-    ['deleteMedicine', 'movePauseEnd'].includes(write.type)
+    isCount ||
+    ['deleteMedicine', 'movePauseEnd', 'finishRefill'].includes(write.type)
   );
 }
 

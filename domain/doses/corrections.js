@@ -1,16 +1,28 @@
+import {MOST_GAP_HOURS} from '../input/medicine.js';
 import {deductDose, returnDose} from '../medicines/stock.js';
 import {Refusal} from '../refusal.js';
-import {localDay} from '../time.js';
+import {HOUR, localDay} from '../time.js';
 import {takeBackWarning, warnIfTooMuch} from './extras.js';
 import {changeDose, clearReport, requireLikelyTime} from './reports.js';
-import {findDose, isExtra, isTaken} from './timeline.js';
+import {findDose, isExtra, isTaken, takenDoses} from './timeline.js';
 
-// Each names the report that it corrects, so that it cannot touch someone else's.
+// A correction names its report, so that it cannot touch someone else's.
+
+/** A dose that is undone or moved may be all that made a neighbour too much. */
+const recheckNeighbours = (household, {medicineId, dueAt}, context) =>
+  takenDoses(household, medicineId)
+    .filter(
+      one =>
+        one.warningId && Math.abs(one.dueAt - dueAt) < MOST_GAP_HOURS * HOUR,
+    )
+    .reduce((next, {id}) => warnIfTooMuch(next, id, context), household);
 
 export function undoReport(household, {doseId, reportId}, context) {
   const dose = findDose(household, doseId);
   if (dose.report?.id !== reportId) return household;
-  return takeBackWarning(clearReport(household, dose, context), dose, context);
+  const cleared = clearReport(household, dose, context);
+  const next = takeBackWarning(cleared, dose, 'undone', context);
+  return recheckNeighbours(next, dose, context);
 }
 
 export function correctTime(household, {doseId, reportId, takenAt}, context) {
@@ -18,7 +30,7 @@ export function correctTime(household, {doseId, reportId, takenAt}, context) {
   if (dose.report?.id !== reportId || !isTaken(dose)) {
     throw new Refusal('recordChanged');
   }
-  requireLikelyTime(dose, takenAt, context);
+  requireLikelyTime(household, dose, takenAt, context);
   const changes = {
     report: {...dose.report, at: takenAt, by: context.actorId, source: 'app'},
     ...(isExtra(dose) && {
@@ -29,5 +41,6 @@ export function correctTime(household, {doseId, reportId, takenAt}, context) {
   // The new time may lie on the other side of a recount.
   const moved = changeDose(returnDose(household, dose), dose, changes, context);
   const next = deductDose(moved, doseId, context);
-  return isExtra(dose) ? warnIfTooMuch(next, doseId, context) : next;
+  if (!isExtra(dose)) return next;
+  return recheckNeighbours(warnIfTooMuch(next, doseId, context), dose, context);
 }

@@ -1,42 +1,42 @@
-import {mustFind} from '../household.js';
+import {mustFind, put} from '../household.js';
 import {requireSaneAmount} from '../input/amount.js';
 import {limitPassed} from '../medicines/asNeeded.js';
 import {prescriptionAt, usualAmount} from '../medicines/prescriptions.js';
 import {FAMILY, addNotice, doseForNotice} from '../notices.js';
-import {Refusal} from '../refusal.js';
 import {localDay} from '../time.js';
-import {recordDose, requirePast} from './reports.js';
+import {recordDose, requireLikelyTime} from './reports.js';
 import {labelOf} from './schedule.js';
-import {DAYS_TO_CORRECT} from './timeline.js';
 
 export const extraDoseId = (medicineId, reportId) =>
   `${medicineId}:${reportId}`;
 
-const warningId = doseId => `tooMuch-${doseId}`;
+/** Tells those who were warned of an extra dose why that no longer holds. */
+export function takeBackWarning(household, dose, outcome, {now}) {
+  const warning = household.notices[dose.warningId];
+  if (!warning) return household;
+  return addNotice(household, ({id}) => warning.to.includes(id), {
+    id: `corrected-${warning.id}`,
+    kind: 'corrected',
+    at: now,
+    doses: [doseForNotice(dose, outcome)],
+  });
+}
 
-/** Tells family of an extra dose, unless it is within a medicine's as-needed limits. */
-export function warnIfTooMuch(household, doseId, {now}) {
+/** Keeps family warned of an extra dose, unless it is within as-needed limits. */
+export function warnIfTooMuch(household, doseId, context) {
   const dose = household.doses[doseId];
   const medicine = household.medicines[dose.medicineId];
   const {asNeeded} = prescriptionAt(medicine, dose.dueAt);
   const cause = asNeeded ? limitPassed(household, asNeeded, dose) : 'unplanned';
-  if (!cause) return household;
-  return addNotice(household, FAMILY, {
-    id: warningId(doseId),
+  if (Boolean(cause) === Boolean(dose.warningId)) return household;
+  const warningId = cause && `tooMuch-${doseId}-${dose.rev}`;
+  const next = put(household, 'doses', {...dose, warningId});
+  if (!cause) return takeBackWarning(next, dose, 'allowed', context);
+  return addNotice(next, FAMILY, {
+    id: warningId,
     kind: 'tooMuch',
-    at: now,
+    at: context.now,
     doses: [doseForNotice(dose, cause)],
-  });
-}
-
-export function takeBackWarning(household, dose, {now}) {
-  const warning = household.notices[warningId(dose.id)];
-  if (!warning) return household;
-  return addNotice(household, ({id}) => warning.to.includes(id), {
-    id: `corrected-${dose.id}`,
-    kind: 'corrected',
-    at: now,
-    doses: [doseForNotice(dose, 'undone')],
   });
 }
 
@@ -61,11 +61,7 @@ export function takeExtraDose(household, write, context) {
   const {writeId: id, at, actorId: by} = context;
   const {medicineId, amount, takenAt = at} = write;
   const medicine = mustFind(household, 'medicines', medicineId);
-  const zone = household.profile.timezone;
-  requirePast(takenAt, context);
-  if (localDay(takenAt, zone) < localDay(at, zone) - DAYS_TO_CORRECT) {
-    throw new Refusal('tooFarBack', {field: 'at', most: DAYS_TO_CORRECT});
-  }
+  requireLikelyTime(household, {scheduleId: null}, takenAt, context);
   const report = {id, at: takenAt, by, source: 'app'};
   return recordExtra(household, medicine, amount, report, context);
 }

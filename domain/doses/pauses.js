@@ -7,7 +7,7 @@ import {HOUR, localDay} from '../time.js';
 import {requireUnchanged, withEdits} from '../versions.js';
 import {momentText} from '../wording/clock.js';
 import {say} from '../wording/say.js';
-import {DAYS_TO_CORRECT, dosesBetween, pausesOf, stateOf} from './timeline.js';
+import {dosesBetween, pausesOf, requireRecent, stateOf} from './timeline.js';
 
 const MOST_DAYS_AHEAD = 30;
 const MOST_PAUSES = 50;
@@ -46,9 +46,7 @@ export function addPause(household, write, context) {
   if (medicineId) mustFind(household, 'medicines', medicineId);
   refuseBeyond(MOST_PAUSES, openPauses(household, at), 'pauses');
   if (until <= from) throw new Refusal('pauseBackwards', {field: 'until'});
-  if (localDay(from, zone) < localDay(at, zone) - DAYS_TO_CORRECT) {
-    throw new Refusal('tooFarBack', {field: 'from', most: DAYS_TO_CORRECT});
-  }
+  requireRecent(zone, from, at, 'from');
   requireNearEnd(household, until, at);
   const pause = {
     id,
@@ -73,11 +71,15 @@ export function movePauseEnd(household, write, context) {
     say('pause.end', {when: momentText(end, household.profile.timezone)});
   const edit = {until: () => [pause.until, until].map(endText)};
   requireUnchanged(household, pause, edit, write.version, context);
+  requireRecent(household.profile.timezone, pause.until, at, 'until');
   requireNearEnd(household, until, at);
   const moved = {
     ...withEdits(pause, edit, context),
     until: Math.max(until, pause.from),
-    unknownUntil: until < now ? Math.min(pause.until, now) : null,
+    unknownUntil:
+      until < now
+        ? Math.max(pause.unknownUntil, Math.min(pause.until, now))
+        : pause.unknownUntil,
   };
   const next =
     moved.until === pause.from && now < pause.from

@@ -13,7 +13,9 @@ import {
   isExtra,
   isRecorded,
   isTaken,
+  medicineDoses,
   nextDose,
+  requireRecent,
   stateOf,
   windowOf,
 } from './timeline.js';
@@ -51,7 +53,10 @@ function skipItsDouble(household, dose, context) {
   const isDouble =
     next &&
     usualGap(medicine, next) > 1.5 * DAY &&
-    isTooSoonAfter(medicine, next, dose);
+    isTooSoonAfter(medicine, next, dose) &&
+    // If it was moved to a nearer day before it, the next is next week's own dose.
+    medicineDoses(household, medicine, 2 * dose.dueAt - next.dueAt, dose.dueAt)
+      .length === 0;
   if (!isDouble) return household;
   const report = {
     ...dose.report,
@@ -75,15 +80,13 @@ export function recordDose(household, dose, report, context) {
 export const canRecordTaken = ({report}, madeAt) =>
   !report || (report.state === 'skipped' && madeAt < report.at);
 
-export function requirePast(takenAt, {now}) {
+export function requireLikelyTime({profile}, dose, takenAt, {at, now}) {
   if (takenAt > now + CLOCK_TOLERANCE) {
     throw new Refusal('inFuture', {field: 'at'});
   }
-}
-
-export function requireLikelyTime(dose, takenAt, context) {
-  requirePast(takenAt, context);
-  if (!isExtra(dose) && takenAt < dose.dueAt - DOSE_HORIZON) {
+  if (isExtra(dose)) {
+    requireRecent(profile.timezone, takenAt, at, 'at');
+  } else if (takenAt < dose.dueAt - DOSE_HORIZON) {
     throw new Refusal('longBeforeDue', {field: 'at'});
   }
 }
@@ -97,7 +100,7 @@ export function reportDose(household, write, context) {
   if (state === 'taken' ? !canRecordTaken(dose, at) : isRecorded(dose)) {
     return household;
   }
-  if (takenAt) requireLikelyTime(dose, takenAt, context);
+  if (takenAt) requireLikelyTime(household, dose, takenAt, context);
   const report = {id, state, at: takenAt ?? at, by, source: 'app'};
   return recordDose(household, {...dose, ...shown}, report, context);
 }

@@ -83,9 +83,13 @@ export function matchDoses(before, after) {
   ]);
 }
 
-function underNext(doses, medicineId, prescription, day) {
+/** Stopping a medicine also withdraws a dose that is due at that moment. */
+const outlastsStops = (medicine, {dueAt}) =>
+  prescriptionAt(medicine, dueAt + MISSED_AFTER - 1).active;
+
+function underNext(doses, medicine, prescription, day) {
   const {fromAt, firstDoseAt} = prescription;
-  const fresh = dosesOfPrescription(medicineId, prescription, day);
+  const fresh = dosesOfPrescription(medicine.id, prescription, day);
   const past = doses.filter(({dueAt}) => dueAt < fromAt);
   const moves = past.length > 0 && matchDoses(doses, fresh);
   // A dose that the day already had does not come again at its new time.
@@ -94,7 +98,7 @@ function underNext(doses, medicineId, prescription, day) {
     dose =>
       dose.dueAt >= Math.max(fromAt, firstDoseAt) && !repeats.includes(dose),
   );
-  return [...past, ...ahead];
+  return [...past, ...ahead.filter(dose => outlastsStops(medicine, dose))];
 }
 
 /** While a dose can still be taken, it is wherever its pills have been moved to. */
@@ -104,24 +108,18 @@ function followingPills(medicine, dose) {
 }
 
 function planDay(medicine, day) {
-  const {id, prescriptions} = medicine;
-  return (
-    prescriptions
-      .filter(({fromAt}, index) => {
-        const endsAt = prescriptions[index + 1]?.fromAt ?? Infinity;
-        return (
-          fromAt < endsAt &&
-          endsAt >= (day - 1) * DAY &&
-          fromAt <= (day + 2) * DAY
-        );
-      })
-      .reduce((doses, next) => underNext(doses, id, next, day), [])
-      // Stopping a medicine also withdraws a dose that is due at that moment.
-      .filter(
-        ({dueAt}) => prescriptionAt(medicine, dueAt + MISSED_AFTER - 1).active,
-      )
-      .map(dose => followingPills(medicine, dose))
-  );
+  const {prescriptions} = medicine;
+  return prescriptions
+    .filter(({fromAt}, index) => {
+      const endsAt = prescriptions[index + 1]?.fromAt ?? Infinity;
+      return (
+        fromAt < endsAt &&
+        endsAt >= (day - 1) * DAY &&
+        fromAt <= (day + 2) * DAY
+      );
+    })
+    .reduce((doses, next) => underNext(doses, medicine, next, day), [])
+    .map(dose => followingPills(medicine, dose));
 }
 
 const plannedDays = perRecord(() => new Map());

@@ -19,6 +19,12 @@ export const WINDOW_LEAD = 30 * MINUTE;
 /** How many days back a dose, a pause or a last day can be put right. */
 export const DAYS_TO_CORRECT = 14;
 
+export function requireRecent(zone, moment, at, field) {
+  if (localDay(moment, zone) < localDay(at, zone) - DAYS_TO_CORRECT) {
+    throw new Refusal('tooFarBack', {field, most: DAYS_TO_CORRECT});
+  }
+}
+
 export const isRecorded = dose => Boolean(dose.report);
 
 export function stateOf(dose, now) {
@@ -115,13 +121,18 @@ export const allDosesBetween = (household, from, to) =>
 
 /** A medicine's unrecorded doses from `from` on. It may never end. */
 export function* dosesAhead(household, medicine, from) {
-  const {fromAt, active, schedules} = latestOf(medicine);
+  const {fromAt, firstDoseAt, active, schedules} = latestOf(medicine);
+  const firstDay = Math.floor(firstDoseAt / DAY) - 1;
   // From this day on only the latest prescription counts, so its rests can be leapt.
   const settledDay = fromAt / DAY + 2;
   const dayFrom = day =>
     day < settledDay
       ? day
-      : Math.min(...(active ? schedules : []).map(s => firstDayFrom(s, day)));
+      : Math.min(
+          ...(active ? schedules : []).map(s =>
+            firstDayFrom(s, Math.max(day, firstDay)),
+          ),
+        );
   let day = dayFrom(Math.floor(from / DAY) - 1);
   for (; day < Infinity; day = dayFrom(day + 1)) {
     for (const dose of dosesOn(household, medicine, day)) {

@@ -20,6 +20,26 @@ const EVERY_RECORD = {
   }),
 };
 
+const TERMS_OF_PART = {
+  dosing: ['times', 'days', 'startDate', 'endDate', 'pillsPerDose'],
+  active: ['active'],
+  compartment: ['compartment'],
+};
+
+/** So that an older edit, still queued on a phone, cannot replace a newer one. */
+const versionOf = ({terms}) =>
+  Object.fromEntries(
+    Object.entries(TERMS_OF_PART).flatMap(([part, keys]) => {
+      const last = terms.findLast(
+        (one, index) =>
+          index > 0 &&
+          keys.some(key => `${one[key]}` !== `${terms[index - 1][key]}`),
+      );
+      const at = last?.fromAt;
+      return last ? [[part, {id: `terms-${at}`, at, by: null}]] : [];
+    }),
+  );
+
 function toMedicine(medicine, doses) {
   const {id, rxcui, form, stock, refillAt, countedAt, name, strength} =
     medicine;
@@ -29,7 +49,7 @@ function toMedicine(medicine, doses) {
     recordedDoses: doses.filter(dose => dose.medicineId === id && dose.report)
       .length,
     keptWith: [],
-    version: {},
+    version: versionOf(medicine),
     prescriptions: medicine.terms.map(terms => {
       const {times, days, startDate, endDate, pillsPerDose: amount} = terms;
       const {fromAt, zone, active, compartment, firstDoseAt} = terms;

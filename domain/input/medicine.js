@@ -16,7 +16,7 @@ import {
 export const MOST_TIMES = 12;
 export const MOST_SCHEDULES = 12;
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
-const MOST_GAP_HOURS = 48;
+export const MOST_GAP_HOURS = 48;
 
 export const compartmentNo = wholeNumber(1, COMPARTMENTS.length);
 export const everyDays = wholeNumber(1, 366);

@@ -9,8 +9,19 @@ import {dayOfDate, localDate, localDay, startOfDay} from '../time.js';
 import {requireUnchanged, withEdits} from '../versions.js';
 import {keepBoth} from './namesakes.js';
 import {editOfMedicine} from './parts.js';
-import {hasEnded, isCurrent, latestOf} from './prescriptions.js';
-import {firstPrescription, pick, requireSound, revised} from './revising.js';
+import {
+  hasEnded,
+  isCurrent,
+  latestOf,
+  prescriptionInForce,
+} from './prescriptions.js';
+import {
+  firstPrescription,
+  pick,
+  requireSound,
+  requireWholeDosing,
+  revised,
+} from './revising.js';
 import {spelledOut} from './shorthand.js';
 import {moveStock} from './stock.js';
 
@@ -107,17 +118,25 @@ export function editedMedicine(household, write, context) {
   const {at} = context;
   const before = mustFind(household, 'medicines', write.medicineId);
   const present = latestOf(before);
-  const today = localDate(at, household.profile.timezone);
-  const changes = {
-    ...spelledOut(write.changes, present, today),
-    ...pick(write, ['firstDoseAt']),
-    zone: household.profile.timezone,
-  };
+  const zone = household.profile.timezone;
   const startsAt = startOf(household, write, context);
+  const isForNow = startsAt === undefined;
+  const changes = {
+    ...spelledOut(
+      write.changes,
+      isForNow ? prescriptionInForce(before, at) : present,
+      localDate(Math.max(at, startsAt ?? at), zone),
+    ),
+    ...pick(write, ['firstDoseAt']),
+    // Only a stopped medicine lags. An edit that arrives late must not move past doses.
+    ...(present.zone !== zone && {zone}),
+  };
+  if (isForNow) requireWholeDosing(before, changes, at);
   const medicine = revised(before, changes, {...context, startsAt});
   const edited = latestOf(medicine);
   requireSound(edited, at);
-  if (changes.active && !present.active && hasEnded(edited, at)) {
+  requireSound(prescriptionInForce(medicine, at), at);
+  if (changes.active && !isCurrent(before, at) && hasEnded(edited, at)) {
     throw new Refusal('alreadyEnded', {field: 'schedule.endDate'});
   }
   const isAsKept = isCurrent(before, at) && edited.name === present.name;

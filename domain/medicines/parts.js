@@ -3,11 +3,11 @@ import {quantityText} from '../wording/amounts.js';
 import {changeText} from '../wording/prescription.js';
 import {say} from '../wording/say.js';
 import {latestOf, plannedChange, prescriptionInForce} from './prescriptions.js';
-import {pick} from './revising.js';
+import {DOSING, pick} from './revising.js';
 
 // Two people may change different parts of a medicine at once. Whatever decides
 // how much is taken and when is one part: half of each of two changes could harm.
-const DOSING = ['strength', 'unit', 'schedules', 'asNeeded', 'firstDoseAt'];
+const DOSING_PART = [...DOSING, 'firstDoseAt'];
 const OTHERS = [
   'name',
   'instructions',
@@ -27,8 +27,8 @@ const TEXTS = {
 };
 
 function dosingOf(medicine, now) {
-  const inForce = pick(prescriptionInForce(medicine, now), DOSING);
-  const ahead = pick(latestOf(medicine), DOSING);
+  const inForce = pick(prescriptionInForce(medicine, now), DOSING_PART);
+  const ahead = pick(latestOf(medicine), DOSING_PART);
   const fromAt = !isSame(inForce, ahead) && plannedChange(medicine, now).fromAt;
   return {inForce, ahead, fromAt};
 }

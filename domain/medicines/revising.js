@@ -1,24 +1,24 @@
 import {firstClash} from '../doses/repeats.js';
-import {DAYS_TO_CORRECT} from '../doses/timeline.js';
+import {requireRecent} from '../doses/timeline.js';
 import {requireSaneAmount} from '../input/amount.js';
 import {Refusal, invalid} from '../refusal.js';
 import {dayOfDate, localDay, startOfDay} from '../time.js';
 import {isSame} from '../versions.js';
 import {fullDateText, wallTimeText} from '../wording/clock.js';
-import {lastDateOf, latestOf, plannedChange} from './prescriptions.js';
+import {
+  lastDateOf,
+  latestOf,
+  plannedChange,
+  prescriptionInForce,
+} from './prescriptions.js';
 
 // How an edit becomes a medicine's next prescription.
 
+/** The fields that say how much is taken and when. */
+export const DOSING = ['strength', 'unit', 'schedules', 'asNeeded'];
+
 /** The fields that may wait for a later day. */
-const LABEL = [
-  'name',
-  'strength',
-  'unit',
-  'instructions',
-  'schedules',
-  'asNeeded',
-  'firstDoseAt',
-];
+const LABEL = ['name', 'instructions', 'firstDoseAt', ...DOSING];
 const AT_ONCE = ['active', 'compartment', 'zone'];
 
 export const pick = (record, keys) =>
@@ -42,6 +42,7 @@ const revise = (prescriptions, fromAt, now, changesTo) =>
     const startsAt = Math.max(old.fromAt, fromAt);
     if (prescriptions[index + 1]?.fromAt <= startsAt) return old;
     const next = {...old, ...changesTo(old), isPlanned: false};
+    if (!next.active) next.compartment = null;
     return saysTheSame(next, old)
       ? old
       : [old, {...next, fromAt: startsAt, knownAt: now}];
@@ -72,11 +73,8 @@ function withPastEnds(prescriptions, edited, {at, now}) {
     .filter(Boolean)
     .sort();
   if (!firstEnd) return prescriptions;
-  if (dayOfDate(firstEnd) < today - DAYS_TO_CORRECT) {
-    const field = 'schedule.endDate';
-    throw new Refusal('tooFarBack', {field, most: DAYS_TO_CORRECT});
-  }
   const fromAt = startOfDay(dayOfDate(firstEnd) + 1, zone);
+  requireRecent(zone, fromAt - 1, at, 'schedule.endDate');
   return revise(prescriptions, fromAt, now, past => ({
     schedules: past.schedules.map(old => ({
       ...old,
@@ -87,6 +85,36 @@ function withPastEnds(prescriptions, edited, {at, now}) {
 
 const timingOf = ({schedules}) => schedules.map(withoutEnd);
 
+/**
+ * A planned change that is called off stays in the list, in force for no time at
+ * all, so that a dose taken under it on a phone that has not heard is still known.
+ */
+function keepingCalledOff(prescriptions, planned, at) {
+  const last = prescriptions.at(-1);
+  const fromAt = Math.max(last.fromAt, at);
+  const moment = {fromAt, knownAt: last.knownAt, isPlanned: false};
+  return [
+    ...prescriptions.slice(0, last.fromAt === fromAt ? -1 : undefined),
+    {...planned, ...moment},
+    {...last, ...moment},
+  ];
+}
+
+/** An edit for now also goes into a planned change, and must not make a dose of half of each. */
+export function requireWholeDosing(medicine, changes, at) {
+  const planned = plannedChange(medicine, at);
+  if (!planned) return;
+  const inForce = prescriptionInForce(medicine, at);
+  const differs = other => key => !isSame(other[key], inForce[key]);
+  const [named, unnamed] = [true, false].map(isNamed =>
+    DOSING.filter(key => (changes[key] !== undefined) === isNamed),
+  );
+  if (named.some(differs(changes)) && unnamed.some(differs(planned))) {
+    const date = fullDateText(localDay(planned.fromAt, planned.zone));
+    throw new Refusal('changePlanned', {field: 'startsOn', date});
+  }
+}
+
 /** Refuses a prescription that cannot be followed. */
 export function requireSound(prescription, at) {
   const {schedules, asNeeded, unit, zone} = prescription;
@@ -95,6 +123,9 @@ export function requireSound(prescription, at) {
   }
   for (const {amount} of asNeeded ? [asNeeded] : schedules) {
     requireSaneAmount({amount, unit}, 'amount');
+  }
+  if (asNeeded?.mostPerDay && asNeeded.amount > asNeeded.mostPerDay) {
+    throw invalid('asNeeded.mostPerDay', 'overDayLimit');
   }
   if (schedules.some(({startDate, endDate}) => endDate < startDate)) {
     throw new Refusal('alreadyEnded', {field: 'schedule.endDate'});
@@ -124,9 +155,8 @@ export const firstPrescription = (fields, zone, {at, now}) => ({
  */
 export function revised(medicine, changes, {at, now, startsAt}) {
   const latest = latestOf(medicine);
-  const planned = plannedChange(medicine, now);
+  const planned = plannedChange(medicine, at);
   const atOnce = pick(changes, AT_ONCE);
-  if (!(changes.active ?? latest.active)) atOnce.compartment = null;
   const label = pick(changes, LABEL);
   if (label.schedules && !isSame(timingOf(label), timingOf(latest))) {
     label.firstDoseAt ??= null;
@@ -146,7 +176,11 @@ export function revised(medicine, changes, {at, now, startsAt}) {
     const timing = {fromAt: startsAt, knownAt: now, isPlanned: true};
     ahead = startsAt > now && {...list.at(-1), ...whole, ...timing};
   }
-  if (ahead?.active && !saysTheSame(ahead, list.at(-1))) list.push(ahead);
+  const isAhead = ahead?.active && !saysTheSame(ahead, list.at(-1));
+  if (planned && !(isAhead && isSame(timingOf(ahead), timingOf(planned)))) {
+    list = keepingCalledOff(list, planned, at);
+  }
+  if (isAhead) list.push(ahead);
   return isSame(list, medicine.prescriptions)
     ? medicine
     : {...medicine, prescriptions: list};

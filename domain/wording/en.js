@@ -122,6 +122,8 @@ export default {
       'This medicine has several schedules. Send them all, as “schedules”.',
     severalAmounts:
       'This medicine has several amounts. Send “schedules”, each with its amount.',
+    changePlanned:
+      'Another change is planned from {{date}}. Give the day on which yours starts, and it will take that one’s place.',
     startsTooLate: 'A change can start at most a year from now.',
     tooFarBack: 'This can lie at most {{most}} days in the past.',
     longBeforeDue:
@@ -264,6 +266,8 @@ export default {
         '{{name}}, {{amount}}, on {{due}}: closer to another dose than its label allows.',
       overDayLimit:
         '{{name}}, {{amount}}, on {{due}}: more than its label allows in 24 hours.',
+      allowed:
+        '{{name}}, {{amount}}, on {{due}}: a record was corrected, and its label allows this dose.',
       undone:
         '{{name}}, {{amount}}, on {{due}}: that record was a mistake, and was taken back.',
     },
