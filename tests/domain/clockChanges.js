@@ -1,6 +1,6 @@
 // Run by time.test.js under several host zones. Prints what disagrees.
 import {Temporal} from 'temporal-polyfill';
-import {dosesOfTerms} from '../../domain/doses/schedule.js';
+import {dosesOfPrescription} from '../../domain/doses/schedule.js';
 import {dayOfDate, localDate} from '../../domain/time.js';
 
 const TIMES = Array.from({length: 48}, (_, half) =>
@@ -11,14 +11,17 @@ let changes = 0;
 
 function check(zone, date) {
   for (const time of TIMES) {
-    const terms = {
-      active: true,
-      days: [date.dayOfWeek % 7],
-      startDate: '',
+    const schedule = {
       times: [time],
-      zone,
+      days: [date.dayOfWeek % 7],
+      startDate: '2026-01-01',
     };
-    const [{dueAt}] = dosesOfTerms('m', terms, dayOfDate(date.toString()));
+    const prescription = {active: true, schedules: [schedule], zone};
+    const [{dueAt}] = dosesOfPrescription(
+      'm',
+      prescription,
+      dayOfDate(date.toString()),
+    );
     const right = date
       .toPlainDateTime(time)
       .toZonedDateTime(zone, {disambiguation: 'compatible'});

@@ -32,7 +32,7 @@ test('an opening during a refill is never a dose, and the refill ends by asking'
   const home = boxed().go('08:05').write('startRefill', {no: 3});
   expect(home.go('08:06').open(3).verdict).toBe('refill');
   expect([home.states()[0], stock(home)]).toEqual(['due', 30]);
-  home.go('08:08').write('finishRefill', {no: 3, medicineId: 'a', pills: 50});
+  home.go('08:08').write('finishRefill', {no: 3, medicineId: 'a', amount: 50});
   answer(home, questions(home)[0], 'yes');
   expect([home.states()[0], stock(home)]).toEqual(['taken', 50]);
 });
@@ -101,7 +101,7 @@ test('any other opening is asked about, on Today and in that dose’s reminder',
     {verdict: 'unclear', doseId: home.doses()[0].id},
   ]);
   expect(planReminders([home], home.now)[0].body).toMatch(
-    /compartment 3 was opened at 7:10/,
+    /Its compartment was opened at 7:10/,
   );
   expect(stock(home)).toBe(30);
   expect([answer(home, opening, 'yes').states()[0], stock(home)]).toEqual([

@@ -15,8 +15,10 @@ async function pairedFamily(options, medicine) {
   return {...family, view};
 }
 
-const gapsOf = ({household}) =>
-  Object.values(household.openings).filter(({verdict}) => verdict === 'gap');
+const unheardSpellsOf = ({household}) =>
+  Object.values(household.openings).filter(
+    ({verdict}) => verdict === 'unheard',
+  );
 
 describe('a full box', () => {
   test('releases, rings and locks again by itself for 30 days, on just the right days', async () => {
@@ -78,7 +80,7 @@ describe('a full box', () => {
     expect(box.isLocked(3)).toBe(false);
   });
 
-  test('is repaired after a power loss, shows the gap, and does not ring for a taken dose', async () => {
+  test('is repaired after a power loss, shows the unheard spell, and does not ring for a taken dose', async () => {
     const {rose, box, go, near, takeFromBox} = await pairedFamily();
     await go('08:01');
     await takeFromBox(3);
@@ -91,7 +93,7 @@ describe('a full box', () => {
       box.isRinging(3),
       box.compartment(3).count,
     ]).toEqual([true, false, 29]);
-    expect(gapsOf(rose)).toMatchObject([{cause: 'reset'}]);
+    expect(unheardSpellsOf(rose)).toMatchObject([{cause: 'reset'}]);
   });
 
   test('needs its code again only after a factory reset', async () => {
@@ -178,7 +180,7 @@ describe('a full box', () => {
     await rose.write('moveStock', {
       medicineId: 'a',
       kind: 'recount',
-      pills: 50,
+      amount: 50,
     });
     await go('08:00');
     await takeFromBox(3);
@@ -198,7 +200,7 @@ describe('a full box', () => {
     await rose.write('moveStock', {
       medicineId: 'a',
       kind: 'recount',
-      pills: 28,
+      amount: 28,
     });
     expect(view().countDiffers).toBe(false);
   });
@@ -342,12 +344,12 @@ describe('a basic box', () => {
     expect([doses()[0].report.source, box.isLocked(3)]).toEqual(['box', true]);
   });
 
-  test('has the time out of range shown as a gap', async () => {
+  test('has the time out of range shown as unheard', async () => {
     const {rose, go, near, at} = await basic();
     await near(false);
     await go('09:00');
     await near(true);
-    expect(gapsOf(rose)).toMatchObject([
+    expect(unheardSpellsOf(rose)).toMatchObject([
       {cause: 'away', fromAt: at('06:00'), at: at('09:00')},
     ]);
   });

@@ -1,12 +1,16 @@
 import {test} from 'node:test';
 import {expect} from 'expect';
-import {stateOf} from '../../domain/doses/timeline.js';
-import {newMedicine} from '../../domain/input/medicine.js';
-import {firstDoseShort, isLow} from '../../domain/medicines/stock.js';
+import {
+  allDosesBetween,
+  outcomeOf,
+  stateOf,
+} from '../../domain/doses/timeline.js';
+import {firstDoseShort, stockNeed} from '../../domain/medicines/forecast.js';
 import {noticesFor} from '../../domain/notices.js';
 import {planReminders} from '../../domain/reminders.js';
 import {localDay} from '../../domain/time.js';
 import {noticeText} from '../../domain/wording/notices.js';
+import {dischargeList} from '../../scripts/dischargeList.mjs';
 import {createFamily} from '../support/family.js';
 
 // Failures that users of other medicine apps reported. "Travel" and "Long name"
@@ -20,8 +24,8 @@ async function familyWith(medicine, options) {
   return {
     ...family,
     stock: () => rose.household.medicines.A.stock,
-    take: (dose = doses()[0]) =>
-      rose.write('reportDose', {doseId: dose.id, state: 'taken'}),
+    take: (dose = doses()[0], fields) =>
+      rose.write('reportDose', {doseId: dose.id, state: 'taken', ...fields}),
     reminders: () =>
       planReminders([{household: rose.household, isOwn: true}], clock.now()),
     async ringsAt(time, days) {
@@ -108,29 +112,30 @@ test('Strength: 150 mg takes one pill from 150', async () => {
   expect(stock()).toBe(149);
 });
 
-test('Fractions: a message, and never another number', () => {
+test('Fractions: ½, 1½ and 1½, never 5, 15 or 1', async () => {
+  const seen = [];
   for (const pillsPerDose of ['.5', '1,5', '1.5']) {
-    const {error} = newMedicine.safeParse({
-      name: 'A',
-      stock: 9,
-      pillsPerDose,
-      schedule: {times: ['8']},
-    });
-    expect(error.issues).toMatchObject([
-      {path: ['pillsPerDose'], message: expect.stringMatching(/whole pills/)},
-    ]);
+    const {reminders, take, stock} = await familyWith({pillsPerDose});
+    const [, shown] = /A: (.*) from/.exec(reminders()[0].body);
+    await take();
+    seen.push([shown, stock()]);
   }
+  expect(seen).toEqual([
+    ['½ pill', 29.5],
+    ['1½ pills', 28.5],
+    ['1½ pills', 28.5],
+  ]);
 });
 
 test('Empty stock: recorded, stock stays 0, with a warning', async () => {
-  const {rose, take, stock, doses} = await familyWith({stock: 0});
+  const {rose, take, stock, doses, clock} = await familyWith({stock: 0});
   await take();
   const {medicines, notices, profile} = rose.household;
-  expect([doses()[0].report.state, stock(), isLow(medicines.A)]).toEqual([
-    'taken',
-    0,
-    true,
-  ]);
+  expect([
+    doses()[0].report.state,
+    stock(),
+    stockNeed(rose.household, medicines.A, clock.now()),
+  ]).toEqual(['taken', 0, 'refill']);
   expect(noticeText(Object.values(notices)[0], profile).body).toBe(
     'A has run out.',
   );
@@ -159,8 +164,11 @@ test('Snooze: at 08:02 it rings at 08:12, and a fourth is refused', async () => 
     false,
     true,
   ]);
-  await snooze();
-  await snooze();
+  for (const time of ['08:12', '08:22']) {
+    await go(time);
+    await snooze();
+  }
+  await go('08:32');
   await expect(snooze()).rejects.toThrow('snoozed 3 times');
 });
 
@@ -191,7 +199,7 @@ test('Stopped medicine: phone and box fall silent, history stays, the compartmen
   ]).toEqual([false, false, []]);
   expect([...Array(11).keys()].flatMap(day => doses(day))).toHaveLength(30);
   await add('B', {compartment: 1});
-  expect(rose.household.medicines.B.compartment).toBe(1);
+  expect(rose.household.medicines.B.prescriptions[0].compartment).toBe(1);
 });
 
 test('New phone: a first download that is cut off and retried gives exactly 13', async () => {
@@ -230,4 +238,106 @@ test('False alarm: family hears that the box is unheard from, then gets a correc
     title: expect.stringMatching(/^Correction/),
     body: expect.stringMatching(/box opened on .* 8:02/),
   });
+});
+
+test('Marked afterwards: taken at 10:00 and marked at 17:00 is on time', async () => {
+  const {go, take, doses, at} = await familyWith({times: ['10:00']});
+  await go('17:00');
+  await take(doses()[0], {takenAt: at('10:00')});
+  const [dose] = doses();
+  expect([dose.report.at, outcomeOf(dose, at('17:00'))]).toEqual([
+    at('10:00'),
+    'taken',
+  ]);
+});
+
+test('Old dose: one from six days ago can be marked now', async () => {
+  const {rose, go, take, doses, at, stock} = await familyWith();
+  await go('12:00', 6);
+  await rose.sync();
+  await take(doses()[0], {takenAt: at('08:00')});
+  await rose.sync();
+  expect([doses()[0].report.state, stock()]).toEqual(['taken', 29]);
+});
+
+test('Counted, then marked: 29', async () => {
+  const {rose, go, take, doses, at, stock} = await familyWith();
+  await go('10:00');
+  await rose.write('moveStock', {medicineId: 'A', kind: 'recount', amount: 29});
+  await go('13:00');
+  await take(doses()[0], {takenAt: at('08:00')});
+  expect(stock()).toBe(29);
+});
+
+test('Every other day: Monday, Wednesday, Friday, Sunday, Tuesday', async () => {
+  const {reminders, ringsAt} = await familyWith({everyDays: 2});
+  const dates = new Set(reminders().map(({at}) => iso(at).slice(8, 10)));
+  expect([...dates].slice(0, 5)).toEqual(['01', '03', '05', '07', '09']);
+  for (let day = 0; day < 9; day++) {
+    expect(await ringsAt('08:00', day)).toBe(day % 2 === 0);
+  }
+});
+
+test('Taper: 4, 3, 2, 1 from 30 ends at 0, with no refill reminder', async () => {
+  const {schedules} = dischargeList('2027-02-01').find(
+    ({name}) => name === 'Prednisone',
+  );
+  const {rose, go, take, doses, stock, reminders} = await familyWith({
+    schedules,
+    refillAt: 10,
+  });
+  const left = [];
+  for (let day = 0; day < 12; day++) {
+    await go('08:00', day);
+    await take(doses(day)[0]);
+    left.push(stock());
+  }
+  expect(left).toEqual([26, 22, 18, 15, 12, 9, 7, 5, 3, 2, 1, 0]);
+  expect([rose.household.notices, reminders()]).toEqual([{}, []]);
+});
+
+test('Extra dose: logged today, it is in yesterday’s history, and stock drops', async () => {
+  const {rose, go, at, stock} = await familyWith({asNeeded: {gapHours: 4}});
+  await go('09:00', 1);
+  await rose.write('takeExtraDose', {medicineId: 'A', takenAt: at('15:00')});
+  expect(
+    allDosesBetween(rose.household, at('00:00'), at('00:00', 1)),
+  ).toMatchObject([{dueAt: at('15:00'), amount: 1}]);
+  expect(stock()).toBe(29);
+});
+
+test('Pause: no ring, miss or alert for three days, and it resumes by itself', async () => {
+  const {rose, addTom, near, at, doses, reminders, ringsAt} =
+    await familyWith();
+  const tom = await addTom();
+  await rose.write('addPause', {
+    pauseId: 'p',
+    from: at('06:00'),
+    until: at('06:00', 3),
+  });
+  await rose.sync();
+  await near(false);
+  expect(reminders()[0].at).toBe(at('08:00', 3));
+  const rang = [];
+  for (const day of [0, 1, 2, 3]) {
+    rang.push(await ringsAt('08:00', day));
+    await tom.sync();
+  }
+  expect(rang).toEqual([false, false, false, true]);
+  expect([0, 1, 2].flatMap(day => doses(day))).toEqual([]);
+  expect(Object.values(tom.household.notices).map(({kind}) => kind)).toEqual([
+    'paused',
+    'resumed',
+  ]);
+});
+
+test('Added by mistake: it can be deleted, and phone and box fall silent', async () => {
+  const {rose, reminders, ringsAt} = await familyWith();
+  await rose.write('deleteMedicine', {medicineId: 'A'});
+  await rose.sync();
+  expect([
+    rose.household.medicines,
+    reminders(),
+    await ringsAt('08:00'),
+  ]).toEqual([{}, [], false]);
 });

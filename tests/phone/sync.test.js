@@ -36,9 +36,9 @@ test('200 mixed offline writes apply exactly once, across kills and lost replies
     await rose.write('reportDose', {doseId, state: 'skipped'});
     await rose.write('undoReport', {doseId, reportId: dose().report.id});
     await rose.write('reportDose', {doseId, state: 'taken'});
-    const pills = dice.between(1, 9);
-    await rose.write('moveStock', {medicineId: 'a', kind: 'refill', pills});
-    stock += pills - 2;
+    const amount = dice.between(1, 9);
+    await rose.write('moveStock', {medicineId: 'a', kind: 'refill', amount});
+    stock += amount - 2;
   }
 
   rose.api.faults.fail = 'reply';

@@ -4,6 +4,7 @@ import {join} from 'node:path';
 import {test} from 'node:test';
 import {setTimeout as pause} from 'node:timers/promises';
 import {expect} from 'expect';
+import {FORMAT} from '../../domain/writes.js';
 import {addMedicine, clientOf, listOf, signUp} from '../support/client.js';
 import {createFolder, createStorage} from '../support/database.js';
 import {createDice} from '../support/dice.js';
@@ -21,7 +22,7 @@ function createWriter(name, medicine, doses) {
     const doseId = doses[Math.floor(n / 3) % doses.length].id;
     return [
       {type: 'reportDose', doseId, state: 'taken'},
-      {type: 'moveStock', medicineId: medicine.id, kind: 'refill', pills: 1},
+      {type: 'moveStock', medicineId: medicine.id, kind: 'refill', amount: 1},
       {type: 'undoReport', doseId, reportId: `${name}-${n - 2}`},
     ][n % 3];
   };
@@ -40,7 +41,10 @@ function createWriter(name, medicine, doses) {
           ...writeNumber(acknowledged),
         },
       ];
-      const {body} = await client.post(`${home}/sync`, {version: 0, writes});
+      const {body} = await client.post(`${home}/sync`, {
+        format: FORMAT,
+        writes,
+      });
       if (body.results[0].refusal)
         throw new RangeError(body.results[0].refusal.message);
       acknowledged += 1;

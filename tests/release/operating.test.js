@@ -7,6 +7,7 @@ import {
   addFamily,
   addMedicine,
   clientOf,
+  fetchChanges,
   listOf,
   sendWrites,
   signUp,
@@ -43,7 +44,7 @@ test('servers that share PostgreSQL make nothing twice, and pass on live updates
     type: 'moveStock',
     medicineId: medicine.id,
     kind: 'refill',
-    pills: 5,
+    amount: 5,
   };
   await Promise.all(
     [server, others[1], others[1]].map(one =>
@@ -138,8 +139,7 @@ for (const [name, [create, backUp, restore]] of Object.entries(BACKUPS)) {
       ...clientOf(server, account.token),
       home: account.home,
     });
-    const sync = async version =>
-      (await rose().post(`${account.home}/sync`, {version, writes: []})).body;
+    const sync = async version => (await fetchChanges(rose(), version)).body;
     await addMedicine(rose(), {name: 'Before'});
     await server.stop();
     execSync(backUp(old.env, file));
@@ -156,7 +156,7 @@ for (const [name, [create, backUp, restore]] of Object.entries(BACKUPS)) {
     const {isWhole, changes} = await sync(version);
     const names = changes
       .filter(({kind}) => kind === 'medicines')
-      .map(({data}) => data.name);
+      .map(({data}) => data.prescriptions[0].name);
     expect([isWhole, names.sort()]).toEqual([true, ['After', 'Before']]);
   });
 }

@@ -3,6 +3,7 @@ import {after, before, test} from 'node:test';
 import {expect} from 'expect';
 import sharp from 'sharp';
 import {HOUR} from '../../domain/time.js';
+import {FORMAT} from '../../domain/writes.js';
 import {CONSOLE_ROUTES} from '../../server/console/pages.js';
 import {ROUTES} from '../../server/routes/index.js';
 import {
@@ -28,7 +29,7 @@ const CARETAKERS = ['asked', 'booked', 'past'];
 const CIRCLE = ['family', 'senior'];
 const SEES = [...CIRCLE, 'booked'];
 const SIGNED_IN = ['stranger', 'removed', ...CIRCLE, ...CARETAKERS];
-const SENIOR_AND_FAMILY = ['nobody', ...SIGNED_IN];
+const ANYONE = ['nobody', ...SIGNED_IN];
 
 const NEW_MEDICINE = {name: 'B', stock: 1, schedule: {times: ['9']}};
 const PHOTO = await sharp({
@@ -42,11 +43,8 @@ const PHOTO = await sharp({
  * route is the request that `asked` has had. Rows run in this order.
  */
 const TABLE = {
-  'get /health': [SENIOR_AND_FAMILY],
-  'post /auth/code': [
-    SENIOR_AND_FAMILY,
-    () => ({contact: `${randomUUID()}@example.com`}),
-  ],
+  'get /health': [ANYONE],
+  'post /auth/code': [ANYONE, () => ({contact: `${randomUUID()}@example.com`})],
   'post /auth/verify': [[], () => ({contact: 'a@example.com', code: '000000'})],
   'get /me': [SIGNED_IN],
   'patch /me': [SIGNED_IN, () => ({textScale: 1.3})],
@@ -66,6 +64,11 @@ const TABLE = {
   'patch /medicines/:id': [CIRCLE, () => ({strength: '1 mg'})],
   'get /seniors/:id/doses': [SEES],
   'post /doses/:id/reports': [SEES, () => ({state: 'taken'})],
+  'post /medicines/:id/doses': [SEES, () => ({amount: 1})],
+  'delete /medicines/:id': [CIRCLE],
+  'get /seniors/:id/pauses': [SEES],
+  'post /seniors/:id/pauses': [CIRCLE, () => pauseAhead()],
+  'patch /seniors/:id/pauses/:pauseId': [CIRCLE, () => pauseAhead()],
   'put /seniors/:id/box': [CIRCLE, () => ({id: 'PB-1', firmware: '1'})],
   'get /seniors/:id/box': [SEES],
   'post /seniors/:id/box/events': [
@@ -74,7 +77,7 @@ const TABLE = {
   ],
   'get /seniors/:id/readings': [SEES],
   'post /seniors/:id/readings': [SEES, () => ({type: 'pulse', value1: 70})],
-  'post /seniors/:id/sync': [SEES, () => ({version: 0, writes: []})],
+  'post /seniors/:id/sync': [SEES, () => ({format: FORMAT, writes: []})],
   'get /caretakers/me': [CARETAKERS],
   'put /caretakers/me': [CARETAKERS, () => PROFILE],
   'get /seniors/:id/caretakers': [
@@ -99,9 +102,9 @@ const TABLE = {
   'post /bookings/:id/accept': [['asked']],
   'post /bookings/:id/cancel': [[...CIRCLE, 'asked']],
   'put /caretakers/me/photo': [CARETAKERS, () => PHOTO],
-  'get /console': [SENIOR_AND_FAMILY],
-  'post /console/code': [SENIOR_AND_FAMILY],
-  'post /console/sign-in': [SENIOR_AND_FAMILY],
+  'get /console': [ANYONE],
+  'post /console/code': [ANYONE],
+  'post /console/sign-in': [ANYONE],
   'post /console/decisions': [[]],
   'post /console/sign-out': [[]],
   'post /auth/sign-out': [SIGNED_IN],
@@ -111,6 +114,11 @@ const TABLE = {
 let server;
 let people;
 let ids;
+
+function pauseAhead() {
+  const {start: from, end: until} = hoursAhead(server, 300, 320);
+  return {from, until};
+}
 
 before(async () => {
   server = await startTestServer();
@@ -145,6 +153,7 @@ before(async () => {
     seniors: senior.seniorId,
     medicines: medicine.id,
     doses: (await listOf(senior, 'doses'))[0].id,
+    pause: (await senior.post(`${senior.home}/pauses`, pauseAhead())).body.id,
     bookings: (await book(server, senior, asked, 100, 104)).body.id,
   };
 });
@@ -152,7 +161,9 @@ after(() => server.stop());
 
 function call({token}, route, input) {
   const [method, pattern] = route.split(' ');
-  const path = pattern.replace(':id', ids[pattern.split('/')[1]]);
+  const path = pattern
+    .replace(':id', ids[pattern.split('/')[1]])
+    .replace(':pauseId', ids.pause);
   const isPhoto = Buffer.isBuffer(input);
   const query = method === 'get' ? `?${new URLSearchParams(input)}` : '';
   return fetch(server.url + path + query, {
@@ -196,20 +207,22 @@ test('a caretaker’s queued writes change no medicine, box, circle or appointme
   const {body} = await sendWrites(
     {...people.booked, home: people.senior.home},
     at,
-    {type: 'moveStock', medicineId: ids.medicines, kind: 'refill', pills: 1},
+    {type: 'moveStock', medicineId: ids.medicines, kind: 'refill', amount: 1},
     {type: 'setLock', no: 1, on: true},
     {type: 'removeMember', userId: people.family.user.id},
     {type: 'editProfile', changes: {name: 'X'}},
     {type: 'deleteAppointment', entryId: 'a'},
+    {type: 'editAppointment', entryId: 'a', changes: {title: 'X'}},
+    {type: 'keepBoth', medicineIds: [ids.medicines, 'b']},
   );
   expect(body.results.map(({refusal}) => refusal.code)).toEqual(
-    Array(5).fill('notAllowed'),
+    Array(7).fill('notAllowed'),
   );
 });
 
 for (const [route, [allowed, inputOf]] of Object.entries(TABLE)) {
   test(`${route} admits ${allowed.join(', ') || 'none of them'}`, async () => {
-    const endsSession = /sign-out|delete/.test(route);
+    const endsSession = /sign-out|delete \/me$/.test(route);
     const admitted = [];
     for (const [name, person] of Object.entries(people)) {
       const caller =

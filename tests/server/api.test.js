@@ -4,6 +4,7 @@ import {DAY, HOUR, toSeconds} from '../../domain/time.js';
 import {
   addFamily,
   addMedicine,
+  fetchChanges,
   listOf,
   sendWrites,
   signUp,
@@ -54,7 +55,11 @@ test('a medicine has the spec’s fields, and doses for the next 48 hours', asyn
   const {body} = await rose.patch(`/medicines/${medicine.id}`, {
     strength: '75 mg',
   });
-  expect(body).toEqual({...medicine, strength: '75 mg'});
+  expect(body).toEqual({
+    ...medicine,
+    strength: '75 mg',
+    version: {dosing: expect.anything()},
+  });
 });
 
 test('reports from the app and the box at one moment deduct once', async () => {
@@ -110,9 +115,9 @@ test('bad input gets a 4xx that names the cause', async () => {
   const good = {name: 'A', stock: 1, schedule: {times: ['8']}};
   const cases = [
     [
-      rose.post(medicines, {...good, pillsPerDose: '1,5'}),
+      rose.post(medicines, {...good, pillsPerDose: '1,3'}),
       400,
-      /pillsPerDose.*whole pills/,
+      /pillsPerDose.*halves or quarters/,
     ],
     [
       rose.post(medicines, {...good, schedule: {times: ['25']}}),
@@ -166,11 +171,11 @@ test('a long list of doses comes in pages', async () => {
 
 test('sync fetches only what changed, and misses nothing under concurrent writers', async () => {
   const {id: medicineId} = await addMedicine(rose, {stock: 0});
-  const refill = {type: 'moveStock', medicineId, kind: 'refill', pills: 1};
+  const refill = {type: 'moveStock', medicineId, kind: 'refill', amount: 1};
   const moves = [];
   let version = 0;
   async function pull() {
-    const {body} = await rose.post(`${rose.home}/sync`, {version, writes: []});
+    const {body} = await fetchChanges(rose, version);
     ({version} = body);
     moves.push(...body.changes.filter(({kind}) => kind === 'moves'));
     return body.changes;
@@ -188,12 +193,10 @@ test('sync fetches only what changed, and misses nothing under concurrent writer
 
 test('a phone that is many changes behind still gets only those', async () => {
   const {id} = await addMedicine(rose);
-  const {version} = (
-    await rose.post(`${rose.home}/sync`, {version: 0, writes: []})
-  ).body;
+  const {version} = (await fetchChanges(rose)).body;
   for (let count = 0; count < 80; count++)
     await rose.patch(`/medicines/${id}`, {refillAt: count});
-  const {body} = await rose.post(`${rose.home}/sync`, {version, writes: []});
+  const {body} = await fetchChanges(rose, version);
   expect(body).toMatchObject({isWhole: false, changes: [{kind: 'medicines'}]});
 });
 

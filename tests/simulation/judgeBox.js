@@ -32,14 +32,12 @@ export function judgeCommand({record, box}, handset, {op, c, on}) {
   }
   if (op !== 'plan' && op !== 'setSchedule') return [];
   // The schedule confirmed is the one that the sending phone was showing.
-  const shown = Object.values(handset.household.medicines).find(
-    one => one.compartment === c,
-  );
-  const editedAt = Object.values(handset.household.medicines)
-    .filter(({terms}) => terms[0].compartment === c)
-    .map(({terms}) => terms.at(-1).fromAt)[0];
+  const latest = Object.values(handset.household.medicines)
+    .find(({prescriptions}) => prescriptions[0].compartment === c)
+    ?.prescriptions.at(-1);
+  const shown = latest?.compartment === c ? latest.schedules[0] : undefined;
   const told = compartment.schedules.findLast(
-    ({schedule, at}) => at <= editedAt && same(schedule, shown?.schedule),
+    ({schedule, at}) => at <= latest.fromAt && same(schedule, shown),
   );
   const isOlder = told?.at < compartment.told?.at && !box.data.isBasic;
   compartment.told = told && {
@@ -61,6 +59,19 @@ export function isMixedDay(record, c, {doses, at}, date) {
     date <= record.dateOf(at) ||
     record.taps.some(followsOld) ||
     record.openings.some(followsOld)
+  );
+}
+
+/** A weekly dose that was taken on its old day may be withheld on its next new one. */
+function wasTakenOnOldDay(record, c, {schedule, doses}, dose) {
+  const isOld = ({c: no, due}) =>
+    no === c &&
+    due < dose.due &&
+    due > dose.due - 6.5 * 24 * 60 * MINUTE &&
+    !doses.some(one => one.due === due);
+  const takes = record.taps.filter(({type}) => ['taken', 'yes'].includes(type));
+  return (
+    schedule.days.length === 1 && [...takes, ...record.openings].some(isOld)
   );
 }
 
@@ -98,6 +109,8 @@ function judgeWindow({record, box}, c, boxAt) {
       opening.boxAt >= dose.opens &&
       opening.boxAt < dose.closes,
   );
+  if (openings.length === 0 && wasTakenOnOldDay(record, c, told, dose))
+    return [];
   const name = `the dose of ${c} due ${when(dose.due)}`;
   if (openings.length === 0 && !has('skipped', 'yes')) {
     const shouldRing =

@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {compartmentView} from '../../domain/box/view.js';
+import {shapeFaults} from '../support/shapes.js';
 import {isMixedDay, wasRefused} from './judgeBox.js';
 
 // The checks that hold once the faults have stopped. `truth` is the server's copy.
@@ -8,19 +9,23 @@ const when = at => new Date(at).toISOString();
 
 function judgeOpenings({record}, truth) {
   const stored = Object.values(truth.openings);
-  const gaps = stored.filter(({verdict}) => verdict === 'gap');
-  const unmatched = new Set(stored.filter(({verdict}) => verdict !== 'gap'));
+  const spells = stored.filter(({verdict}) => verdict === 'unheard');
+  const unmatched = new Set(
+    stored.filter(({verdict}) => verdict !== 'unheard'),
+  );
   const lost = record.openings.filter(({c, t, at}) => {
     const match = [...unmatched].find(({id}) =>
       `${id}-`.startsWith(`${c}-${t}-`),
     );
     unmatched.delete(match);
-    return !match && !gaps.some(gap => gap.fromAt <= at && at <= gap.at);
+    return (
+      !match && !spells.some(spell => spell.fromAt <= at && at <= spell.at)
+    );
   });
   return [
     ...lost.map(
       ({c, at}) =>
-        `the opening of ${c} at ${when(at)} is lost, and no gap shows`,
+        `the opening of ${c} at ${when(at)} is lost, and no unheard spell shows`,
     ),
     ...[...unmatched].map(
       ({id}) => `opening ${id} is stored twice, or never happened`,
@@ -78,7 +83,7 @@ function judgeDoses({record}, truth, c, medicine, taken) {
       ({id}) => `${id} is taken, but nothing of its own happened`,
     ),
     ...[...crowded].map(
-      date => `${medicine.name} is counted too often on ${date}`,
+      date => `${medicine.id} is counted too often on ${date}`,
     ),
     ...unrecorded.map(
       ({due}) => `${c} was opened for ${when(due)}, which is not recorded`,
@@ -87,7 +92,7 @@ function judgeDoses({record}, truth, c, medicine, taken) {
 }
 
 function judgeStock({record}, truth, c, medicine, taken) {
-  const {counts, topUps} = record.compartments[c];
+  const {counts, topUps, pillsPerDose} = record.compartments[c];
   const storedAt = Object.values(truth.moves).map(({at}) => at);
   const wasStored = ({at, isSure}) => isSure || storedAt.includes(at);
   const count = counts.findLast(wasStored);
@@ -95,10 +100,10 @@ function judgeStock({record}, truth, c, medicine, taken) {
     .filter(topUp => wasStored(topUp) && topUp.at > count.at)
     .reduce((sum, {pills}) => sum + pills, 0);
   const since = taken.filter(({report}) => report.at >= count.at).length;
-  const expected = count.pills + added - since * medicine.pillsPerDose;
+  const expected = count.pills + added - since * pillsPerDose;
   return medicine.stock === expected
     ? []
-    : [`${medicine.name} has stock ${medicine.stock}, not ${expected}`];
+    : [`${medicine.id} has stock ${medicine.stock}, not ${expected}`];
 }
 
 function judgeAgreement({record, box, now, handsets}, truth, c) {
@@ -133,7 +138,7 @@ function judgeAgreement({record, box, now, handsets}, truth, c) {
 
 export function judgeEnd(world, truth) {
   const perMedicine = Object.values(truth.medicines).flatMap(medicine => {
-    const c = medicine.terms[0].compartment;
+    const c = medicine.prescriptions[0].compartment;
     const taken = Object.values(truth.doses).filter(
       ({medicineId, report}) =>
         medicineId === medicine.id && report?.state === 'taken',
@@ -143,6 +148,7 @@ export function judgeEnd(world, truth) {
     );
   });
   return [
+    ...shapeFaults(truth),
     ...judgeOpenings(world, truth),
     ...perMedicine,
     ...world.numbers.flatMap(c => judgeAgreement(world, truth, c)),

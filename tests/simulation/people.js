@@ -1,5 +1,6 @@
 import {openQuestions} from '../../domain/box/openings.js';
 import {dosesBetween, findDose} from '../../domain/doses/timeline.js';
+import {latestOf} from '../../domain/medicines/prescriptions.js';
 import {Refusal} from '../../domain/refusal.js';
 import {HOUR, MINUTE} from '../../domain/time.js';
 
@@ -44,13 +45,13 @@ function openLid({box, record, now}, c, pills) {
 
 function tap({record, now}, handset, type, dose, write) {
   const {medicines} = handset.household;
-  const c = medicines[dose.medicineId].terms[0].compartment;
+  const c = medicines[dose.medicineId].prescriptions[0].compartment;
   record.taps.push({type, c, at: now(), doseId: dose.id, due: dose.dueAt});
   return attempt(handset, ...write);
 }
 
 /** Rose is mostly on time, and sometimes early, late, forgetful or wrong. */
-function planDose(world, dose, {compartment: c, pillsPerDose}) {
+function planDose(world, dose, c) {
   const {dice, rose, numbers} = world;
   const doseId = dose.id;
   const after = (minutes, act) =>
@@ -58,7 +59,7 @@ function planDose(world, dose, {compartment: c, pillsPerDose}) {
   const take = async () => {
     if (world.box.data.isBasic) await attempt(rose, 'releaseDose', {doseId});
     await rose.syncBox();
-    openLid(world, c, -pillsPerDose);
+    openLid(world, c, -dose.amount);
   };
   const tapping =
     (type, write, handset = rose) =>
@@ -120,8 +121,8 @@ export function planComingDoses(world) {
   const from = Math.max(world.plannedUntil, world.now());
   world.plannedUntil = world.now() + 4 * HOUR;
   for (const dose of dosesBetween(household, from, world.plannedUntil)) {
-    const medicine = household.medicines[dose.medicineId];
-    if (medicine.compartment) planDose(world, dose, medicine);
+    const {compartment} = latestOf(household.medicines[dose.medicineId]);
+    if (compartment) planDose(world, dose, compartment);
   }
 }
 
@@ -129,20 +130,22 @@ async function editSchedule(world) {
   const {dice, record, tom} = world;
   if (!tom.app) return;
   const medicine = dice.pick(Object.values(tom.household.medicines));
-  const c = medicine.terms[0].compartment;
-  const stops = medicine.active && dice.chance(0.15);
-  const schedule = someSchedule(dice, medicine.schedule.days.length === 1);
+  const c = medicine.prescriptions[0].compartment;
+  const {active, schedules} = latestOf(medicine);
+  const stops = active && dice.chance(0.15);
+  const schedule = someSchedule(dice, schedules[0].days.length === 1);
   const changes = stops
     ? {active: false}
     : {
         active: true,
         compartment: c,
-        schedule: {...medicine.schedule, ...schedule},
+        schedule: {...schedules[0], ...schedule},
       };
   await attempt(tom, 'editMedicine', {medicineId: medicine.id, changes});
   if (!tom.app) await tom.start();
   const isNew =
-    tom.household.medicines[medicine.id].terms.length > medicine.terms.length;
+    tom.household.medicines[medicine.id].prescriptions.length >
+    medicine.prescriptions.length;
   if (isNew) record.noteSchedule(c, stops ? null : schedule);
 }
 
@@ -163,7 +166,7 @@ async function refill(world) {
   const handset = dice.pick([world.rose, world.visitor]);
   const medicine =
     handset.app && dice.pick(Object.values(handset.household.medicines));
-  const no = medicine?.compartment;
+  const no = medicine && latestOf(medicine).compartment;
   if (!no || (await attempt(handset, 'startRefill', {no})) !== 'stored') return;
   world.plan(now() + MINUTE, () => openLid(world, no, 20));
   if (dice.chance(0.2)) return;
@@ -172,7 +175,7 @@ async function refill(world) {
     const outcome = await attempt(handset, 'finishRefill', {
       no,
       medicineId: medicine.id,
-      pills,
+      amount: pills,
     });
     record.compartments[no].counts.push({
       at: now(),
@@ -187,12 +190,12 @@ async function topUp({dice, record, handsets, now, seed}) {
   const move = {
     medicineId: `m${c}-${seed}`,
     kind: 'refill',
-    pills: dice.between(1, 9),
+    amount: dice.between(1, 9),
   };
   const outcome = await attempt(dice.pick(handsets), 'moveStock', move);
   record.compartments[c].topUps.push({
     at: now(),
-    pills: move.pills,
+    pills: move.amount,
     isSure: outcome === 'stored',
   });
 }

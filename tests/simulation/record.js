@@ -14,6 +14,7 @@ export class Record {
       c,
       {
         schedules: [],
+        pillsPerDose: null,
         locks: [],
         counts: [],
         topUps: [],

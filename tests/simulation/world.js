@@ -1,5 +1,6 @@
 import {EMPTY_HOUSEHOLD, withChanges} from '../../domain/household.js';
 import {DAY, HOUR, MINUTE} from '../../domain/time.js';
+import {FORMAT} from '../../domain/writes.js';
 import {BoxError} from '../../src/services/box/boxLink.js';
 import {Hardware} from '../../src/services/practiceBox/hardware.js';
 import {createDice} from '../support/dice.js';
@@ -108,6 +109,7 @@ async function setUpHousehold(world, {codeFor}) {
     };
     await rose.write('addMedicine', {medicineId: `m${c}-${seed}`, medicine});
     record.noteSchedule(c, schedule);
+    record.compartments[c].pillsPerDose = medicine.pillsPerDose;
     record.compartments[c].counts.push({at: 0, pills: 200, isSure: true});
   }
   for (const handset of [rose, visitor]) {
@@ -195,7 +197,7 @@ export async function simulate(seed, backend) {
     await calmDown(world, backend.clock);
     const {app, senior} = world.tom;
     const {changes} = await app.account.call('sync', senior.id, {
-      version: 0,
+      format: FORMAT,
       writes: [],
     });
     world.violations.push(

@@ -65,6 +65,14 @@ export async function addMedicine(person, fields = {}) {
 export const listOf = async (person, what) =>
   (await person.get(`${person.home}/${what}`)).body.items;
 
+/** What a phone that holds `knownVersion` would be sent. */
+export const fetchChanges = (person, knownVersion = 0) =>
+  person.post(`${person.home}/sync`, {
+    format: FORMAT,
+    knownVersion,
+    writes: [],
+  });
+
 /** Sends writes as a phone's queue would. */
 export const sendWrites = (person, at, ...writes) =>
   person.post(`${person.home}/sync`, {

@@ -1,11 +1,14 @@
 import {addMember, newHousehold} from '../../domain/circle.js';
 import {dosesBetween, stateOf} from '../../domain/doses/timeline.js';
+import {newProfile} from '../../domain/input/people.js';
+import {editedMedicine} from '../../domain/medicines/editing.js';
 import {asItStands} from '../../domain/medicines/prescriptions.js';
+import {questionsBeforeSaving} from '../../domain/medicines/questions.js';
 import {review} from '../../domain/review.js';
 import {DAY, dayOfDate, instantOf, toSeconds} from '../../domain/time.js';
 import {applyWrite, readWrite} from '../../domain/writes.js';
-
 import {medicineWith} from './medicines.js';
+import {shapeFaults} from './shapes.js';
 
 /** A household with Rose and her son Tom, changed by the rules alone. */
 export class Home {
@@ -18,7 +21,10 @@ export class Home {
   } = {}) {
     Object.assign(this, {zone, date});
     this.go(time);
-    const profile = {id: 's', name: 'Rose', timezone: zone};
+    const profile = {
+      id: 's',
+      ...newProfile.parse({name: 'Rose', timezone: zone}),
+    };
     const rose = {id: 'rose', role: 'senior', displayName: 'Rose'};
     const tom = {id: 'tom', role: 'family', displayName: 'Tom'};
     this.household = addMember(
@@ -48,11 +54,34 @@ export class Home {
       at: this.now,
       ...fields,
     });
-    this.household = applyWrite(this.household, write, {
-      actorId,
-      now: this.now,
-    });
+    this.#store(applyWrite(this.household, write, {actorId, now: this.now}));
     return this;
+  }
+
+  #store(household) {
+    const [fault] = shapeFaults(household, this.household);
+    if (fault) throw new Error(fault);
+    this.household = household;
+  }
+
+  /** What the editor would ask before saving an edit: the facts, by kind. */
+  questions(medicineId, changes, fields) {
+    const {household, now} = this;
+    const write = readWrite({
+      id: 'draft',
+      type: 'editMedicine',
+      at: now,
+      medicineId,
+      changes,
+      ...fields,
+    });
+    const after = editedMedicine(household, write, {at: now, now});
+    return Object.fromEntries(
+      questionsBeforeSaving(household, after, now).map(({kind, facts}) => [
+        kind,
+        facts,
+      ]),
+    );
   }
 
   add(medicineId, fields) {
@@ -140,7 +169,8 @@ export class Home {
       now: this.now,
       since,
     });
-    Object.assign(this, {household, reviewAt: nextReviewAt});
+    this.#store(household);
+    this.reviewAt = nextReviewAt;
     return Object.values(household.notices);
   }
 }
