@@ -4,10 +4,12 @@ import {join} from 'node:path';
 import {dosesBetween} from '../domain/doses/timeline.js';
 import {EMPTY_HOUSEHOLD, withChanges} from '../domain/household.js';
 import {DAY, HOUR, MINUTE, toWall} from '../domain/time.js';
+import {FORMAT} from '../domain/writes.js';
 import {vet} from '../server/care/vetting.js';
 import {readSettings} from '../server/settings.js';
 import {startServer, stopOnSignal} from '../server/start.js';
 import {createHttpApi} from '../src/services/api/httpApi.js';
+import {dischargeList} from './dischargeList.mjs';
 
 // Samples, made through the API on data of their own, and anew at each start.
 
@@ -56,33 +58,23 @@ async function write(type, fields) {
   const writes = [{id: randomUUID(), type, at: now(), ...fields}];
   const {
     results: [{refusal}],
-  } = await api.sync(rose.token, seniorId, {version: 0, writes});
+  } = await api.sync(rose.token, seniorId, {format: FORMAT, writes});
   if (refusal) throw new Error(refusal.message);
 }
 
-const addMedicine = (name, strength, times, fields) =>
-  write('addMedicine', {
-    medicineId: name,
-    medicine: {
-      name,
-      strength,
-      stock: 30,
-      refillAt: 7,
-      schedule: {times},
-      ...fields,
-    },
-  });
+const idOf = ({name}) => name.split(' ')[0];
 
 await write('editProfile', {
   changes: {area, birthYear: 1944, conditions: 'High blood pressure (sample)'},
 });
-await addMedicine('Lisinopril', '10 mg', ['08:00'], {compartment: 1});
-await addMedicine('Metformin', '500 mg', ['08:00', '19:00'], {
-  compartment: 2,
-  stock: 12,
-});
+// Lisinopril falls due in 3 minutes, as it did on each day before.
+const soon = toWall(Date.now() + 3 * MINUTE, timezone).time;
+for (const medicine of dischargeList(toWall(now(), timezone).date)) {
+  if (medicine.name === 'Lisinopril') medicine.schedules[0].times = [soon];
+  await write('addMedicine', {medicineId: idOf(medicine), medicine});
+}
 const {changes} = await api.sync(rose.token, seniorId, {
-  version: 0,
+  format: FORMAT,
   writes: [],
 });
 const past = dosesBetween(
@@ -95,12 +87,10 @@ for (const {id: doseId, dueAt} of past) {
   await write('reportDose', {doseId, state: 'taken'});
 }
 shift = 0;
-await addMedicine(
-  'Aspirin',
-  '81 mg',
-  [toWall(now() + 3 * MINUTE, timezone).time],
-  {compartment: 3},
-);
+await write('takeExtraDose', {
+  medicineId: 'Paracetamol',
+  takenAt: now() - 5 * HOUR,
+});
 for (const [days, value1] of [128, 134, 131, 146, 139].entries()) {
   await write('saveReading', {
     entryId: `bp${days}`,
