@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
+import {get, useForm} from 'react-hook-form';
 import {problemText} from '../utils/problemText';
 
 /**
@@ -12,8 +12,9 @@ export function useEntry(schema, defaultValues, save) {
     try {
       await work();
     } catch (error) {
-      const field =
-        error.field?.split('.')[0] in defaultValues ? error.field : 'root';
+      const isShown =
+        error.field && get(defaultValues, error.field) !== undefined;
+      const field = isShown ? error.field : 'root';
       form.setError(field, {message: problemText(error)}, {shouldFocus: true});
     }
   };

@@ -1,16 +1,21 @@
 import {useState} from 'react';
 import {wallMoment} from '../../domain/input/fields';
 import {toWall} from '../../domain/time';
+import {changedFields} from '../../domain/versions';
 import {useRuntime} from '../context/RuntimeProvider';
 import {useSenior} from '../context/SeniorProvider';
+import {useEditedVersion} from './useEditedVersion';
 import {useEntry} from './useEntry';
 
-/** The form of a reading, milestone or appointment, new or `stored`. */
+/** The form of a reading, milestone or appointment, new or `stored`. One that
+ * several people may change `edits` by sending only what changed, and its version.
+ */
 export function useLogEditor({
   stored,
   schemaWith,
   blank,
   saves: [type, key],
+  edits,
   removes,
 }) {
   const {newId, now} = useRuntime();
@@ -23,13 +28,25 @@ export function useLogEditor({
   // An untouched time keeps its instant, which a clock change could make ambiguous.
   const isUntouched = at =>
     `${Object.values(toWall(at, zone))}` === `${Object.values(opened.at)}`;
-  const entry = useEntry(schemaWith(wallMoment(zone)), opened, values =>
-    write(type, {
-      entryId,
-      [key]: {...values, at: isUntouched(values.at) ? openedAt : values.at},
-    }),
+  const edited = useEditedVersion(
+    () => copy.household[edits?.kind]?.[entryId]?.version,
   );
+  const entry = useEntry(schemaWith(wallMoment(zone)), opened, typed => {
+    const values = {...typed, at: isUntouched(typed.at) ? openedAt : typed.at};
+    if (!stored || !edits) return write(type, {entryId, [key]: values});
+    const changes = changedFields(stored, values);
+    return edited.save(version =>
+      write(edits.type, {entryId, changes, version}),
+    );
+  });
   const remove = () =>
     entry.attempt(() => write(removes.type, {entryId, kind: removes.kind}));
-  return {entry, form: entry.form, isSaved, remove: stored && remove};
+  return {
+    entry,
+    form: entry.form,
+    isSaved,
+    edited,
+    leave: () => setSaved(true),
+    remove: stored && remove,
+  };
 }

@@ -25,11 +25,13 @@ import ReadingEditorScreen from '../screens/health/ReadingEditorScreen';
 import MedicineEditorScreen from '../screens/medicines/MedicineEditorScreen';
 import MedicineInfoScreen from '../screens/medicines/MedicineInfoScreen';
 import MedicinesScreen from '../screens/medicines/MedicinesScreen';
+import PauseScreen from '../screens/medicines/PauseScreen';
 import ProfileScreen from '../screens/settings/ProfileScreen';
 import CodeScreen from '../screens/signIn/CodeScreen';
 import RoleScreen from '../screens/signIn/RoleScreen';
 import StartingScreen from '../screens/signIn/StartingScreen';
 import WelcomeScreen from '../screens/signIn/WelcomeScreen';
+import HistoryScreen from '../screens/today/HistoryScreen';
 import ProfileSetupScreen from '../screens/work/ProfileSetupScreen';
 import SeniorDayScreen from '../screens/work/SeniorDayScreen';
 import {navigationTheme} from '../theme/libraries';
@@ -51,6 +53,8 @@ const SENIOR = {
   Profile: ProfileScreen,
   Medicines: MedicinesScreen,
   MedicineEditor: MedicineEditorScreen,
+  Pause: PauseScreen,
+  History: HistoryScreen,
   Box: BoxScreen,
   Pairing: PairingScreen,
   Refill: RefillScreen,

@@ -31,6 +31,11 @@ export default {
       stay: 'Keep editing',
     },
   },
+  conflict: {
+    title: 'Someone else changed this',
+    theirs: 'Keep it as it is now',
+    mine: 'Replace it with mine',
+  },
   starting: {
     opening: 'Opening…',
     secondTab: 'The app is open in another tab. Close that one to use it here.',
@@ -56,6 +61,8 @@ export default {
   sync: {
     offline: 'No connection',
     expired: 'Please sign in again',
+    updateApp: 'Please update the app',
+    updateServer: 'The server needs an update',
     waiting_zero: 'Reminders still work. What you see is saved on this phone.',
     waiting_one:
       'Reminders still work. 1 change is kept on this phone and will be sent.',

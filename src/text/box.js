@@ -150,6 +150,7 @@ export default {
     opened: 'Compartment {{no}} was opened {{when}}.',
     openedUnsure:
       'Compartment {{no}} was opened at an unknown time before {{when}}.',
+    itsMedicine: 'its medicine',
     unclear: {
       title: 'Did you take the {{due}} dose of {{name}}?',
       text: '{{happened}}',
@@ -172,6 +173,7 @@ export default {
     answer: {yes: 'Yes', no: 'No', seen: 'I understand'},
     verdict: {
       dose: 'Recorded as the dose.',
+      asNeeded: 'Recorded as a dose taken as needed.',
       confirms: 'The dose was also marked in the app.',
       again: 'Its dose was already recorded.',
       wrong: 'Another compartment was due.',

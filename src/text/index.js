@@ -4,11 +4,21 @@ import account from './account';
 import box from './box';
 import care from './care';
 import doses from './doses';
+import editor from './editor';
 import health from './health';
 import medicines from './medicines';
 import practice from './practice';
 
-for (const part of [account, box, care, doses, health, medicines, practice]) {
+for (const part of [
+  account,
+  box,
+  care,
+  doses,
+  editor,
+  health,
+  medicines,
+  practice,
+]) {
   words.addResourceBundle('en', 'translation', part, true);
 }
 followPhoneLocale();

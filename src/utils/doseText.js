@@ -1,4 +1,6 @@
-import {outcomeOf} from '../../domain/doses/timeline';
+import {isSnoozed} from '../../domain/doses/snoozing';
+import {isExtra, outcomeOf} from '../../domain/doses/timeline';
+import {amountText} from '../../domain/wording/amounts';
 import {momentText, timeText} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
 
@@ -7,31 +9,48 @@ export const DOSE_LOOKS = {
   due: {tone: 'info', icon: 'bell-ring'},
   taken: {tone: 'good', icon: 'check-circle'},
   late: {tone: 'good', icon: 'check-circle'},
+  extra: {tone: 'good', icon: 'plus-circle'},
   skipped: {tone: 'warn', icon: 'minus-circle'},
   missed: {tone: 'bad', icon: 'alert-circle'},
+};
+
+export const UNIT_ICONS = {
+  pill: 'pill',
+  drop: 'water',
+  puff: 'lungs',
+  spray: 'spray',
+  patch: 'bandage',
+  ml: 'cup-water',
+  unit: 'needle',
+  dose: 'medical-bag',
 };
 
 export const capitalised = text => text[0].toUpperCase() + text.slice(1);
 
 export function doseBadge(dose, now) {
-  const outcome = outcomeOf(dose, now);
+  const outcome = isExtra(dose) ? 'extra' : outcomeOf(dose, now);
   return {...DOSE_LOOKS[outcome], label: say(`dose.state.${outcome}`)};
 }
 
-export function amountText({box, medicines}, dose) {
-  const {pillsPerDose, compartment: no} = medicines[dose.medicineId];
-  const pills = say('pills', {count: dose.report?.pills ?? pillsPerDose});
-  return box && no ? say('dose.fromCompartment', {pills, no}) : pills;
+/** How much to take, and from where. */
+export function portionText({box}, dose) {
+  const [amount, no] = [amountText(dose), dose.compartment];
+  return box && no ? say('dose.fromCompartment', {amount, no}) : amount;
 }
 
 /** Who recorded a dose and when, or until when it is snoozed. */
-export function historyText({members, profile}, {report, ringsAgainAt}, now) {
-  if (!report) {
-    const time = ringsAgainAt > now && timeText(ringsAgainAt, profile.timezone);
-    return time ? say('dose.snoozedUntil', {time}) : null;
+export function historyText({members, profile}, dose, now) {
+  const {report, ringsAgainAt} = dose;
+  if (isSnoozed(dose, now)) {
+    return say('dose.snoozedUntil', {
+      time: timeText(ringsAgainAt, profile.timezone),
+    });
   }
+  if (!report) return null;
   // An opening shows that a lid moved, not that a pill was swallowed.
-  const key = report.source === 'box' ? 'opened' : report.state;
+  const key =
+    (report.takenAs && 'takenBefore') ||
+    (report.source === 'box' ? 'opened' : report.state);
   return say(`dose.recorded.${key}`, {
     when: momentText(report.at, profile.timezone, now),
     who: members[report.by]?.displayName ?? say('circle.formerMember'),

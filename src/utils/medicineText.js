@@ -1,33 +1,41 @@
-import {EVERY_DAY} from '../../domain/input/medicine';
-import {firstDoseShort} from '../../domain/medicines/stock';
-import {dayOfDate, localDate} from '../../domain/time';
-import {dateText, wallTimeText, weekdayText} from '../../domain/wording/clock';
+import {asNeededState} from '../../domain/medicines/asNeeded';
+import {firstDoseShort} from '../../domain/medicines/forecast';
+import {prescriptionInForce} from '../../domain/medicines/prescriptions';
+import {amountText} from '../../domain/wording/amounts';
+import {dateText, momentText} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
 
-export function scheduleText({profile}, {schedule, pillsPerDose}, now) {
-  const {times, days, startDate, endDate} = schedule;
-  const hasStarted = startDate <= localDate(now, profile.timezone);
-  const dated = (key, date) => say(key, {date: dateText(dayOfDate(date))});
+export function stockText(household, medicine, now) {
+  const {stock, spare} = medicine;
+  if (stock === null) return say('medicine.uncounted');
+  const {unit} = prescriptionInForce(medicine, now);
+  const short = stock > 0 && firstDoseShort(household, medicine, now);
   return [
-    say('medicine.schedule', {
-      pills: say('pills', {count: pillsPerDose}),
-      times: times.map(wallTimeText).join(', '),
-      days:
-        days.length === EVERY_DAY.length
-          ? say('medicine.everyDay')
-          : say('medicine.onDays', {days: days.map(weekdayText).join(', ')}),
+    say(stock > 0 ? 'medicine.left' : 'medicine.noneLeft', {
+      amount: amountText({amount: stock, unit}),
     }),
-    !hasStarted && dated('medicine.starts', startDate),
-    endDate && dated('medicine.ends', endDate),
+    short && say('medicine.runsOut', {date: dateText(short.day)}),
+    spare !== null &&
+      say('medicine.spare', {amount: amountText({amount: spare, unit})}),
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-export function stockText(household, medicine, now) {
-  const left = say('medicine.left', {count: medicine.stock});
-  const short = medicine.stock > 0 && firstDoseShort(household, medicine, now);
-  return short
-    ? `${left} ${say('medicine.runsOut', {date: dateText(short.day)})}`
-    : left;
+/** When an as-needed medicine was last taken, how much, and when more is allowed. */
+export function asNeededText(household, medicine, now) {
+  const {unit, asNeeded} = prescriptionInForce(medicine, now);
+  const {last, inLastDay, allowedAt} = asNeededState(household, medicine, now);
+  const when = at => momentText(at, household.profile.timezone, now);
+  if (!last) return say('extra.notLately');
+  const hasLimits = asNeeded.gapHours || asNeeded.mostPerDay;
+  return [
+    say('dose.lastTaken', {when: when(last.report.at)}),
+    say('extra.inLastDay', {amount: amountText({amount: inLastDay, unit})}),
+    allowedAt > now
+      ? say('extra.allowedAt', {when: when(allowedAt)})
+      : hasLimits && allowedAt && say('extra.allowedNow'),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

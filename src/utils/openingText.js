@@ -6,11 +6,11 @@ function whatHappened({no, at, trusted}, zone, now) {
   return say(trusted ? 'opening.opened' : 'opening.openedUnsure', {no, when});
 }
 
-export function questionText({profile, medicines}, opening, dose, now) {
+export function questionText({profile}, opening, dose, now) {
   const {timezone: zone} = profile;
   const values = {
     ...opening,
-    name: dose && medicines[dose.medicineId].name,
+    name: dose?.name ?? say('opening.itsMedicine'),
     due: dose && timeText(dose.dueAt, zone),
     recorded: dose?.report && timeText(dose.report.at, zone),
     happened: whatHappened(opening, zone, now),

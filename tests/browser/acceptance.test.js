@@ -21,7 +21,7 @@ test('acceptance 1: a new medicine has a dose tomorrow at 08:00', async () => {
   const rose = await stage.visitor();
   await rose.register();
   await rose.sees('Nothing scheduled');
-  await rose.addMedicine({time: '08:00', stock: '10', 'Pills per dose': '2'});
+  await rose.addMedicine({time: '08:00', stock: '10', Amount: '2'});
   await rose.tap('Back');
   await rose.sees(/8:00 · Aspirin/, 'tomorrow');
   await rose.sees(/Tomorrow at 0?8:00/, 'next-dose');
@@ -33,7 +33,7 @@ test('acceptance 2: one tap takes a due dose and lowers the stock', async () => 
   await stage.jumpTo('08:01');
   await rose.sees('Due now', 'doses-now');
   await rose.tap('Taken');
-  await rose.sees(/Marked by Rose today at 0?8:01/, 'today');
+  await rose.sees(/today at 0?8:01. Marked by Rose/, 'today');
   await eventually(async () => expect(await stockOf(account)).toBe(8));
   expect(await firstDose(account)).toMatchObject({
     state: 'taken',

@@ -28,16 +28,17 @@ test('bad input is named beside its field, and the form keeps what was typed', a
   await rose.tap('Add schedule');
   const typed = {
     Name: 'Digoxin',
-    'Pills per dose': '0,5',
+    Amount: '0,3',
     Time: '25',
-    'Pills in stock': '30',
+    'In stock': '30',
     'Last day': '01/03/2027',
   };
+  await rose.tap('Set a first or last day');
   for (const [label, text] of Object.entries(typed))
     await rose.type(label, text);
   await rose.tap('Save medicine');
   for (const message of [
-    'Use whole pills only',
+    'Use wholes, halves or quarters',
     'Type a time such as',
     'could be day first or month first',
   ])
@@ -47,7 +48,7 @@ test('bad input is named beside its field, and the form keeps what was typed', a
   for (const [label, text] of Object.entries(typed))
     expect(await rose.field(label).inputValue()).toBe(text);
 
-  await rose.type('Pills per dose', '1');
+  await rose.type('Amount', '1');
   await rose.type('Time', '8 pm');
   await rose.sees('20:00, in the evening');
   await rose.tap('Add another time');
@@ -56,7 +57,7 @@ test('bad input is named beside its field, and the form keeps what was typed', a
   await rose.type('Time 3', 'oops');
   await rose.tap('Remove time 3');
   await rose.type('Last day', '1 March 2027');
-  await rose.tap('Some days');
+  await rose.pick('How often', 'Some days of the week');
   await rose.tap('Tuesday');
   await rose.tap('Save medicine');
   await rose.sees(/20:00 · Digoxin/, 'tomorrow');
@@ -93,7 +94,7 @@ test('an edit from a stale form keeps the count, and a closer weekly dose asks w
   const rose = await stage.arrive(account);
   await stage.jumpTo('08:05');
   await rose.tap('Medicines');
-  await rose.tap('Edit Aspirin');
+  await rose.onMedicine('Aspirin', 'Edit');
   const [{id}] = await listOf(account, 'doses');
   await account.post(`/doses/${id}/reports`, {state: 'taken'});
   await rose.page.getByText('29 pills left').waitFor({state: 'attached'});
@@ -116,14 +117,14 @@ test('a medicine is refilled, stopped and started again', async () => {
   await addMedicine(account, {stock: 2, refillAt: 5});
   const rose = await stage.arrive(account);
   await rose.tap('Refill Aspirin');
-  await rose.type('How many pills did you add?', '28');
+  await rose.type('How much did you add?', '28');
   await rose.tap('Add to stock');
   await rose.seesNo('Time to refill');
   await rose.tap('Medicines');
-  await rose.tap('Edit Aspirin');
+  await rose.onMedicine('Aspirin', 'Edit');
   await rose.tap('Stop this medicine');
   await rose.tap('Yes, stop it');
-  await rose.tap('Start again Aspirin');
+  await rose.onMedicine('Aspirin', 'Start again');
   await rose.tap('Start again');
   await rose.sees('30 pills left. Runs out', 'medicine');
   await rose.seesNo('Stopped');
@@ -199,7 +200,7 @@ test('a double, a dropped dose and a new zone are each asked about first', async
   for (const [label, text] of Object.entries({
     Name: 'aspirin',
     Time: '9',
-    'Pills in stock': '1',
+    'In stock': '1',
   }))
     await rose.type(label, text);
   await rose.tap('Save medicine');
@@ -208,7 +209,8 @@ test('a double, a dropped dose and a new zone are each asked about first', async
     'Cancel',
     'Back',
     'Leave without saving',
-    'Edit Aspirin',
+    /^Aspirin/,
+    'Edit',
     'Remove time 2',
     'Save medicine',
   ])
@@ -216,7 +218,8 @@ test('a double, a dropped dose and a new zone are each asked about first', async
   await rose.sees('today’s 20:00 dose is dropped');
   for (const name of [
     'Save the change',
-    'Edit Aspirin',
+    /^Aspirin/,
+    'Edit',
     'Back',
     'Back',
     'Settings',
@@ -239,6 +242,7 @@ test('yesterday’s missed dose can be corrected', async () => {
   await stage.jumpTo('07:30', 1);
   await rose.tap(/22:00 · Aspirin/, 'yesterday');
   await rose.tap('I did take it');
+  await rose.tap('On time, yesterday at 22:00');
   await eventually(async () =>
     expect((await listOf(account, 'medicines'))[0].stock).toBe(29),
   );

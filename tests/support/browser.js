@@ -125,12 +125,24 @@ export class Person {
     await this.tap('Add medicine');
     await this.type('Name', name);
     await this.type('Time', time);
-    await this.type('Pills in stock', stock);
+    await this.type('In stock', stock);
     for (const [label, text] of Object.entries(more))
       await this.type(label, text);
     if (compartment) await this.tap(`Compartment ${compartment}`);
     await this.tap('Save medicine');
     await this.sees(name, 'medicine');
+  }
+
+  /** From the list of medicines, does one of the things in a medicine's sheet. */
+  async onMedicine(name, action) {
+    await this.tap(new RegExp(`^${name}`));
+    await this.tap(action);
+  }
+
+  /** Chooses in a row that opens its choices. */
+  async pick(label, choice) {
+    await this.tap(new RegExp(`^${label}: `));
+    await this.tap(choice);
   }
 
   /** From Today, and ends on the box screen. */
@@ -203,7 +215,7 @@ export function stageForTests(serverOptions) {
     expect(leaving.flatMap(({problems}) => problems)).toEqual([]);
   });
   after(async () => {
-    await stage.browser.close();
+    await stage.browser?.close();
     await stage.server.stop();
   });
   return stage;

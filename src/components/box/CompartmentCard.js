@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ringsByItself} from '../../../domain/box/view';
-import {doseLabel} from '../../../domain/reminders';
+import {nameText} from '../../../domain/wording/amounts';
 import {useSenior} from '../../context/SeniorProvider';
 import {useSignal} from '../../hooks/useSignal';
 import {useWrite} from '../../hooks/useWrite';
@@ -35,7 +35,7 @@ export default function CompartmentCard({view}) {
     <Card title={t('box.compartment', {no})} testID={`compartment-${no}`}>
       <Badge {...LOCK_LOOKS[lock]} label={t(`box.lock.${lock}`)} />
       <Text variant={medicine ? 'strong' : 'body'} muted={!medicine}>
-        {medicine ? doseLabel(medicine) : t('box.noMedicine')}
+        {medicine ? nameText(medicine) : t('box.noMedicine')}
       </Text>
       {medicine && <Text muted>{stockText(household, medicine, now)}</Text>}
       {needsPhone && <Text>{t('box.basic.needsPhone')}</Text>}

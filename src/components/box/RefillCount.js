@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {compartmentView} from '../../../domain/box/view';
-import {pillsEntry} from '../../../domain/input/medicine';
+import {stockEntry} from '../../../domain/input/doseEntries';
+import {amountText} from '../../../domain/wording/amounts';
 import {useSenior} from '../../context/SeniorProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {useWrite} from '../../hooks/useWrite';
@@ -30,9 +31,9 @@ export default function RefillCount({no, isCounted, isSaved, onCounted}) {
   const view = compartmentView(household, no, now);
   const {medicine} = view;
   const entry = useEntry(
-    medicine ? pillsEntry : NO_COUNT,
-    {pills: ''},
-    ({pills}) => onCounted({medicineId: medicine?.id, pills}),
+    medicine ? stockEntry(medicine.unit) : NO_COUNT,
+    {amount: ''},
+    ({amount}) => onCounted({medicineId: medicine?.id, amount}),
   );
   const stage = stageOf(view);
   const guard = <LeaveGuard key="guard" form={entry.form} isSaved={isSaved} />;
@@ -58,10 +59,15 @@ export default function RefillCount({no, isCounted, isSaved, onCounted}) {
             <Text>{t('refill.putIn', medicine)}</Text>
             <Field
               form={entry.form}
-              name="pills"
+              name="amount"
               label={t('refill.count')}
-              hint={t('refill.countHint', {count: medicine.stock})}
-              inputMode="numeric"
+              hint={t('refill.countHint', {
+                amount: amountText({
+                  amount: medicine.stock ?? 0,
+                  unit: medicine.unit,
+                }),
+              })}
+              inputMode="decimal"
             />
           </>
         )}

@@ -9,7 +9,7 @@ export default function RefillDoseQuestion({dose, onAnswered}) {
   const {t} = useTranslation();
   const {copy, household, zone} = useSenior();
   const showProblem = useShowProblem();
-  const {name} = household.medicines[dose.medicineId];
+  const {name} = dose;
 
   async function answer(reply) {
     const asking = Object.values(household.openings).filter(

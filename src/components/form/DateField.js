@@ -1,14 +1,14 @@
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {calendarDate} from '../../../domain/input/fields';
+import {dateFrom} from '../../../domain/input/fields';
 import {dayOfDate} from '../../../domain/time';
 import {fullDateText} from '../../../domain/wording/clock';
 import DatePicker from './DatePicker';
 import Field from './Field';
 
-/** A date that is typed or picked, and read back in words. */
-export default function DateField({form, name, label, hint}) {
-  const date = calendarDate.safeParse(
+/** A date that is typed or picked, and read back. With `earliest`, it needs no year. */
+export default function DateField({form, name, label, hint, earliest}) {
+  const date = dateFrom(earliest).safeParse(
     useWatch({control: form.control, name}),
   ).data;
   const pick = value =>

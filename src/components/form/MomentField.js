@@ -15,7 +15,7 @@ const PARTS_OF_DAY = [
 ];
 
 /** A time is read back with its part of the day, so that "8" cannot mislead. */
-export function TimeField({form, name, label}) {
+export function TimeField({form, name, label, blankHint, ...field}) {
   const {t} = useTranslation();
   const {data: time} = timeOfDay.safeParse(
     useWatch({control: form.control, name}),
@@ -23,7 +23,7 @@ export function TimeField({form, name, label}) {
   const [, part] = PARTS_OF_DAY.find(([end]) => time < end) ?? [];
   const hint = time
     ? t(`editor.${part}`, {time: wallTimeText(time)})
-    : t('editor.timeHint');
+    : (blankHint ?? t('editor.timeHint'));
   return (
     <Field
       form={form}
@@ -31,11 +31,19 @@ export function TimeField({form, name, label}) {
       label={label}
       hint={hint}
       autoCapitalize="none"
+      {...field}
     />
   );
 }
 
-export default function MomentField({form, name, dateLabel, timeLabel}) {
+export default function MomentField({
+  form,
+  name,
+  dateLabel,
+  timeLabel,
+  timeHint,
+  earliest,
+}) {
   const {t} = useTranslation();
   const {errors} = useFormState({control: form.control, name});
   return (
@@ -44,12 +52,14 @@ export default function MomentField({form, name, dateLabel, timeLabel}) {
         form={form}
         name={`${name}.date`}
         label={dateLabel ?? t('log.date')}
-        hint={t('log.dateHint')}
+        hint={t(earliest ? 'editor.dateHint' : 'log.dateHint')}
+        earliest={earliest}
       />
       <TimeField
         form={form}
         name={`${name}.time`}
         label={timeLabel ?? t('editor.time')}
+        blankHint={timeHint}
       />
       <ErrorText error={errors[name]} />
     </View>

@@ -11,7 +11,7 @@ export default function Submit({entry: {form, submit}, isLong, ...button}) {
     Object.keys(errors).length > 0 && {message: t('common.seeAbove')};
   return (
     <>
-      <ErrorText error={errors.root ?? above} />
+      <ErrorText error={errors.root ?? errors.schedules ?? above} />
       <Button busy={isSubmitting} onPress={submit} {...button} />
     </>
   );

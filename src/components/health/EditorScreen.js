@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
+import ConflictSheet from '../form/ConflictSheet';
 import LeaveGuard from '../form/LeaveGuard';
 import Submit from '../form/Submit';
 import Card from '../ui/Card';
@@ -9,7 +10,7 @@ import Screen from '../ui/Screen';
 /** The frame around a useLogEditor form. */
 export default function EditorScreen({
   what,
-  editor: {entry, form, isSaved, remove},
+  editor: {entry, form, isSaved, edited, leave, remove},
   children,
 }) {
   const {t} = useTranslation();
@@ -30,6 +31,7 @@ export default function EditorScreen({
           onConfirm={remove}
         />
       )}
+      <ConflictSheet edited={edited} onSave={entry.submit} onLeave={leave} />
       <LeaveGuard form={form} isSaved={isSaved} />
     </Screen>
   );

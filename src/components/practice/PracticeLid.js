@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {amountText} from '../../../domain/wording/amounts';
 import {useLook} from '../../context/LookProvider';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
@@ -43,7 +44,7 @@ export default function PracticeLid({box, no, onPress}) {
           {t(`practice.lid.${state}`)}
         </Text>
         <Text variant="small">
-          {t('pills', {count: box.compartment(no).count})}
+          {amountText({amount: box.compartment(no).count, unit: 'pill'})}
         </Text>
       </View>
     </Touch>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {movedToZone} from '../../../domain/circle';
 import {nextDose} from '../../../domain/doses/timeline';
-import {asEdited, startChoices} from '../../../domain/medicines/terms';
+import {asItStands} from '../../../domain/medicines/prescriptions';
 import {momentText, zoneText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import Button from '../ui/Button';
@@ -14,15 +15,17 @@ export default function ZoneQuestion({zone, onAnswer, onClose}) {
   const {household, now} = useSenior();
   const when = dose => dose && momentText(dose.dueAt, zone, now);
   const moves = Object.values(household.medicines)
-    .map(medicine => ({
-      medicine,
-      next: nextDose(
-        household,
-        asEdited(household, medicine, {zone}, now),
+    .map(medicine => {
+      const {moved, later} = movedToZone(household, medicine, zone, {
+        at: now,
         now,
-      ),
-      later: startChoices(household, medicine, {zone}, now)?.later,
-    }))
+      });
+      return {
+        medicine: asItStands(medicine, now),
+        next: nextDose(household, moved, now),
+        later,
+      };
+    })
     .filter(({next}) => next);
   const isCloser = moves.some(({later}) => later);
   return (

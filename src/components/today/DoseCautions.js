@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {mayBeUnheard, openingFor} from '../../../domain/box/openings';
 import {lastTaken} from '../../../domain/doses/timeline';
+import {namesakesOf} from '../../../domain/medicines/namesakes';
 import {momentText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {useSignal} from '../../hooks/useSignal';
@@ -12,7 +13,8 @@ export default function DoseCautions({dose}) {
   const {t} = useTranslation();
   const {household, box, zone, now} = useSenior();
   const {isConnected} = useSignal(box.state);
-  const {compartment: no, stock} = household.medicines[dose.medicineId];
+  const {compartment: no} = dose;
+  const medicine = household.medicines[dose.medicineId];
   const last = lastTaken(household, dose.medicineId);
   const opening = openingFor(household, dose);
   const mayBeOpened =
@@ -38,7 +40,12 @@ export default function DoseCautions({dose}) {
       {Boolean(mayBeOpened) && (
         <Text variant="strong">{t('dose.caution.opened', {no})}</Text>
       )}
-      {stock === 0 && <Text variant="strong">{t('dose.caution.empty')}</Text>}
+      {namesakesOf(household, medicine, now).length > 0 && (
+        <Callout tone="bad" text={t('reminder.double')} />
+      )}
+      {medicine.stock === 0 && (
+        <Text variant="strong">{t('dose.caution.empty')}</Text>
+      )}
     </>
   );
 }

@@ -2,12 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {stateOf} from '../../../domain/doses/timeline';
 import {localDay} from '../../../domain/time';
+import {sentenceText} from '../../../domain/wording/amounts';
 import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
-import {useWrite} from '../../hooks/useWrite';
-import {amountText, doseBadge, historyText} from '../../utils/doseText';
+import {doseBadge, historyText, portionText} from '../../utils/doseText';
+import RecordedButtons from '../doses/RecordedButtons';
 import Badge from '../ui/Badge';
-import Button from '../ui/Button';
+
 import Callout from '../ui/Callout';
 import Text from '../ui/Text';
 import DoseButtons from './DoseButtons';
@@ -18,7 +19,7 @@ import ReleaseButton from './ReleaseButton';
 export default function DoseDetails({dose}) {
   const {t} = useTranslation();
   const {household, zone, now} = useSenior();
-  const write = useWrite();
+
   const {label, ...look} = doseBadge(dose, now);
   const isToday = localDay(dose.dueAt, zone) === localDay(now, zone);
   const history = historyText(household, dose, now);
@@ -29,7 +30,10 @@ export default function DoseDetails({dose}) {
         {...look}
         label={`${label} · ${isToday ? timeText(dose.dueAt, zone) : momentText(dose.dueAt, zone, now)}`}
       />
-      <Text variant="strong">{amountText(household, dose)}</Text>
+      <Text variant="strong">{portionText(household, dose)}</Text>
+      {Boolean(dose.instructions) && (
+        <Text>{sentenceText(dose.instructions)}</Text>
+      )}
       {dose.report ? (
         <>
           <Callout
@@ -37,18 +41,7 @@ export default function DoseDetails({dose}) {
             title={t(`dose.state.${stateOf(dose, now)}`)}
             text={history}
           />
-          <Button
-            tone="plain"
-            icon="undo"
-            label={t('dose.action.undo')}
-            steady
-            onPress={() =>
-              write('undoReport', {
-                doseId: dose.id,
-                reportId: dose.report.id,
-              })
-            }
-          />
+          <RecordedButtons dose={dose} />
         </>
       ) : (
         <DoseButtons dose={dose}>

@@ -1,5 +1,5 @@
 import {memo, useState} from 'react';
-import {labelOfDose} from '../../../domain/reminders';
+import {amountText, nameText} from '../../../domain/wording/amounts';
 import {timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {doseBadge, historyText} from '../../utils/doseText';
@@ -20,12 +20,14 @@ const Line = memo(function Line({title, detail, setOpen, ...badge}) {
 export default function DoseRow({dose, showsState}) {
   const {household, zone, now} = useSenior();
   const [isOpen, setOpen] = useState(false);
-  const label = labelOfDose(household, dose);
+  const label = nameText(dose);
   return (
     <>
       <Line
         title={`${timeText(dose.dueAt, zone)} · ${label}`}
-        detail={historyText(household, dose, now)}
+        detail={[amountText(dose), historyText(household, dose, now)]
+          .filter(Boolean)
+          .join(' · ')}
         setOpen={setOpen}
         {...((showsState || dose.report) && doseBadge(dose, now))}
       />

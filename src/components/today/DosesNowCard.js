@@ -1,7 +1,7 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dosesAtHand} from '../../../domain/doses/today';
-import {labelOfDose} from '../../../domain/reminders';
+import {nameText} from '../../../domain/wording/amounts';
 import {useSenior} from '../../context/SeniorProvider';
 import Card, {Divider} from '../ui/Card';
 import Text from '../ui/Text';
@@ -25,7 +25,7 @@ export default function DosesNowCard() {
       {doses.map(dose => (
         <Fragment key={dose.id}>
           {areSeveral && <Divider />}
-          <Text variant="heading">{labelOfDose(household, dose)}</Text>
+          <Text variant="heading">{nameText(dose)}</Text>
           <DoseDetails dose={dose} />
         </Fragment>
       ))}

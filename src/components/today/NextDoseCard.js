@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {dosesToTake, nextDoses} from '../../../domain/doses/today';
-import {labelOfDose} from '../../../domain/reminders';
+import {nameText} from '../../../domain/wording/amounts';
 import {momentText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
-import {amountText, capitalised} from '../../utils/doseText';
+import {UNIT_ICONS, capitalised, portionText} from '../../utils/doseText';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -23,9 +23,11 @@ export default function NextDoseCard() {
       {next.map(dose => (
         <Row
           key={dose.id}
-          icon="pill"
-          title={labelOfDose(household, dose)}
-          detail={amountText(household, dose)}
+          icon={UNIT_ICONS[dose.unit]}
+          title={nameText(dose)}
+          detail={[portionText(household, dose), dose.instructions]
+            .filter(Boolean)
+            .join(' · ')}
         />
       ))}
     </Card>

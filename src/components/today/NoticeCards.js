@@ -5,7 +5,8 @@ import {useAccount} from '../../hooks/useAccount';
 import UnreadNotices from './UnreadNotices';
 
 // Today has its own cards for these, which stay until the cause is gone.
-const SHOWN_ELSEWHERE = ['refill', 'boxBehind'];
+const SHOWN_ELSEWHERE = ['refill', 'boxBehind', 'paused'];
+const GOOD_NEWS = ['corrected', 'resumed'];
 
 export default function NoticeCards() {
   const {user} = useAccount();
@@ -20,7 +21,7 @@ export default function NoticeCards() {
       )}
       lookOf={notice => ({
         ...noticeText(notice, household.profile),
-        tone: notice.kind === 'corrected' ? 'good' : 'bad',
+        tone: GOOD_NEWS.includes(notice.kind) ? 'good' : 'bad',
       })}
     />
   );

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {openQuestions} from '../../../domain/box/openings';
-import {findDose} from '../../../domain/doses/timeline';
+import {lookUpDose} from '../../../domain/doses/timeline';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWrite} from '../../hooks/useWrite';
 import {questionText} from '../../utils/openingText';
@@ -12,7 +12,7 @@ export default function OpeningQuestions() {
   const {household, now} = useSenior();
   const write = useWrite();
   return openQuestions(household, now).map(opening => {
-    const dose = opening.doseId && findDose(household, opening.doseId);
+    const dose = opening.doseId && lookUpDose(household, opening.doseId);
     const isWarning = opening.verdict === 'again';
     return (
       <Callout

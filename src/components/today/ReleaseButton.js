@@ -11,7 +11,7 @@ export default function ReleaseButton({dose}) {
   const {t} = useTranslation();
   const {household, now, manages} = useSenior();
   const write = useWrite();
-  const no = household.medicines[dose.medicineId].compartment;
+  const no = dose.compartment;
   if (!household.box?.basic || !no || !manages) return null;
   const {lockChosen, lock} = compartmentView(household, no, now);
   if (!lockChosen || doseToRelease(household, no, now)?.id !== dose.id)

@@ -23,6 +23,13 @@ export default function Shortcuts() {
         label={t('box.title')}
         onPress={() => navigate(box ? 'Box' : 'Pairing')}
       />
+      <Button
+        grow
+        tone="info"
+        icon="calendar-check"
+        label={t('history.title')}
+        onPress={() => navigate('History')}
+      />
     </ButtonRow>
   );
 }

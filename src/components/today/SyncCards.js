@@ -26,7 +26,9 @@ export default function SyncCards() {
         <Callout
           tone="bad"
           title={t('sync.refused', {count: refusals.length})}
-          text={[...new Set(refusals.map(({message}) => message))].join('\n')}>
+          text={[...new Set(refusals.map(({message}) => message))].join(
+            '\n\n',
+          )}>
           <Button
             tone="plain"
             label={t('common.ok')}
@@ -40,6 +42,14 @@ export default function SyncCards() {
           icon="cloud-off-outline"
           title={t('sync.offline')}
           text={kept}
+        />
+      )}
+      {link.startsWith('update') && (
+        <Callout
+          tone="bad"
+          icon="update"
+          title={t(`sync.${link}`)}
+          text={t(`refusal.${link}`)}
         />
       )}
       {link === 'expired' && (

@@ -38,10 +38,11 @@ export default function ConfirmButton({
   icon,
   name,
   isMain,
+  tone = isMain ? undefined : 'bad',
   ...question
 }) {
   const [isAsking, setAsking] = useState(false);
-  const tone = isMain ? undefined : 'bad';
+
   return (
     <>
       <Button

@@ -12,12 +12,13 @@ const NEW = {title: '', kind: 'doctor', place: '', remindMin: 60};
 export default function AppointmentEditorScreen({route}) {
   const {t} = useTranslation();
   const stored = route.params?.entry;
-  const {at, id, ...fields} = stored ?? NEW;
+  const {at, id, version, ...fields} = stored ?? NEW;
   const editor = useLogEditor({
     stored,
     schemaWith: appointmentWith,
     blank: stored ? fields : {...fields, at: {date: '', time: ''}},
     saves: ['saveAppointment', 'appointment'],
+    edits: {type: 'editAppointment', kind: 'appointments'},
     removes: {type: 'deleteAppointment'},
   });
   const {form} = editor;

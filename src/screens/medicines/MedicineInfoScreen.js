@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {doseLabel} from '../../../domain/reminders';
+import {prescriptionInForce} from '../../../domain/medicines/prescriptions';
+import {nameText} from '../../../domain/wording/amounts';
 import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
@@ -9,8 +10,9 @@ import {useServerData} from '../../hooks/useServer';
 
 export default function MedicineInfoScreen({route}) {
   const {t} = useTranslation();
-  const medicine = useSenior().household.medicines[route.params.id];
-  const name = medicine ? doseLabel(medicine) : '';
+  const {household, now} = useSenior();
+  const medicine = household.medicines[route.params.id];
+  const name = medicine ? nameText(prescriptionInForce(medicine, now)) : '';
   const {data, isLoading} = useServerData([
     'medicineInfo',
     {name, rxcui: medicine?.rxcui ?? undefined},

@@ -1,6 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {newProfile} from '../../../domain/input/people';
+import {currentMedicines} from '../../../domain/medicines/prescriptions';
+import {changedFields} from '../../../domain/versions';
+import ConflictSheet from '../../components/form/ConflictSheet';
 import Field from '../../components/form/Field';
 import LeaveGuard from '../../components/form/LeaveGuard';
 import Submit from '../../components/form/Submit';
@@ -10,14 +13,14 @@ import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useEditedVersion} from '../../hooks/useEditedVersion';
 import {useEntry} from '../../hooks/useEntry';
 import {phoneZone} from '../../services/device/locale';
-import {changedFields} from '../../utils/changedFields';
 
 export default function ProfileScreen({route}) {
   const {t} = useTranslation();
   const {phone, newId} = useRuntime();
-  const {household, copy} = useSenior();
+  const {household, copy, now} = useSenior();
   const isNew = route.name === 'NewProfile';
   const [key] = useState(newId);
   const [opened] = useState(
@@ -25,14 +28,19 @@ export default function ProfileScreen({route}) {
   );
   const [isSaved, setSaved] = useState(false);
   const [moving, setMoving] = useState(null);
-  const edit = fields =>
-    copy.write('editProfile', fields).then(() => setSaved(true));
+  const edited = useEditedVersion(() => copy?.household.profile?.version);
+  function edit(fields) {
+    setMoving(null);
+    return edited.save(async version => {
+      await copy.write('editProfile', {...fields, version});
+      setSaved(true);
+    });
+  }
   const entry = useEntry(newProfile, opened, profile => {
     if (isNew) return phone.addSenior(profile, key).then(() => setSaved(true));
     const changes = changedFields(opened, profile);
     const movesDoses =
-      changes.timezone &&
-      Object.values(household.medicines).some(({active}) => active);
+      changes.timezone && currentMedicines(household, now).length > 0;
     return movesDoses ? setMoving(changes) : edit({changes});
   });
   const {form} = entry;
@@ -73,6 +81,11 @@ export default function ProfileScreen({route}) {
           onClose={() => setMoving(null)}
         />
       )}
+      <ConflictSheet
+        edited={edited}
+        onSave={entry.submit}
+        onLeave={() => setSaved(true)}
+      />
       <LeaveGuard form={form} isSaved={isSaved} />
     </Screen>
   );

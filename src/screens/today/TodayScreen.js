@@ -2,6 +2,10 @@ import {useTranslation} from 'react-i18next';
 import BoxWarnings from '../../components/box/BoxWarnings';
 import BookingNotices from '../../components/care/BookingNotices';
 import SeniorScreen from '../../components/circle/SeniorScreen';
+import AsNeededCard from '../../components/doses/AsNeededCard';
+import PassedDosesCard from '../../components/doses/PassedDosesCard';
+import DoubleQuestions from '../../components/medicines/DoubleQuestions';
+import PauseCards from '../../components/pauses/PauseCards';
 import AppointmentCard from '../../components/today/AppointmentCard';
 import BoxCard from '../../components/today/BoxCard';
 import DayCard from '../../components/today/DayCard';
@@ -26,9 +30,11 @@ export default function TodayScreen() {
       <OpeningQuestions />
       <DosesNowCard />
       <Unhurried isFirst>
+        <PauseCards />
         <NextDoseCard />
       </Unhurried>
       <Unhurried>
+        <DoubleQuestions />
         <NoticeCards />
         <BookingNotices />
         <ReminderProblem />
@@ -37,7 +43,9 @@ export default function TodayScreen() {
         <SyncCards />
         <ZoneCard />
         <Shortcuts />
+        <PassedDosesCard />
         <DayCard daysAhead={0} />
+        <AsNeededCard />
         <DayCard daysAhead={1} />
         <BoxCard />
         <AppointmentCard />

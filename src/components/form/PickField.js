@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useLook} from '../../context/LookProvider';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Sheet from '../ui/Sheet';
+
+/** One row that shows a choice, and opens the others: {value, label, detail}. */
+export default function PickField({icon, label, options, value, onChange}) {
+  const {t} = useTranslation();
+  const {colors} = useLook();
+  const [isOpen, setOpen] = useState(false);
+  const chosen = options.find(option => option.value === value);
+  return (
+    <>
+      <Row
+        icon={icon}
+        title={chosen.label}
+        detail={label}
+        aria-label={`${label}: ${chosen.label}`}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title={label}
+          closeLabel={t('common.cancel')}
+          onClose={() => setOpen(false)}>
+          {options.map(option => (
+            <Row
+              key={String(option.value)}
+              role="radio"
+              aria-checked={option === chosen}
+              aria-label={option.label}
+              title={option.label}
+              detail={option.detail}
+              end={
+                <Icon
+                  name={
+                    option === chosen ? 'radiobox-marked' : 'radiobox-blank'
+                  }
+                  color={option === chosen ? colors.info.ink : colors.outline}
+                />
+              }
+              onPress={() => {
+                setOpen(false);
+                if (option !== chosen) onChange(option.value);
+              }}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
