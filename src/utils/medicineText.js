@@ -5,15 +5,18 @@ import {amountText} from '../../domain/wording/amounts';
 import {dateText, momentText} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
 
+export const leftText = ({stock, unit}) =>
+  say(stock > 0 ? 'medicine.left' : 'medicine.noneLeft', {
+    amount: amountText({amount: stock, unit}),
+  });
+
 export function stockText(household, medicine, now) {
   const {stock, spare} = medicine;
   if (stock === null) return say('medicine.uncounted');
   const {unit} = prescriptionInForce(medicine, now);
   const short = stock > 0 && firstDoseShort(household, medicine, now);
   return [
-    say(stock > 0 ? 'medicine.left' : 'medicine.noneLeft', {
-      amount: amountText({amount: stock, unit}),
-    }),
+    leftText({stock, unit}),
     short && say('medicine.runsOut', {date: dateText(short.day)}),
     spare !== null &&
       say('medicine.spare', {amount: amountText({amount: spare, unit})}),

@@ -126,7 +126,7 @@ test('a medicine is refilled, stopped and started again', async () => {
   await rose.tap('Yes, stop it');
   await rose.onMedicine('Aspirin', 'Start again');
   await rose.tap('Start again');
-  await rose.sees('30 pills left. Runs out', 'medicine');
+  await rose.sees('30 pills left', 'current');
   await rose.seesNo('Stopped');
 });
 

@@ -30,7 +30,7 @@ export default function StepsField({form, name}) {
         form={form}
         name={`${name}.${index}.days`}
         label={t('editor.stepDays', {no: index + 1})}
-        hint={index > 0 && t('editor.sameDays')}
+        hint={index > 0 && isBlank(steps[index]?.days) && t('editor.sameDays')}
         inputMode="numeric"
       />
     </FieldRow>

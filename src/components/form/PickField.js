@@ -4,6 +4,7 @@ import {useLook} from '../../context/LookProvider';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Sheet from '../ui/Sheet';
+import Labelled from './Labelled';
 
 /** One row that shows a choice, and opens the others: {value, label, detail}. */
 export default function PickField({icon, label, options, value, onChange}) {
@@ -12,11 +13,10 @@ export default function PickField({icon, label, options, value, onChange}) {
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find(option => option.value === value);
   return (
-    <>
+    <Labelled label={label}>
       <Row
         icon={icon}
         title={chosen.label}
-        detail={label}
         aria-label={`${label}: ${chosen.label}`}
         onPress={() => setOpen(true)}
       />
@@ -49,6 +49,6 @@ export default function PickField({icon, label, options, value, onChange}) {
           ))}
         </Sheet>
       )}
-    </>
+    </Labelled>
   );
 }

@@ -7,7 +7,7 @@ import {nameText} from '../../../domain/wording/amounts';
 import {dosingText} from '../../../domain/wording/prescription';
 import {useSenior} from '../../context/SeniorProvider';
 import {UNIT_ICONS} from '../../utils/doseText';
-import {stockText} from '../../utils/medicineText';
+import {leftText} from '../../utils/medicineText';
 import Badge from '../ui/Badge';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -34,8 +34,12 @@ export default function MedicineRow({medicine}) {
         onPress={() => setOpen(true)}>
         {isCurrent && (no || stock !== null) && (
           <Text muted>
-            {no && `${t('box.compartment', {no})}. `}
-            {stock !== null && stockText(household, medicine, now)}
+            {[
+              no && t('box.compartment', {no}),
+              stock !== null && leftText(medicine),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         )}
         {stockNeed(household, medicine, now) && badge('warn', 'alert', 'low')}
