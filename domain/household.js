@@ -12,6 +12,7 @@ export const PHONE_HISTORY = {
   openings: 15 * DAY,
   moves: 15 * DAY,
   pauses: 15 * DAY,
+  outings: 15 * DAY,
   notices: 15 * DAY,
   appointments: 15 * DAY,
   readings: 90 * DAY,
@@ -45,7 +46,7 @@ export function mustFind(household, kind, id) {
 /** Where a record stands in history; null for one that never grows old. */
 export const instantOfRecord = ({kind, data}) =>
   HISTORY.includes(kind)
-    ? (data.dueAt ?? data.at ?? Math.max(data.until, data.unknownUntil))
+    ? (data.dueAt ?? data.at ?? Math.max(data.until, data.unknownUntil ?? 0))
     : null;
 
 /** The changed records, as {kind, id, data}. A removed one has null data. */

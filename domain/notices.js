@@ -21,16 +21,21 @@ export const noticesFor = (household, userId) =>
     .filter(({to}) => to.includes(userId))
     .sort((a, b) => b.at - a.at);
 
-/** Who also gets a notice by e-mail or text. A senior sees refills on Today. */
+// The senior sees the others on Today, where they can do something about them.
+const ALSO_TO_SENIOR = ['boxBehind', 'boxTrouble', 'tooMuch'];
+
+/** Who also gets a notice by e-mail or text. */
 export const messageRecipients = (household, {kind, to}) =>
-  to.filter(id => kind === 'boxBehind' || FAMILY(household.members[id] ?? {}));
+  to.filter(
+    id => ALSO_TO_SENIOR.includes(kind) || FAMILY(household.members[id] ?? {}),
+  );
 
 /** A dose as a notice lists it. `outcome` is what the notice says of it. */
 export const doseForNotice = (dose, outcome) => ({
   doseId: dose.id,
   name: dose.name,
   strength: dose.strength,
-  amount: dose.amount,
+  amount: outcome === 'surplus' ? dose.out : dose.amount,
   unit: dose.unit,
   dueAt: dose.dueAt,
   actedAt: dose.report?.at ?? null,
@@ -45,4 +50,5 @@ const STANDS = {
 /** An alert all of whose doses have since been accounted for, or taken back. */
 export const isCorrected = (household, {id, kind, doses}) =>
   kind in STANDS &&
+  Boolean(doses) &&
   !doses.some(({doseId}) => STANDS[kind](household.doses[doseId], id));

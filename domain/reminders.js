@@ -1,4 +1,6 @@
-import {openingFor} from './box/openings.js';
+import {isTakenAlong} from './box/pocket.js';
+import {openingFor} from './box/questions.js';
+import {extraBefore} from './doses/extras.js';
 import {MISSED_AFTER} from './doses/schedule.js';
 import {dosesAhead, stateOf} from './doses/timeline.js';
 import {dosesToTake} from './doses/today.js';
@@ -8,7 +10,7 @@ import {SENIOR} from './notices.js';
 import {canManage, hasOwnAccount} from './circle.js';
 import {DAY, MINUTE} from './time.js';
 import {amountText, nameText, sentenceText} from './wording/amounts.js';
-import {timeText} from './wording/clock.js';
+import {momentText, timeText} from './wording/clock.js';
 import {say} from './wording/say.js';
 
 // iOS keeps 64 pending notifications. Four are left for appointments.
@@ -24,7 +26,9 @@ export const remindsByDefault = (household, userId) =>
 function doseLine(household, dose, at) {
   const zone = household.profile.timezone;
   const opening = openingFor(household, dose);
-  const isBoxed = household.box && dose.compartment;
+  const isAlong = isTakenAlong(household, dose);
+  const isBoxed = household.box && dose.compartment && !isAlong;
+  const extra = extraBefore(household, dose);
   const values = {
     name: nameText(dose),
     amount: amountText(dose),
@@ -34,7 +38,13 @@ function doseLine(household, dose, at) {
   const medicine = household.medicines[dose.medicineId];
   return [
     say(isBoxed ? 'reminder.boxed' : 'reminder.loose', values),
+    isAlong && say('reminder.takenAlong'),
     sentenceText(dose.instructions),
+    extra &&
+      say('reminder.extra', {
+        amount: amountText(extra),
+        when: momentText(extra.dueAt, zone, at),
+      }),
     opening
       ? say('reminder.opened', values)
       : isBoxed && say('reminder.mayBeOpened'),

@@ -1,6 +1,10 @@
 import {changeCompartment} from './box/compartments.js';
-import {WRONG_LID_PATIENCE} from './box/openings.js';
+import {troubleAnnouncements} from './box/health.js';
+import {lidsLeftOpen} from './box/openings.js';
+import {hasNoPhone} from './box/phones.js';
 import {undeliveredChanges} from './box/plan.js';
+import {isTakenAlong} from './box/pocket.js';
+import {wrongLidWarnings} from './box/questions.js';
 import {pauseAnnouncements, wasThoughtPaused} from './doses/pauses.js';
 import {MISSED_AFTER, wasKnownInTime} from './doses/schedule.js';
 import {
@@ -9,7 +13,7 @@ import {
   isPaused,
   isRecorded,
 } from './doses/timeline.js';
-import {put, remove, withChanges} from './household.js';
+import {remove, withChanges} from './household.js';
 import {
   FAMILY,
   SENIOR,
@@ -45,8 +49,13 @@ function tellMissed(household, doses, {now, phoneHeardAt}) {
   if (membersWho(household, SENIOR).length > 0) {
     heard.push({device: 'phone', at: phoneHeardAt});
   }
-  if (household.box && doses.some(({compartment}) => compartment)) {
-    heard.push({device: 'box', at: household.box.lastSyncAt});
+  const isBoxed = dose => dose.compartment && !isTakenAlong(household, dose);
+  if (household.box && doses.some(isBoxed)) {
+    const device = hasNoPhone(household) ? 'unpairedBox' : 'box';
+    heard.push({
+      device,
+      at: device === 'box' ? household.box.lastSyncAt : null,
+    });
   }
   const marked = doses.map(dose => ({...dose, alertedIds}));
   return addNotice(storeDoses(household, marked), FAMILY, {
@@ -78,27 +87,6 @@ function tellCorrections(household, doses, {now}) {
     ),
   });
 }
-
-const wrongLidWarnings = household =>
-  Object.values(household.openings)
-    .filter(({verdict, isAnnounced}) => verdict === 'wrong' && !isAnnounced)
-    .filter(({answer}) => answer !== 'no')
-    .map(opening => ({
-      at: opening.at + (opening.answer ? 0 : WRONG_LID_PATIENCE),
-      run: (next, now) =>
-        addNotice(
-          put(next, 'openings', {...opening, isAnnounced: true}),
-          FAMILY,
-          {
-            id: `wrong-${opening.id}`,
-            kind: 'wrongCompartment',
-            at: now,
-            happenedAt: opening.at,
-            no: opening.no,
-            dueNo: opening.dueNo,
-          },
-        ),
-    }));
 
 const boxBehindWarnings = household =>
   undeliveredChanges(household)
@@ -144,9 +132,18 @@ const wasExpected = (household, dose) =>
   wasKnownInTime(household.medicines[dose.medicineId], dose) &&
   !wasThoughtPaused(household, dose);
 
+/** Each task is {at, run}, and runs once its time has come. */
+const runDue = (household, tasks, now) =>
+  tasks
+    .filter(({at}) => at <= now)
+    .reduce((next, {run}) => run(next, now), household);
+
 /** `since` is the earliest moment that may have changed or gone unreviewed. */
-export function review(household, context) {
+export function review(start, context) {
   const {now} = context;
+  // First, since a verdict on such a lid can raise a warning of its own.
+  const lids = lidsLeftOpen(start);
+  const household = runDue(start, lids, now);
   const from = context.since - LOOK_BACK;
   const doses = dosesBetween(household, from, now + DOSE_HORIZON);
   const open = doses.filter(dose => !isRecorded(dose) && !dose.alertedIds);
@@ -164,18 +161,14 @@ export function review(household, context) {
     ...boxBehindWarnings(household),
     ...accessEndings(household),
     ...pauseAnnouncements(household, now),
+    ...troubleAnnouncements(household, now),
   ];
-  const reviewed = tasks
-    .filter(({at}) => at <= now)
-    .reduce(
-      (next, {run}) => run(next, now),
-      tellMissed(
-        tellCorrections(household, disproved, context),
-        missed,
-        context,
-      ),
-    );
-  const ahead = [...open.map(missedAt), ...tasks.map(({at}) => at)];
+  const corrected = tellCorrections(household, disproved, context);
+  const reviewed = runDue(tellMissed(corrected, missed, context), tasks, now);
+  const ahead = [
+    ...open.map(missedAt),
+    ...[...lids, ...tasks].map(({at}) => at),
+  ];
   const nextReviewAt = Math.ceil(
     Math.min(now + DOSE_HORIZON, ...ahead.filter(at => at > now)),
   );

@@ -1,7 +1,12 @@
 import * as z from 'zod';
+import * as filling from './box/filling.js';
+import * as handling from './box/handling.js';
 import * as locks from './box/locks.js';
 import * as messages from './box/messages.js';
-import {answerOpening, isPlausible, openingId} from './box/openings.js';
+import {isPlausible, openingId} from './box/openings.js';
+import {endOuting, takeAlong} from './box/outings.js';
+import {noteFactoryReset, unpairPhone} from './box/phones.js';
+import {answerOpening} from './box/questions.js';
 import * as box from './box/reports.js';
 import {editProfile, removeMember, requireAccess} from './circle.js';
 import {correctTime, undoReport} from './doses/corrections.js';
@@ -44,7 +49,10 @@ export const FORMAT = 2;
 const doseId = z.string().regex(/^[a-zA-Z\d][\w.:-]{0,199}$/);
 export const medicineId = z.string().regex(/^[a-zA-Z\d][\w-]{0,63}$/);
 const no = medicine.compartmentNo;
+const lids = z.array(no).min(1).max(7);
 const serial = messages.boxName;
+const phoneId = z.string().regex(/^p\d{1,10}$/);
+const feature = z.boolean().default(false);
 const emptied = z.boolean().optional();
 const keptWith = z.array(medicineId).max(200).optional();
 const version = recordVersion.optional();
@@ -71,6 +79,7 @@ const RULES = {
       startsOn: calendarDate.optional(),
       firstDoseAt: instant.optional(),
       insteadOf: doseId.optional(),
+      move: z.object({to: no.nullable()}).optional(),
     },
   ],
   deleteMedicine: [deleteMedicine, {medicineId}],
@@ -129,34 +138,70 @@ const RULES = {
   deleteAppointment: [log.deleteAppointment, {entryId: recordId}],
   pairBox: [
     box.pairBox,
-    {serial, firmware: messages.boxName, basic: z.boolean().default(false)},
+    {
+      serial,
+      firmware: messages.boxName,
+      basic: feature,
+      counts: feature,
+      keepsLimits: feature,
+    },
   ],
   forgetBox: [box.forgetBox, {serial}],
   resendToBox: [box.resendToBox, {}],
   setLock: [locks.setLock, {no, on: z.boolean()}],
   releaseDose: [locks.releaseDose, {doseId}],
-  startRefill: [locks.startRefill, {no}],
-  finishRefill: [
-    locks.finishRefill,
-    {no, medicineId: medicineId.optional(), amount: stockCount.optional()},
+  lockLids: [locks.lockLids, {lids}],
+  startHandling: [
+    handling.startHandling,
+    {lids, purpose: z.enum(handling.PURPOSES)},
   ],
+  endHandling: [handling.endHandling, {lids}],
+  countLid: [filling.countLid, {no, medicineId, amount: stockCount}],
+  movePills: [filling.movePills, {medicineId, from: no, to: no.nullable()}],
+  callOffMove: [filling.callOffMove, {no}],
+  emptyLid: [filling.emptyLid, {no}],
+  takeAlong: [
+    takeAlong,
+    {
+      outingId: recordId,
+      until: instant,
+      items: z
+        .array(z.object({medicineId, from: instant, amount}))
+        .min(1)
+        .max(7),
+    },
+  ],
+  endOuting: [endOuting, {outingId: recordId, returns: z.boolean()}],
+  unpairPhone: [unpairPhone, {serial, phoneId}],
+  noteFactoryReset: [noteFactoryReset, {serial, phoneId}],
   requestAlert: [locks.requestAlert, {no}],
   acknowledgeDropped: [locks.acknowledgeDropped, {no}],
   answerOpening: [
     answerOpening,
     {
       openingId: recordId,
-      answer: z.enum(['yes', 'no', 'seen']),
+      answer: z.enum(['yes', 'extra', 'no', 'seen']),
+      isAtBox: z.boolean().default(false),
       doseId: doseId.nullish(),
     },
   ],
-  greetBox: [box.greetBox, {serial, memory: messages.memoryName}],
+  greetBox: [
+    box.greetBox,
+    {
+      serial,
+      memory: messages.memoryName,
+      phoneId: phoneId.optional(),
+      number: z.int().min(0).default(0),
+    },
+  ],
   hearBoxEvents: [
     box.hearBoxEvents,
     {
       serial: serial.optional(),
       events: messages.boxEvents,
       caughtUp: z.boolean().default(true),
+      phoneId: phoneId.optional(),
+      acks: messages.acks.optional(),
     },
   ],
   confirmSlots: [
@@ -222,7 +267,7 @@ function reachesBack(write) {
     mayEndCourse ||
     isAboutExtra ||
     isCount ||
-    ['deleteMedicine', 'movePauseEnd', 'finishRefill'].includes(write.type)
+    ['deleteMedicine', 'movePauseEnd', 'countLid'].includes(write.type)
   );
 }
 
@@ -249,6 +294,7 @@ export function scopeOf(write, now) {
       write.openingId,
       write.entryId,
       write.pauseId,
+      write.outingId,
       ...openings.map(event => openingId(event, at)),
     ].filter(Boolean),
   };

@@ -1,38 +1,17 @@
-import {WINDOW_LONGEST} from '../doses/schedule.js';
-import {
-  DOSE_HORIZON,
-  isRecorded,
-  medicineDoses,
-  stateOf,
-} from '../doses/timeline.js';
+import {stateOf} from '../doses/timeline.js';
 import {CLOCK_TOLERANCE, toSeconds} from '../time.js';
-import {COMPARTMENTS, heldIn, medicineIn} from './compartments.js';
+import {COMPARTMENTS, heldIn} from './compartments.js';
 import {expectedCount} from './counts.js';
-import {
-  doseToRelease,
-  isAlertStale,
-  isFinished,
-  isRefilling,
-  isUnlockStale,
-} from './locks.js';
+import {isBeingHandled, lastHandling} from './handling.js';
+import {doseToRelease, isAlertStale, isUnlockStale} from './locks.js';
+import {dosesOnBox, markFor} from './marks.js';
+import {isLidOpen} from './openings.js';
 import {dailyTimesFor, planFor} from './plan.js';
 
 // The box's queue is the difference between what the household wants in each
 // slot and what the box holds there. So it is stored before it is sent, it
 // survives a kill, and a command whose outcome is unknown is settled by looking.
 // A slot with no `value` is a one-time act, done once for each revision.
-
-const recentDoses = (household, no, now) => {
-  const medicine = medicineIn(household, no);
-  return medicine
-    ? medicineDoses(
-        household,
-        medicine,
-        now - WINDOW_LONGEST,
-        now + DOSE_HORIZON,
-      )
-    : [];
-};
 
 function planSlot(household, {no: c, planRev: rev}, held, now) {
   const plan = planFor(household, c, now);
@@ -46,24 +25,17 @@ function dailyPlanSlot(household, {no: c, planRev: rev}, held, now) {
   return {slot: `plan${c}`, rev, value: times.join(), message};
 }
 
-const doseSlots = (household, {no: c}, held, now) =>
-  recentDoses(household, c, now)
-    .filter(dose => dose.rev)
-    .map(dose => {
-      const {rev, ringsAgainAt, undoneAt} = dose;
-      const due = toSeconds(dose.dueAt);
-      const quiet = isRecorded(dose) ? 'quiet' : 'due';
-      const as = isFinished(dose) ? 'done' : quiet;
-      const message = {op: 'dose', c, rev, due, as};
-      if (ringsAgainAt) message.ringAt = toSeconds(ringsAgainAt);
-      if (undoneAt) message.undone = toSeconds(undoneAt);
-      return {slot: `dose${c}@${due}`, rev, value: as, message};
-    });
+const doseSlots = (household, {no}, held, now) =>
+  isLidOpen(household, no, now)
+    ? []
+    : dosesOnBox(household, no, now).flatMap(
+        dose => markFor(household, no, dose, held) ?? [],
+      );
 
 /** The phone rings a basic box for what `setSchedule` could not say. */
 function ringSlots(household, {no: c}, held, now) {
   const dailyTimes = String(heldIn(held, `plan${c}`).value).split(',');
-  return recentDoses(household, c, now)
+  return dosesOnBox(household, c, now)
     .filter(dose => stateOf(dose, now) === 'due')
     .filter(({ringsAgainAt, time}) =>
       ringsAgainAt ? now >= ringsAgainAt : !dailyTimes.includes(time),
@@ -78,7 +50,7 @@ export function wantedLock(household, compartment, held, now) {
   const isStale = isUnlockStale(compartment, held, now);
   const heldOpen =
     household.box.basic &&
-    (isRefilling(compartment, now) ||
+    (isBeingHandled(compartment, now) ||
       doseToRelease(household, no, now)?.released);
   return {
     rev: isStale ? heldIn(held, `lock${no}`).rev : lock.rev,
@@ -93,24 +65,26 @@ function lockSlot(household, compartment, held, now) {
 }
 
 function refillSlot(household, compartment, held, now) {
-  const {no: c, refill} = compartment;
+  const {
+    no: c,
+    handling: {rev},
+  } = compartment;
   const slot = `refill${c}`;
   const boxIsRefilling = heldIn(held, slot).value > toSeconds(now);
-  if (!refill || !(isRefilling(compartment, now) || boxIsRefilling)) return [];
-  const {rev, endsAt} = refill;
-  const until = toSeconds(endsAt);
+  if (!rev || !(isBeingHandled(compartment, now) || boxIsRefilling)) return [];
+  const until = toSeconds(lastHandling(compartment).endsAt);
   return {slot, rev, value: until, message: {op: 'refill', c, rev, until}};
 }
 
 /** A basic box has no refill light, so its alert shows the compartment. */
 function refillLightSlot(household, compartment, held, now) {
-  if (!isRefilling(compartment, now)) return [];
-  const {no: c, refill} = compartment;
-  return {slot: `refill${c}`, rev: refill.rev, message: {op: 'alert', c}};
+  if (!isBeingHandled(compartment, now)) return [];
+  const {no: c, handling} = compartment;
+  return {slot: `refill${c}`, rev: handling.rev, message: {op: 'alert', c}};
 }
 
 const countSlot = (household, {no: c, countRev: rev}, held, now) =>
-  rev > heldIn(held, `count${c}`).rev
+  rev > heldIn(held, `count${c}`).rev && !isLidOpen(household, c, now)
     ? {
         slot: `count${c}`,
         rev,

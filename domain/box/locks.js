@@ -2,71 +2,79 @@ import {changeDose} from '../doses/reports.js';
 import {
   WINDOW_LEAD,
   doseInWindow,
+  dosesAhead,
   findDose,
   isTaken,
   isRecorded,
-  nextDose,
   windowOf,
 } from '../doses/timeline.js';
 import {latestOf} from '../medicines/prescriptions.js';
-import {countAfterFilling} from '../medicines/stock.js';
 import {Refusal} from '../refusal.js';
-import {MINUTE, SECOND} from '../time.js';
+import {MINUTE} from '../time.js';
 import {momentText} from '../wording/clock.js';
 import {
+  COMPARTMENTS,
   changeCompartment,
   compartmentOf,
   heldIn,
   medicineIn,
   nextRev,
 } from './compartments.js';
+import {isBeingHandled} from './handling.js';
+import {isShort} from './pieces.js';
+import {isTakenAlong} from './pocket.js';
 
-const REFILL_LENGTH = 15 * MINUTE;
 const UNLOCK_LIFE = 30 * MINUTE;
 const ALERT_LIFE = 2 * MINUTE;
 
 /** Taken in the app is not enough: people tap first and open after. */
 export const isFinished = dose =>
-  isRecorded(dose) && (!isTaken(dose) || Boolean(dose.openedAt));
+  isRecorded(dose) &&
+  (!isTaken(dose) || (Boolean(dose.openedAt) && !isShort(dose)));
 
 /** The dose that a compartment should be open for at this moment. */
 export function doseToRelease(household, no, at) {
   const medicine = medicineIn(household, no);
   const dose = medicine && doseInWindow(household, medicine, at);
-  return dose && !isFinished(dose) ? dose : undefined;
+  return dose && !isFinished(dose) && !isTakenAlong(household, dose)
+    ? dose
+    : undefined;
 }
 
-function holdsAsNeeded(household, no) {
+/** When a compartment next opens for a scheduled dose, if it ever does. */
+export function nextRelease(household, no, at) {
   const medicine = medicineIn(household, no);
-  return Boolean(medicine && latestOf(medicine).asNeeded);
+  for (const dose of medicine ? dosesAhead(household, medicine, at) : []) {
+    if (!isTakenAlong(household, dose))
+      return {dose, ...windowOf(household, dose)};
+  }
+  return undefined;
+}
+
+/** Whether a lock would keep a compartment shut until a phone opens it. */
+export function needsPhoneToOpen(household, no) {
+  const medicine = medicineIn(household, no);
+  const {basic, keepsLimits} = household.box;
+  return (
+    basic || Boolean(medicine && latestOf(medicine).asNeeded && !keepsLimits)
+  );
 }
 
 /** Why Unlock is not allowed without "Refill", or null when it is. */
 export function unlockRefusal(household, no, at) {
-  const medicine = medicineIn(household, no);
-  if (
-    !medicine ||
-    holdsAsNeeded(household, no) ||
-    doseToRelease(household, no, at)
-  )
-    return null;
-  const next = nextDose(household, medicine, at);
-  if (!next || next.dueAt - at <= WINDOW_LEAD) return null;
-  const {opensAt} = windowOf(household, next);
-  const when = momentText(opensAt, household.profile.timezone, at);
+  const compartment = compartmentOf(household, no);
+  // A lock that never reached the box can be taken back.
+  const isOnlyAsked = heldIn(household.box.held, `lock${no}`).value === false;
+  const isOpen =
+    isBeingHandled(compartment, at) || doseToRelease(household, no, at);
+  const next = !isOnlyAsked && !isOpen && nextRelease(household, no, at);
+  if (!next || next.dose.dueAt - at <= WINDOW_LEAD) return null;
+  const when = momentText(next.opensAt, household.profile.timezone, at);
   return new Refusal('tooEarlyToUnlock', {no, when});
 }
 
-export const isRefilling = ({refill}, at) =>
-  Boolean(refill) && refill.startedAt <= at && at < refill.endsAt;
-
-export function setLock(household, {no, on}, {at, rev}) {
-  const compartment = compartmentOf(household, no);
-  const {lock} = compartment;
-  const refusal =
-    !on && !isRefilling(compartment, at) && unlockRefusal(household, no, at);
-  if (refusal) throw refusal;
-  if (on && holdsAsNeeded(household, no)) throw new Refusal('asNeededLock');
+export function chooseLock(household, no, on, {at, rev}) {
+  const {lock} = compartmentOf(household, no);
   // A choice that waited on an offline phone loses to a newer one.
   if (at < lock.at) return household;
   return changeCompartment(household, no, {
@@ -74,40 +82,23 @@ export function setLock(household, {no, on}, {at, rev}) {
   });
 }
 
+export function setLock(household, {no, on}, context) {
+  const refusal = !on && unlockRefusal(household, no, context.at);
+  if (refusal) throw refusal;
+  return chooseLock(household, no, on, context);
+}
+
+export const unlockedFilledLids = household =>
+  COMPARTMENTS.filter(
+    no => medicineIn(household, no) && !compartmentOf(household, no).lock.on,
+  );
+
+export const lockLids = (household, {lids}, context) =>
+  lids.reduce((next, no) => chooseLock(next, no, true, context), household);
+
 /** A basic box cannot release a dose by itself, so the person asks. */
 export const releaseDose = (household, {doseId}, context) =>
   changeDose(household, findDose(household, doseId), {released: true}, context);
-
-export function startRefill(household, {no}, {at, rev}) {
-  const {refill} = compartmentOf(household, no);
-  if (at < refill?.startedAt) return household;
-  return changeCompartment(household, no, {
-    refill: {
-      // The box tells time in whole seconds.
-      startedAt: at - (at % SECOND),
-      endsAt: at + REFILL_LENGTH,
-      rev: nextRev(refill?.rev, rev),
-    },
-  });
-}
-
-/** Ends a refill. Without an `amount` it was called off, and no stock moves. */
-export function finishRefill(household, {no, medicineId, amount}, context) {
-  const compartment = compartmentOf(household, no);
-  const {refill} = compartment;
-  const ended = isRefilling(compartment, context.at)
-    ? changeCompartment(household, no, {
-        refill: {
-          ...refill,
-          endsAt: context.at,
-          rev: nextRev(refill.rev, context.rev),
-        },
-      })
-    : household;
-  return amount === undefined
-    ? ended
-    : countAfterFilling(ended, {medicineId, amount}, context);
-}
 
 export const requestAlert = (household, {no, isTest = true}, {at, rev}) =>
   changeCompartment(household, no, {alert: {at, rev, isTest}});
@@ -130,6 +121,6 @@ export function acknowledgeDropped(household, {no}, context) {
     ? changeCompartment(household, no, {alert: null})
     : household;
   return isUnlockStale(compartment, household.box.held, context.at)
-    ? setLock(next, {no, on: true}, context)
+    ? chooseLock(next, no, true, context)
     : next;
 }

@@ -24,6 +24,9 @@ const opening = {
   due: seconds.optional(),
   refill: z.boolean().optional(),
   unsure: z.boolean().optional(),
+  forced: z.boolean().optional(),
+  open: z.boolean().optional(),
+  out: z.int().min(-99999).max(99999).optional(),
 };
 
 const opened = z.object({
@@ -41,6 +44,9 @@ const status = z.object({
 export const boxEvents = z
   .array(z.discriminatedUnion('ev', [opened, status]))
   .max(200);
+
+/** How far each phone, by its number, has read the stored openings. */
+export const acks = z.record(z.string().regex(/^\d{1,6}$/), seconds);
 
 export const slotName = z
   .string()
@@ -81,6 +87,7 @@ export const boxMessage = z.discriminatedUnion('ev', [
     t: seconds,
     memory: token,
     kept: z.int().min(0),
+    acks: acks.optional(),
     slots: z.record(slotName, z.tuple([seconds, z.int(), slotValue])),
   }),
 ]);

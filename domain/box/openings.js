@@ -1,37 +1,19 @@
-import {recordExtra} from '../doses/extras.js';
-import {canRecordTaken, changeDose, recordDose} from '../doses/reports.js';
-import {
-  doseInWindow,
-  findDose,
-  formerDose,
-  isRecorded,
-  isTaken,
-  lookUpDose,
-  medicineDoses,
-  stateOf,
-  takenDoses,
-} from '../doses/timeline.js';
-import {mustFind, perRecord, put} from '../household.js';
+import {setPillsOut, takeBackDose} from '../doses/corrections.js';
+import {extraDoseId, recordExtra, warnIfTooMuch} from '../doses/extras.js';
+import {changeDose, clearReport, recordDose} from '../doses/reports.js';
+import {isExtra} from '../doses/timeline.js';
+import {put} from '../household.js';
 import {prescriptionAt} from '../medicines/prescriptions.js';
 import {FAMILY, addNotice} from '../notices.js';
-import {
-  CLOCK_TOLERANCE,
-  DAY,
-  HOUR,
-  MINUTE,
-  SECOND,
-  localDay,
-  nearestTo,
-  toSeconds,
-} from '../time.js';
-import {COMPARTMENTS, compartmentOf} from './compartments.js';
-import {isRefilling, requestAlert} from './locks.js';
+import {CLOCK_TOLERANCE, DAY, MINUTE, SECOND, toSeconds} from '../time.js';
+import {requestAlert} from './locks.js';
+import {isShort, surplusOf} from './pieces.js';
+import {judge} from './verdicts.js';
 
-const SAME_OPENING = 2 * MINUTE;
-const TAP_THEN_OPEN = 10 * MINUTE;
-const QUESTION_REACH = 12 * HOUR;
+// What follows from each verdict on an opening.
+
 const OLDEST_TRUSTED = 366 * DAY;
-export const WRONG_LID_PATIENCE = 10 * MINUTE;
+const LONGEST_OPEN = 10 * MINUTE;
 
 /** False for a time from a reset clock, which counts up from 1970. */
 export const isPlausible = ({t}, heardAt) =>
@@ -44,182 +26,165 @@ export const openingId = (event, heardAt) =>
     .filter(part => part != null)
     .join('-');
 
-const medicineAt = (household, no, at) =>
-  Object.values(household.medicines).find(
-    medicine =>
-      medicine.prescriptions[0].fromAt <= at + CLOCK_TOLERANCE &&
-      prescriptionAt(medicine, at).compartment === no,
+/** An opening is news once, and once more when its lid has closed on a count. */
+export function isNews(household, event, heardAt) {
+  const known = household.openings[openingId(event, heardAt)];
+  return !known || (known.out === null && event.out !== undefined);
+}
+
+/** While a lid is open, the box knows more than the app, and is left alone. */
+export const isLidOpen = ({openings}, no, now) =>
+  Object.values(openings).some(
+    opening =>
+      opening.no === no && opening.isOpen && now < opening.at + LONGEST_OPEN,
   );
 
-/** The dose that the box rang for, under a schedule since changed. */
-function doseBoxMeant(household, occupant, {c, due}) {
-  const dueAt = due * SECOND;
-  const day = localDay(dueAt, household.profile.timezone);
-  const matches = dose => dose.dueAt === dueAt && dose.compartment === c;
-  return (occupant ? [occupant] : Object.values(household.medicines))
-    .map(medicine => formerDose(household, medicine, day, matches))
-    .find(Boolean);
-}
+const boxReport = ({id, at}) => ({
+  id,
+  at,
+  state: 'taken',
+  by: null,
+  source: 'box',
+});
 
-function doseOpenedFor(household, event, at) {
-  const medicine = medicineAt(household, event.c, at);
-  return (
-    (medicine && doseInWindow(household, medicine, at)) ??
-    (event.due ? doseBoxMeant(household, medicine, event) : undefined)
+const tellFamily = (household, kind, {id, no, at}, {medicine}, {now}) =>
+  addNotice(household, FAMILY, {
+    id: `${kind}-${id}`,
+    kind,
+    at: now,
+    happenedAt: at,
+    no,
+    name: prescriptionAt(medicine, at).name,
+  });
+
+const tellIfForced = (household, opening, judged, context) =>
+  opening.wasForced
+    ? tellFamily(household, 'lidForced', opening, judged, context)
+    : household;
+
+const takeExtra = (household, opening, {medicine, out}, context) =>
+  recordExtra(
+    household,
+    medicine,
+    {amount: out, out},
+    boxReport(opening),
+    context,
   );
-}
-
-const compartmentDue = (household, at) =>
-  COMPARTMENTS.find(no => {
-    const medicine = medicineAt(household, no, at);
-    const dose = medicine && doseInWindow(household, medicine, at);
-    return dose && dose.dueAt <= at && !isRecorded(dose);
-  });
-
-function doseToAskAbout(household, no, at) {
-  const medicine = medicineAt(household, no, at);
-  if (!medicine) return undefined;
-  const [from, to] = [at - QUESTION_REACH, at + QUESTION_REACH];
-  const nearest = nearestTo(at, medicineDoses(household, medicine, from, to));
-  return nearest && !isRecorded(nearest) ? nearest : undefined;
-}
-
-const followsTap = (dose, at) =>
-  !dose.openedAt && at <= dose.report.at + (isTaken(dose) ? TAP_THEN_OPEN : 0);
-
-/** The table of openings in docs/pill-box.md. The first row that fits applies. */
-function judge(household, event, {no, at, trusted}) {
-  const unclear = () => ({
-    verdict: 'unclear',
-    dose: doseToAskAbout(household, no, at),
-  });
-  if (!trusted) return event.refill ? {verdict: 'refill'} : unclear();
-  const isJustAfter = other =>
-    other.trusted && other.no === no && Math.abs(at - other.at) <= SAME_OPENING;
-  if (Object.values(household.openings).some(isJustAfter)) {
-    return {verdict: 'ignored'};
-  }
-  const dose = doseOpenedFor(household, event, at);
-  if (event.refill || isRefilling(compartmentOf(household, no), at)) {
-    return {verdict: 'refill', dose: dose && !isRecorded(dose) ? dose : null};
-  }
-  if (dose && canRecordTaken(dose, at)) return {verdict: 'dose', dose};
-  if (dose) return {verdict: followsTap(dose, at) ? 'confirms' : 'again', dose};
-  const medicine = medicineAt(household, no, at);
-  if (medicine && prescriptionAt(medicine, at).asNeeded) {
-    const tapped = takenDoses(household, medicine.id).find(
-      one => !one.openedAt && Math.abs(at - one.report.at) <= TAP_THEN_OPEN,
-    );
-    return {verdict: tapped ? 'confirms' : 'asNeeded', dose: tapped};
-  }
-  const dueNo = compartmentDue(household, at);
-  return dueNo ? {verdict: 'wrong', dueNo} : unclear();
-}
-
-const markOpened = (household, {at}, dose, context) =>
-  dose.openedAt
-    ? household
-    : changeDose(household, dose, {openedAt: at}, context);
 
 const EFFECTS = {
-  dose: (household, {id, at}, dose, context) =>
-    recordDose(
+  dose(household, opening, {dose, out}, context) {
+    const next = recordDose(
+      household,
+      {...dose, out},
+      boxReport(opening),
+      context,
+    );
+    return warnIfTooMuch(next, dose.id, context);
+  },
+  confirms(household, {at}, {dose, out}, context) {
+    if (out === null && dose.openedAt && !isShort(dose)) return household;
+    const opened = changeDose(
       household,
       dose,
-      {id, state: 'taken', at, by: null, source: 'box'},
+      {openedAt: dose.openedAt ?? at},
       context,
-    ),
-  asNeeded: (household, {id, no, at}, dose, context) =>
-    recordExtra(
-      household,
-      medicineAt(household, no, at),
-      null,
-      {id, at, by: null, source: 'box'},
-      context,
-    ),
-  confirms: markOpened,
-  again: (household, opening, dose, context) =>
-    addNotice(markOpened(household, opening, dose, context), FAMILY, {
-      id: `again-${opening.id}`,
-      kind: 'openedAgain',
-      at: context.now,
-      happenedAt: opening.at,
-      no: opening.no,
-      name: dose.name,
-    }),
-  wrong: (household, {at, dueNo}) =>
-    requestAlert(
-      household,
-      {no: dueNo, isTest: false},
-      {at, rev: toSeconds(at)},
-    ),
+    );
+    // With no count, the rest of a dose that came out short is taken to have followed.
+    const sum = out === null ? null : (dose.out ?? 0) + out;
+    return setPillsOut(opened, dose.id, sum, context);
+  },
+  putBack(household, opening, {dose, out}, context) {
+    const left = dose.out - Math.min(-out, surplusOf(dose));
+    return left === 0
+      ? takeBackDose(household, dose, 'putBack', context)
+      : setPillsOut(household, dose.id, left, context);
+  },
+  extra: takeExtra,
+  asNeeded: takeExtra,
+  again: (household, ...rest) => tellFamily(household, 'openedAgain', ...rest),
+  wrong: tellIfForced,
+  unclear: tellIfForced,
 };
 
-export function hearOpening(household, event, context) {
-  const id = openingId(event, context.at);
-  if (household.openings[id]) return household;
-  const trusted = !event.unsure && isPlausible(event, context.at);
-  const at = trusted ? event.t * SECOND : context.at;
-  const heard = {id, no: event.c, at, trusted};
-  const {dose, ...verdict} = judge(household, event, heard);
-  const opening = {...heard, ...verdict, doseId: dose?.id ?? null};
-  const next = put(household, 'openings', opening);
-  return EFFECTS[opening.verdict]?.(next, opening, dose, context) ?? next;
-}
-
-/**
- * `answer` is yes or no for a question, and seen for a warning. `doseId` is the
- * dose that the person was asked about, which the server may have judged apart.
- */
-export function answerOpening(household, write, context) {
-  const {openingId: id, answer, doseId} = write;
-  const opening = mustFind(household, 'openings', id);
-  if (opening.answer) return household;
-  const next = put(household, 'openings', {...opening, answer});
-  const isAccountedFor = ['dose', 'confirms', 'again'].includes(
-    opening.verdict,
-  );
-  if (answer !== 'yes' || !doseId || isAccountedFor) return next;
-  const dose = findDose(next, doseId);
-  if (isRecorded(dose)) return next;
+function store(household, heard, context) {
+  const judged = judge(household, heard);
+  const {medicine, dose, dueNo = null} = judged;
+  // Until the lid closes on its count, only a dose is concluded.
+  const verdict =
+    heard.isOpen && judged.verdict !== 'dose' ? 'open' : judged.verdict;
+  const isNewDose = ['extra', 'asNeeded'].includes(verdict);
+  const opening = {
+    ...heard,
+    verdict,
+    medicineId: medicine?.id ?? null,
+    doseId: isNewDose ? extraDoseId(medicine.id, heard.id) : (dose?.id ?? null),
+    dueNo,
+  };
   const {at} = opening;
-  const report = {id, state: 'taken', at, by: context.actorId, source: 'app'};
-  const recorded = recordDose(next, dose, report, context);
-  return markOpened(recorded, opening, recorded.doses[dose.id], context);
+  const stored = put(household, 'openings', opening);
+  const isFirstHeard = !household.openings[opening.id];
+  const lit =
+    dueNo && isFirstHeard
+      ? requestAlert(
+          stored,
+          {no: dueNo, isTest: false},
+          {at, rev: toSeconds(at)},
+        )
+      : stored;
+  return EFFECTS[verdict]?.(lit, opening, judged, context) ?? lit;
 }
 
-/** Openings that the person still has to answer or read, oldest first. */
-export const openQuestions = (household, now) =>
-  Object.values(household.openings)
-    .filter(({answer, at}) => !answer && at > now - DAY)
-    .filter(({verdict, doseId}) => {
-      if (['wrong', 'again'].includes(verdict)) return true;
-      if (!['unclear', 'refill'].includes(verdict) || !doseId) return false;
-      const dose = lookUpDose(household, doseId);
-      if (!dose || isRecorded(dose)) return false;
-      return verdict === 'unclear' || stateOf(dose, now) !== 'pending';
-    })
-    .sort((a, b) => a.at - b.at);
+/** The household without what an opening did; null if a person has since had their say. */
+function without(household, {id, at, verdict, doseId, answer}, context) {
+  const dose = household.doses[doseId];
+  if (answer) return null;
+  if (verdict === 'confirms' && dose?.openedAt === at) {
+    return changeDose(household, dose, {openedAt: null}, context);
+  }
+  if (!['dose', 'extra', 'asNeeded'].includes(verdict)) return household;
+  if (dose?.report?.id !== id || dose.report.source !== 'box') return null;
+  return isExtra(dose)
+    ? takeBackDose(household, dose, 'undone', context)
+    : clearReport(household, dose, context);
+}
 
-const openingsByDose = perRecord(
-  openings =>
-    new Map(
-      Object.values(openings)
-        .filter(({doseId, answer}) => doseId && answer !== 'no')
-        .sort((a, b) => a.at - b.at)
-        .map(opening => [opening.doseId, opening]),
-    ),
-);
+/** Judges an opening again, now that its lid has closed. */
+function settle(household, known, out, context) {
+  const closed = {...known, out, isOpen: false};
+  const before = without(household, known, context);
+  return before
+    ? store(before, closed, context)
+    : put(household, 'openings', closed);
+}
 
-/** The last opening in which a dose may have been taken, also if it was undone. */
-export const openingFor = (household, dose) =>
-  openingsByDose(household.openings).get(dose.id);
+export function hearOpening(household, event, context) {
+  if (!isNews(household, event, context.at)) return household;
+  const id = openingId(event, context.at);
+  const known = household.openings[id];
+  if (known) return settle(household, known, event.out, context);
+  const trusted = !event.unsure && isPlausible(event, context.at);
+  const heard = {
+    id,
+    no: event.c,
+    at: trusted ? event.t * SECOND : context.at,
+    trusted,
+    out: event.out ?? null,
+    isOpen: Boolean(event.open) && event.out === undefined,
+    mark: event.due ? {due: event.due, t: event.t} : null,
+    wasReleasedForHandling: Boolean(event.refill),
+    wasForced: Boolean(event.forced),
+  };
+  return store(household, heard, context);
+}
 
-/** Spans in which an opening of this dose's compartment may have gone unheard. */
-export const mayBeUnheard = (household, dose) =>
-  Object.values(household.openings).some(
-    ({verdict, fromAt, at}) =>
-      verdict === 'unheard' &&
-      fromAt <= dose.dueAt + HOUR &&
-      at >= dose.dueAt - HOUR / 2,
-  );
+/** The review's tasks: a lid that is never heard to close is judged without a count. */
+export const lidsLeftOpen = household =>
+  Object.values(household.box ? household.openings : {})
+    .filter(({isOpen}) => isOpen)
+    .map(opening => ({
+      at: opening.at + LONGEST_OPEN,
+      run: (next, now) =>
+        opening.verdict === 'open'
+          ? settle(next, opening, null, {at: now, now, rev: toSeconds(now)})
+          : put(next, 'openings', {...opening, isOpen: false}),
+    }));

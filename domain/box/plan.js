@@ -25,6 +25,9 @@ import {
   medicineIn,
   reviseSlot,
 } from './compartments.js';
+import {limitsFor} from './limits.js';
+import {isTakenInPieces} from './pieces.js';
+import {isTakenAlong} from './pocket.js';
 
 // A plan covers fixed weeks, so every phone makes the same one, and it is sent
 // again only weekly. It always reaches at least five weeks ahead.
@@ -32,43 +35,68 @@ const WEEK = 7 * DAY;
 const PLAN_LENGTH = 6 * WEEK;
 export const PLAN_LASTS_AT_LEAST = PLAN_LENGTH - WEEK;
 
-const dueTimes = (household, medicine, from, to) =>
-  medicine
-    ? medicineDoses(household, medicine, from, to).map(({dueAt}) => dueAt)
-    : [];
+const MOST_RUNS = 64;
 
-/** Groups due times into [first due, one hex bit for each following day]. */
-function toRuns(dues) {
+const boxDoses = (household, medicine, from, to) =>
+  (medicine ? medicineDoses(household, medicine, from, to) : []).filter(
+    dose => !isTakenAlong(household, dose),
+  );
+
+/** Groups doses into [first due, one hex bit for each following day, pills if known]. */
+function toRuns(doses, pillsOf) {
   const runs = new Map();
-  for (const dueAt of dues) {
-    if (!runs.has(dueAt % DAY)) runs.set(dueAt % DAY, {dueAt, digits: []});
-    const {dueAt: first, digits} = runs.get(dueAt % DAY);
+  for (const dose of doses) {
+    const {dueAt} = dose;
+    const pills = pillsOf(dose);
+    const key = `${dueAt % DAY} ${pills}`;
+    if (!runs.has(key)) runs.set(key, {dueAt, pills, digits: []});
+    const {dueAt: first, digits} = runs.get(key);
     const index = (dueAt - first) / DAY;
     digits[index >> 2] |= 8 >> (index & 3);
   }
-  return [...runs.values()].map(({dueAt, digits}) => [
+  return [...runs.values()].map(({dueAt, digits, pills}) => [
     toSeconds(dueAt),
     Array.from(digits, digit => (digit ?? 0).toString(16)).join(''),
+    ...(pills ? [pills] : []),
   ]);
+}
+
+function runsFor(household, medicine, from, to) {
+  const doses = boxDoses(household, medicine, from, to);
+  const counted = toRuns(doses, ({amount, dueAt}) =>
+    household.box.counts && isTakenInPieces(medicine, dueAt) ? amount : null,
+  );
+  return counted.length <= MOST_RUNS ? counted : toRuns(doses, () => null);
 }
 
 const lastPlanOf = perRecord(() => ({}));
 
 /** A compartment's due times as instants, so the box needs no calendar. */
 export function planFor(household, no, now) {
+  const {box, pauses, outings} = household;
   const medicine = medicineIn(household, no);
   const weekStart = now - (now % WEEK);
   const {planRev} = compartmentOf(household, no);
-  // Due times change only with the prescriptions, pauses, revision or week.
+  const limits = medicine && limitsFor(household, medicine, no, now);
+  // A plan changes only with the prescriptions and what is in this key.
   const last = medicine ? lastPlanOf(medicine.prescriptions) : {};
-  const key = `${weekStart} ${planRev} ${JSON.stringify(household.pauses)}`;
+  const key = JSON.stringify([
+    weekStart,
+    planRev,
+    box.counts,
+    pauses,
+    outings,
+    limits,
+  ]);
   if (last.key !== key) {
     const endsAt = weekStart + PLAN_LENGTH;
-    const runs = toRuns(dueTimes(household, medicine, weekStart - DAY, endsAt));
-    const until = toSeconds(endsAt);
-    const id = crc32.str(JSON.stringify([until, runs])) >>> 0;
+    const runs = runsFor(household, medicine, weekStart - DAY, endsAt);
+    const plan = {until: toSeconds(endsAt), runs, ...(limits && {limits})};
     last.key = key;
-    last.plan = {id, until, runs};
+    last.plan = {
+      id: crc32.str(JSON.stringify(Object.values(plan))) >>> 0,
+      ...plan,
+    };
   }
   return last.plan;
 }
@@ -111,7 +139,11 @@ export function dailyTimesFor(household, no, now) {
   return steadyTimes(household, medicine, now).filter(time => {
     const day = instantOf(today, time, zone) >= from ? today : today + 1;
     return dosesOn(household, medicine, day).some(
-      dose => dose.time === time && dose.dueAt >= startsAt && !isRecorded(dose),
+      dose =>
+        dose.time === time &&
+        dose.dueAt >= startsAt &&
+        !isRecorded(dose) &&
+        !isTakenAlong(household, dose),
     );
   });
 }
@@ -125,8 +157,10 @@ function firstDifference(before, after, no, at) {
   const [old, now] = [before, after].map(household => {
     const medicine = medicineIn(household, no);
     const first = medicine && nextDose(household, medicine, at);
-    const dues = dueTimes(household, medicine, at, at + PLAN_LENGTH);
-    return {id: medicine?.id, dues: first ? [first.dueAt, ...dues] : dues};
+    const doses = boxDoses(household, medicine, at, at + PLAN_LENGTH);
+    const isBeyond = first?.dueAt >= at + PLAN_LENGTH;
+    const dues = (isBeyond ? [first] : doses).map(({dueAt}) => dueAt);
+    return {id: medicine?.id, dues};
   });
   const differing = [...old.dues, ...now.dues].filter(
     dueAt =>

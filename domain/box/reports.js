@@ -1,6 +1,6 @@
 import {put} from '../household.js';
 import {Refusal} from '../refusal.js';
-import {CLOCK_TOLERANCE} from '../time.js';
+import {CLOCK_TOLERANCE, HOUR} from '../time.js';
 import {
   COMPARTMENTS,
   changeBox,
@@ -9,27 +9,37 @@ import {
   requireBox,
   reviseSlot,
 } from './compartments.js';
-import {countDiffers} from './counts.js';
+import {hearCount} from './counts.js';
 import {hearOpening} from './openings.js';
+import {hasEveryOpening, listPhone, noteRead} from './phones.js';
+import {isPlanWaiting} from './plan.js';
 
-export function pairBox(household, {serial, firmware, basic}, {at, rev}) {
-  if (household.box?.id === serial) {
-    return changeBox(household, {firmware, basic});
-  }
+export function pairBox(household, write, {at, rev}) {
+  const {serial, firmware, basic, counts, keepsLimits} = write;
+  const model = {firmware, basic, counts, keepsLimits};
+  if (household.box?.id === serial) return changeBox(household, model);
   const compartments = COMPARTMENTS.map(no => ({
     no,
     planRev: 0,
     countRev: medicineIn(household, no) ? rev : 0,
     lock: {on: false, at: 0, rev: 0},
-    refill: null,
+    handling: {spans: [], rev: 0},
+    move: null,
+    emptiedAt: at,
     alert: null,
     change: null,
     pillCount: 0,
     countDiffers: false,
+    isLossAnnounced: false,
   }));
-  const box = {id: serial, firmware, basic, compartments, pairedRev: rev};
-  const unheard = {battery: null, lastSyncAt: null, memory: null, held: {}};
-  return {...household, box: {...box, ...unheard, pairedAt: at}};
+  const box = {
+    ...{id: serial, ...model, compartments, pairedAt: at, pairedRev: rev},
+    ...{battery: null, lastSyncAt: null, memory: null, held: {}, phones: {}},
+    resetAt: null,
+    isBlank: false,
+    announced: {battery: null, contact: null, resetAt: null},
+  };
+  return {...household, box};
 }
 
 export const forgetBox = (household, {serial}) =>
@@ -48,17 +58,13 @@ function requireSameBox(household, serial) {
   return box;
 }
 
-function hearStatus(household, {batt, counts}, {at}) {
-  const {box} = household;
-  if (at < box.lastSyncAt) return household;
-  return changeBox(household, {
-    battery: batt,
-    compartments: box.compartments.map((compartment, index) => ({
-      ...compartment,
-      pillCount: counts[index],
-      countDiffers: countDiffers(household, compartment.no, counts[index], at),
-    })),
-  });
+function hearStatus(household, {batt, counts}, {caughtUp, acks}, context) {
+  if (context.at < household.box.lastSyncAt) return household;
+  const isWhole = caughtUp && hasEveryOpening(household, acks);
+  return COMPARTMENTS.reduce(
+    (next, no) => hearCount(next, no, counts[no - 1], isWhole, context),
+    changeBox(household, {battery: batt}),
+  );
 }
 
 /**
@@ -66,7 +72,7 @@ function hearStatus(household, {batt, counts}, {at}) {
  * then does it count as heard from, since a later unheard spell starts at that moment.
  */
 export function hearBoxEvents(household, write, context) {
-  const {serial, events, caughtUp} = write;
+  const {serial, events, caughtUp, phoneId} = write;
   const box = requireSameBox(household, serial);
   const openings = events
     .filter(({ev}) => ev === 'opened')
@@ -76,18 +82,25 @@ export function hearBoxEvents(household, write, context) {
     (heard, event) => hearOpening(heard, event, context),
     household,
   );
-  if (status) next = hearStatus(next, status, context);
+  if (openings.length > 0) next = noteRead(next, phoneId, context);
+  if (status) next = hearStatus(next, status, write, context);
   return caughtUp
     ? changeBox(next, {lastSyncAt: Math.max(box.lastSyncAt, context.at)})
     : next;
 }
 
 /** A connection has begun. Notes the spell in which openings may have been lost. */
-export function greetBox(household, {serial, memory}, {at, writeId}) {
+export function greetBox(household, write, context) {
+  const {serial, memory} = write;
+  const {at, writeId} = context;
   const box = requireSameBox(household, serial);
-  if (at < box.lastSyncAt) return household;
   const forgot = box.memory !== null && box.memory !== memory;
-  const next = changeBox(household, {memory, held: forgot ? {} : box.held});
+  if (at < box.lastSyncAt) return listPhone(household, write, false, context);
+  const lost = forgot && {held: {}, resetAt: at, isBlank: true};
+  const next = changeBox(listPhone(household, write, forgot, context), {
+    memory,
+    ...lost,
+  });
   if (!forgot && !(box.basic && box.memory)) return next;
   return put(next, 'openings', {
     id: `unheard-${writeId}`,
@@ -98,21 +111,23 @@ export function greetBox(household, {serial, memory}, {at, writeId}) {
   });
 }
 
-const RING_MEMORY = 24 * CLOCK_TOLERANCE;
+/** A slot that is named by a time means nothing once that dose's window has closed. */
+const isOver = (slot, at) => slot.split('@')[1] * 1000 < at - 5 * HOUR;
 
 /** Stores what the box confirmed. For each slot, the latest sighting wins. */
 export function confirmSlots(household, {serial, held, seenAt}, {now}) {
   const box = requireSameBox(household, serial);
   const at = Math.min(seenAt, now + CLOCK_TOLERANCE);
-  const kept = Object.entries(box.held).filter(
-    ([slot, seen]) => !slot.startsWith('ring') || seen.at > at - RING_MEMORY,
-  );
+  const kept = Object.entries(box.held).filter(([slot]) => !isOver(slot, at));
   const fresh = Object.entries(held)
     .filter(([slot]) => at >= (box.held[slot]?.at ?? 0))
     .map(([slot, seen]) => [slot, {...seen, at}]);
   const merged = Object.fromEntries([...kept, ...fresh]);
   return changeBox(household, {
     held: merged,
+    isBlank:
+      box.isBlank &&
+      COMPARTMENTS.some(no => isPlanWaiting({...box, held: merged}, no)),
     compartments: box.compartments.map(compartment =>
       heldIn(merged, `alert${compartment.no}`).rev >= compartment.alert?.rev
         ? {...compartment, alert: null}

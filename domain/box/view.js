@@ -1,34 +1,50 @@
+import {doseInWindow} from '../doses/timeline.js';
+import {leftoverIn} from '../medicines/occupants.js';
 import {asItStands} from '../medicines/prescriptions.js';
 import {SECOND} from '../time.js';
 import {isNewerOnBox, wantedLock} from './commands.js';
 import {heldIn, medicineIn} from './compartments.js';
 import {isCountWaiting} from './counts.js';
-import {
-  doseToRelease,
-  isAlertStale,
-  isRefilling,
-  isUnlockStale,
-} from './locks.js';
+import {isBeingHandled, isHandlingConfirmed} from './handling.js';
+import {hasFlatBattery} from './health.js';
+import {areLimitsMet, limitsFor} from './limits.js';
+import {isAlertStale, isFinished, isUnlockStale} from './locks.js';
+import {markFor} from './marks.js';
+import {hasNoPhone} from './phones.js';
 import {PLAN_LASTS_AT_LEAST, isPlanWaiting, timesOf} from './plan.js';
+import {isTakenAlong} from './pocket.js';
 
-const LOW_BATTERY = 20;
-const FLAT_BATTERY = 5;
-
-export const hasLowBattery = ({battery}) =>
-  battery !== null && battery <= LOW_BATTERY;
+/** What a box that holds the present plan does with a lock at this moment. */
+function lockUnderPlan(household, no, now) {
+  const {held} = household.box;
+  const medicine = medicineIn(household, no);
+  if (!medicine) return 'locked';
+  const limits = limitsFor(household, medicine, no, now);
+  if (limits && areLimitsMet(limits, now)) return 'released';
+  const dose = doseInWindow(household, medicine, now);
+  if (!dose || isTakenAlong(household, dose)) return 'locked';
+  const wanted = markFor(household, no, dose, held);
+  const state = isFinished(dose) ? 'locked' : 'released';
+  if (!wanted) return state;
+  const {rev, value} = heldIn(held, wanted.slot);
+  if (rev === wanted.rev && value === wanted.value) return state;
+  // The box has not heard. Without an opening, it goes by the last that it was told.
+  if (wanted.wasOpened)
+    return state === 'locked' && !dose.undoneAt ? state : 'unknown';
+  return value === 'done' ? 'locked' : 'released';
+}
 
 /** What the box has confirmed about a lock. It is never what was only asked. */
 function confirmedLock(household, no, now) {
   const {box} = household;
   const {value} = heldIn(box.held, `lock${no}`);
-  if (value === null) return 'unknown';
+  if (value === null || hasNoPhone(household)) return 'unknown';
   if (!value) return 'unlocked';
-  if (box.battery !== null && box.battery <= FLAT_BATTERY) return 'flat';
+  if (hasFlatBattery(box)) return 'flat';
   if (box.basic) return 'locked';
   if (now > box.lastSyncAt + PLAN_LASTS_AT_LEAST) return 'unknown';
-  if (heldIn(box.held, `refill${no}`).value * SECOND > now) return 'refilling';
-  const released = !isPlanWaiting(box, no) && doseToRelease(household, no, now);
-  return released ? 'released' : 'locked';
+  if (heldIn(box.held, `refill${no}`).value * SECOND > now) return 'handling';
+  return isPlanWaiting(box, no) ? 'unknown' : lockUnderPlan(household, no, now);
 }
 
 /** One compartment for the screen: confirmed state apart from waiting state. */
@@ -36,9 +52,10 @@ export function compartmentView(household, no, now) {
   const {box} = household;
   const compartment = box.compartments[no - 1];
   const medicine = medicineIn(household, no);
+  const leftover = leftoverIn(household, no, now);
   const heldLock = heldIn(box.held, `lock${no}`);
   const wanted = wantedLock(household, compartment, box.held, now);
-  const refilling = isRefilling(compartment, now);
+  const isHandled = isBeingHandled(compartment, now);
   const lockWaits = wanted.value !== heldLock.value && wanted.rev > 0;
   const testAsked = Boolean(compartment.alert?.isTest);
   const alertIsStale = isAlertStale(compartment, now);
@@ -46,21 +63,22 @@ export function compartmentView(household, no, now) {
   return {
     no,
     medicine: medicine && asItStands(medicine, now),
+    leftover: leftover && asItStands(leftover, now),
+    move: compartment.move,
     pillCount: compartment.pillCount,
     countDiffers:
       compartment.countDiffers &&
+      !isHandled &&
       !isCountWaiting(box, no) &&
-      compartment.pillCount !== medicine?.stock,
+      Boolean(medicine) &&
+      compartment.pillCount !== medicine.stock,
     lock: confirmedLock(household, no, now),
     lockChosen:
       compartment.lock.on || isUnlockStale(compartment, box.held, now),
-    refilling,
     waiting: listOf({
       lock: lockWaits && wanted.value,
       unlock: lockWaits && !wanted.value,
-      refill:
-        refilling &&
-        heldIn(box.held, `refill${no}`).rev < compartment.refill.rev,
+      refill: isHandled && !isHandlingConfirmed(household, no, now),
       plan: Boolean(medicine || compartment.planRev) && isPlanWaiting(box, no),
       count: Boolean(medicine) && isCountWaiting(box, no),
       alert: testAsked && !alertIsStale,

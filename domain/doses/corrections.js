@@ -17,12 +17,31 @@ const recheckNeighbours = (household, {medicineId, dueAt}, context) =>
     )
     .reduce((next, {id}) => warnIfTooMuch(next, id, context), household);
 
+/** Clears a dose's record. `outcome` is what those who were warned of it are told. */
+export function takeBackDose(household, dose, outcome, context) {
+  const cleared = clearReport(household, dose, context);
+  const next = takeBackWarning(cleared, dose, outcome, context);
+  return recheckNeighbours(next, dose, context);
+}
+
 export function undoReport(household, {doseId, reportId}, context) {
   const dose = findDose(household, doseId);
   if (dose.report?.id !== reportId) return household;
-  const cleared = clearReport(household, dose, context);
-  const next = takeBackWarning(cleared, dose, 'undone', context);
-  return recheckNeighbours(next, dose, context);
+  return takeBackDose(household, dose, 'undone', context);
+}
+
+/** Sets how many pills came out for a taken dose. An extra dose is just that many. */
+export function setPillsOut(household, doseId, out, context) {
+  const dose = household.doses[doseId];
+  if (out === (dose.out ?? null)) return household;
+  const changes = isExtra(dose) ? {out, amount: out} : {out};
+  const changed = changeDose(
+    returnDose(household, dose),
+    dose,
+    changes,
+    context,
+  );
+  return warnIfTooMuch(deductDose(changed, doseId, context), doseId, context);
 }
 
 export function correctTime(household, {doseId, reportId, takenAt}, context) {

@@ -54,6 +54,7 @@ export function addPause(household, write, context) {
     from,
     until,
     by,
+    savedAt: at,
     version: {},
     unknownUntil: null,
     announced: null,

@@ -1,7 +1,8 @@
 import {SMALLEST_REV, nextRev, reviseSlot} from '../box/compartments.js';
+import {drawFromPocket} from '../box/pocket.js';
 import {put, remove} from '../household.js';
 import {latestOf} from '../medicines/prescriptions.js';
-import {deductDose, returnDose} from '../medicines/stock.js';
+import {deductDose, restock} from '../medicines/stock.js';
 import {Refusal} from '../refusal.js';
 import {CLOCK_TOLERANCE, DAY} from '../time.js';
 import {plannedOn} from './schedule.js';
@@ -36,8 +37,8 @@ export function changeDose(household, dose, changes, {rev}) {
     dosesOn(state, medicine, dose.day)
       .map(({dueAt}) => dueAt)
       .join();
-  const {compartment} = latestOf(medicine);
-  return timesIn(next) === timesIn(household)
+  const {compartment, asNeeded} = latestOf(medicine);
+  return !asNeeded && timesIn(next) === timesIn(household)
     ? next
     : reviseSlot(next, compartment, 'planRev', SMALLEST_REV);
 }
@@ -68,10 +69,17 @@ function skipItsDouble(household, dose, context) {
   return changeDose(household, next, {report}, context);
 }
 
-export function recordDose(household, dose, report, context) {
+/** `opened` gives the `openedAt` of a dose that a person says an opening was for. */
+export function recordDose(household, dose, report, context, opened) {
   const openedAt = report.source === 'box' ? report.at : null;
-  const next = changeDose(household, dose, {report, openedAt}, context);
-  if (report.state !== 'taken') return next;
+  const stored = changeDose(
+    household,
+    dose,
+    {report, openedAt, ...opened},
+    context,
+  );
+  if (report.state !== 'taken') return stored;
+  const next = drawFromPocket(stored, stored.doses[dose.id]);
   const single = skipItsDouble(next, next.doses[dose.id], context);
   return deductDose(single, dose.id, context);
 }
@@ -112,11 +120,14 @@ export const needsItsTime = (household, dose, now) =>
     household.medicines[dose.medicineId].countedAt > dose.dueAt);
 
 export function clearReport(household, dose, context) {
-  const restocked = isTaken(dose) ? returnDose(household, dose) : household;
+  const restocked = isTaken(dose) ? restock(household, dose) : household;
   const changes = {
     report: null,
     deduction: null,
     openedAt: null,
+    out: null,
+    fromPocket: null,
+    warningId: null,
     undoneAt: context.at,
   };
   const cleared = changeDose(restocked, dose, changes, context);

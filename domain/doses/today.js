@@ -1,7 +1,12 @@
 import {appointmentsBetween} from '../health/log.js';
 import {latestOf, prescriptionInForce} from '../medicines/prescriptions.js';
 import {DAY, localDay, startOfDay} from '../time.js';
-import {WINDOW_LONGEST, dosesOfPrescription, matchDoses} from './schedule.js';
+import {
+  MISSED_AFTER,
+  WINDOW_LONGEST,
+  dosesOfPrescription,
+  matchDoses,
+} from './schedule.js';
 import {
   WINDOW_LEAD,
   allDosesBetween,
@@ -62,10 +67,18 @@ const dosesInWindow = (household, now) =>
 export const dosesToTake = (household, now) =>
   dosesInWindow(household, now).filter(dose => !isRecorded(dose));
 
-/** Those, and any just recorded, so that no row moves under a second tap. */
+/**
+ * Those, and any just recorded, so that no row moves under a second tap. One
+ * taken before its window stays through its hour, so that it is not taken again.
+ */
 export const dosesAtHand = (household, now) =>
   dosesInWindow(household, now).filter(
-    ({report}) => !report || report.at > now - WINDOW_LEAD,
+    ({report, dueAt}) =>
+      !report ||
+      report.at > now - WINDOW_LEAD ||
+      (report.state === 'taken' &&
+        report.at < dueAt - WINDOW_LEAD &&
+        now < dueAt + MISSED_AFTER),
   );
 
 /** The next dose to fall due, with any others at the same moment. */

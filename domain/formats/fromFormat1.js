@@ -5,20 +5,51 @@ const EVERY_RECORD = {
   profile: profile => ({...profile, version: {}}),
   appointments: appointment => ({...appointment, version: {}}),
   moves: ({pills, ...move}) => ({...move, amount: pills}),
-  openings: ({told, ...opening}) => ({
-    ...opening,
-    verdict: opening.verdict === 'gap' ? 'unheard' : opening.verdict,
-    ...(told && {isAnnounced: true}),
-  }),
   box: box => ({
     ...box,
-    compartments: box.compartments.map(compartment => {
-      if (!compartment.change) return compartment;
-      const {told, ...change} = compartment.change;
-      return {...compartment, change: {...change, isAnnounced: told}};
-    }),
+    ...{
+      counts: false,
+      keepsLimits: false,
+      phones: {},
+      resetAt: null,
+      isBlank: false,
+    },
+    announced: {battery: null, contact: null, resetAt: null},
+    compartments: box.compartments.map(toCompartment),
   }),
 };
+
+function toCompartment({refill, change, ...compartment}) {
+  const {told, ...kept} = change ?? {};
+  const {rev = 0, ...span} = refill ?? {};
+  return {
+    ...compartment,
+    change: change && {...kept, isAnnounced: told},
+    handling: {spans: refill ? [{...span, purpose: 'fill'}] : [], rev},
+    ...{move: null, emptiedAt: null, isLossAnnounced: false},
+  };
+}
+
+const VERDICTS = {refill: 'handling', ignored: 'history'};
+
+const medicineIdOf = doseId => doseId.replace(/_[\d-]{10}_\d{4}$/, '');
+
+function toOpening({told, ...opening}, medicines) {
+  const {verdict, no, at, doseId} = opening;
+  if (verdict === 'gap') return {...opening, verdict: 'unheard'};
+  const held = Object.values(medicines).find(
+    one => labelWhenDue(one, at).compartment === no,
+  );
+  return {
+    ...opening,
+    verdict: VERDICTS[verdict] ?? verdict,
+    medicineId: doseId ? medicineIdOf(doseId) : (held?.id ?? null),
+    dueNo: opening.dueNo ?? null,
+    ...{out: null, isOpen: false, mark: null, wasForced: false},
+    wasReleasedForHandling: verdict === 'refill',
+    ...(told && {isAnnounced: true}),
+  };
+}
 
 const TERMS_OF_PART = {
   dosing: ['times', 'days', 'startDate', 'endDate', 'pillsPerDose'],
@@ -93,7 +124,7 @@ function toNotice(notice, medicines) {
   }
   if (!notice.doses) return notice;
   const doses = notice.doses.map(dose => {
-    const medicine = medicines[dose.doseId.replace(/_[\d-]{10}_\d{4}$/, '')];
+    const medicine = medicines[medicineIdOf(dose.doseId)];
     const {strength, amount, unit} = labelWhenDue(medicine, dose.dueAt);
     return {actedAt: null, ...dose, strength, amount, unit};
   });
@@ -112,6 +143,7 @@ export function recordsFromFormat1(records) {
     ...EVERY_RECORD,
     medicines: medicine => toMedicine(medicine, doses),
     doses: dose => toDose(dose, medicines[dose.medicineId]),
+    openings: opening => toOpening(opening, medicines),
     notices: notice => toNotice(notice, medicines),
   };
   return records
@@ -119,10 +151,25 @@ export function recordsFromFormat1(records) {
     .map(({kind, id, data}) => ({kind, id, data: upgrades[kind](data)}));
 }
 
-export function writeFromFormat1({pills, ...write}) {
-  if (write.type === 'addMedicine') {
-    const added = {unit: 'pill', instructions: '', spare: null};
-    return {...write, medicine: {...write.medicine, ...added}};
-  }
-  return pills === undefined ? write : {...write, amount: pills};
-}
+const WRITES = {
+  addMedicine: write => ({
+    ...write,
+    medicine: {...write.medicine, unit: 'pill', instructions: '', spare: null},
+  }),
+  moveStock: ({pills, ...write}) => ({...write, amount: pills}),
+  pairBox: write => ({...write, counts: false, keepsLimits: false}),
+  startRefill: ({no, ...write}) => ({
+    ...write,
+    type: 'startHandling',
+    lids: [no],
+    purpose: 'fill',
+  }),
+  finishRefill: ({no, pills, medicineId, ...write}) =>
+    pills === undefined
+      ? {...write, type: 'endHandling', lids: [no]}
+      : {...write, type: 'countLid', no, medicineId, amount: pills},
+  // Format 1 let anyone answer.
+  answerOpening: write => ({...write, isAtBox: true}),
+};
+
+export const writeFromFormat1 = write => WRITES[write.type]?.(write) ?? write;

@@ -1,5 +1,9 @@
-import {medicineIn, reviseSlot} from '../box/compartments.js';
-import {setLock} from '../box/locks.js';
+import {
+  changeCompartment,
+  medicineIn,
+  reviseSlot,
+} from '../box/compartments.js';
+import {chooseLock, needsPhoneToOpen} from '../box/locks.js';
 import {notePlanChange} from '../box/plan.js';
 import {clearReport} from '../doses/reports.js';
 import {findDose, isRecorded, isTaken} from '../doses/timeline.js';
@@ -45,20 +49,30 @@ export function saveMedicine(household, medicine, context) {
     next = notePlanChange(household, next, no, context);
     if (touched.size > 1) next = reviseSlot(next, no, 'countRev', context.rev);
   }
+  if (!next.box) return next;
   const {active, asNeeded, compartment} = latestOf(medicine);
+  const left = touched.size > 1 && compartmentOf(before);
+  const entered = touched.size > 1 && compartment;
+  // A stopped medicine's pills stay where they are. Any other's have been taken out.
+  const emptied = {move: null, emptiedAt: context.at};
+  if (left)
+    next = changeCompartment(next, left, active ? emptied : {move: null});
+  if (entered) next = changeCompartment(next, entered, emptied);
   // Pills still being taken must not be locked in, left behind or needed at will.
-  const toUnlock = [
-    active && touched.size > 1 && compartmentOf(before),
-    asNeeded && compartment,
-  ].filter(no => no && next.box?.compartments[no - 1].lock.on);
-  return toUnlock.reduce(
-    (unlocked, no) => setLock(unlocked, {no, on: false}, context),
-    next,
-  );
+  const becomesAsNeeded =
+    asNeeded && (entered || !latestOf(before ?? medicine).asNeeded);
+  return [
+    active && left,
+    becomesAsNeeded &&
+      compartment &&
+      needsPhoneToOpen(next, compartment) &&
+      compartment,
+  ]
+    .filter(no => no && next.box.compartments[no - 1].lock.on)
+    .reduce((unlocked, no) => chooseLock(unlocked, no, false, context), next);
 }
 
-function makeRoom(household, medicine, emptied, context) {
-  const no = compartmentOf(medicine);
+function makeRoom(household, medicine, no, emptied, context) {
   const holder = no && medicineIn(household, no);
   if (!holder || holder.id === medicine.id) return household;
   if (emptied) {
@@ -69,8 +83,18 @@ function makeRoom(household, medicine, emptied, context) {
   throw new Refusal('compartmentTaken', {field: 'compartment', no, name});
 }
 
-function settle(household, medicine, {emptied, keptWith = []}, context) {
-  const roomy = makeRoom(household, medicine, emptied, context);
+/** With `move`, the medicine stays in its compartment until its pills have been moved. */
+function settle(household, medicine, {emptied, keptWith = [], move}, context) {
+  const no = compartmentOf(medicine);
+  const isMoving = move && no && household.box;
+  const cleared = makeRoom(
+    household,
+    medicine,
+    isMoving ? move.to : no,
+    emptied,
+    context,
+  );
+  const roomy = isMoving ? changeCompartment(cleared, no, {move}) : cleared;
   return keptWith.reduce(
     (next, id) => keepBoth(next, {medicineIds: [medicine.id, id]}),
     saveMedicine(roomy, medicine, context),

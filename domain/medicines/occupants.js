@@ -1,3 +1,38 @@
+import {CLOCK_TOLERANCE} from '../time.js';
+import {hasEnded, prescriptionAt} from './prescriptions.js';
+
+/** When a medicine that was stopped by `at` was stopped in that compartment; 0 if it was not. */
+function stoppedIn({prescriptions}, no, at) {
+  const past = prescriptions.filter(({fromAt}) => fromAt <= at);
+  const last = past.findLastIndex(({active}) => active);
+  return past[last]?.compartment === no ? (past[last + 1]?.fromAt ?? 0) : 0;
+}
+
+/** Whose pills lay in a compartment at a moment. A stopped medicine's stay until it is emptied. */
+export function medicineHeldAt({medicines, box}, no, at) {
+  const all = Object.values(medicines);
+  const current = all.find(
+    medicine =>
+      medicine.prescriptions[0].fromAt <= at + CLOCK_TOLERANCE &&
+      prescriptionAt(medicine, at).compartment === no,
+  );
+  if (current) return current;
+  const {emptiedAt} = box.compartments[no - 1];
+  const since = emptiedAt <= at ? emptiedAt : 0;
+  return all
+    .filter(medicine => stoppedIn(medicine, no, at) > since)
+    .sort((a, b) => stoppedIn(b, no, at) - stoppedIn(a, no, at))[0];
+}
+
+/** A stopped or finished medicine whose pills are still to be taken out of a compartment. */
+export function leftoverIn(household, no, now) {
+  const medicine = medicineHeldAt(household, no, now);
+  const prescription = medicine && prescriptionAt(medicine, now);
+  const isOver =
+    medicine && (!prescription.active || hasEnded(prescription, now));
+  return isOver && medicine.stock !== 0 ? medicine : undefined;
+}
+
 /** The other medicine whose pills may still lie in a compartment. */
 export function formerOccupant(household, no, medicineId) {
   const leftAt = ({prescriptions}) => {
@@ -9,7 +44,9 @@ export function formerOccupant(household, no, medicineId) {
   const [latest] = Object.values(household.medicines)
     .filter(leftAt)
     .sort((a, b) => leftAt(b) - leftAt(a));
-  return latest?.id === medicineId ? undefined : latest;
+  const isEmptied =
+    latest && household.box?.compartments[no - 1].emptiedAt >= leftAt(latest);
+  return isEmptied || latest?.id === medicineId ? undefined : latest;
 }
 
 /** The compartment that a stopped medicine had, if nothing has used it since. */

@@ -1,4 +1,5 @@
 import {reviseSlot} from '../box/compartments.js';
+import {returnToPocket} from '../box/pocket.js';
 import {isTaken} from '../doses/timeline.js';
 import {mustFind, put} from '../household.js';
 import {SENIOR_AND_FAMILY, addNotice} from '../notices.js';
@@ -7,8 +8,8 @@ import {withEdits} from '../versions.js';
 import {stockNeed} from './forecast.js';
 import {latestOf, prescriptionInForce} from './prescriptions.js';
 
-// Stock is a ledger. Its lines are taken doses and `moves` (refills and
-// recounts). A recount sums up every line before it, whenever those arrive.
+// Stock is a ledger. Its lines are taken doses and `moves` (refills, outings
+// and recounts). A recount sums up every line before it, whenever those arrive.
 // Amounts are quarters, which floating point adds exactly.
 
 const withStockAdded = (household, medicine, amount) =>
@@ -16,14 +17,15 @@ const withStockAdded = (household, medicine, amount) =>
     ? household
     : put(household, 'medicines', {
         ...medicine,
-        stock: medicine.stock + amount,
+        stock: Math.max(0, medicine.stock + amount),
       });
 
 function deduct(household, dose) {
   const medicine = household.medicines[dose.medicineId];
   const {stock, countedAt} = medicine;
+  const fromStock = (dose.out ?? dose.amount) - (dose.fromPocket?.amount ?? 0);
   const amount =
-    dose.report.at < countedAt ? 0 : Math.min(stock ?? 0, dose.amount);
+    dose.report.at < countedAt ? 0 : Math.min(stock ?? 0, fromStock);
   const next = put(household, 'doses', {
     ...dose,
     deduction: {amount, countedAt},
@@ -55,11 +57,17 @@ export function returnDose(household, {medicineId, deduction}) {
     : withStockAdded(household, medicine, deduction.amount);
 }
 
-function refill(household, {medicineId, amount, at}) {
+/** As returnDose, for a dose that was never taken: a pocket gets its part back too. */
+export const restock = (household, dose) =>
+  returnToPocket(returnDose(household, dose), dose);
+
+const DIRECTIONS = {refill: 1, putBack: 1, takeAlong: -1};
+
+function shift(household, {medicineId, kind, amount, at}) {
   const medicine = household.medicines[medicineId];
   return at < medicine.countedAt
     ? household
-    : withStockAdded(household, medicine, amount);
+    : withStockAdded(household, medicine, DIRECTIONS[kind] * amount);
 }
 
 function recount(household, {medicineId, amount, at}) {
@@ -74,8 +82,8 @@ function recount(household, {medicineId, amount, at}) {
         replay: h => deduct(h, dose),
       })),
     ...Object.values(household.moves)
-      .filter(move => move.kind === 'refill')
-      .map(move => ({...move, replay: h => refill(h, move)})),
+      .filter(move => move.kind in DIRECTIONS)
+      .map(move => ({...move, replay: h => shift(h, move)})),
   ]
     .filter(line => line.medicineId === medicineId && line.at > at)
     .sort((a, b) => a.at - b.at);
@@ -102,10 +110,11 @@ export function moveStock(household, {medicineId, kind, amount}, context) {
   if (kind === 'delivery') {
     return withSpareAdded(noted, medicineId, amount, context);
   }
+  const counted = (kind === 'recount' ? recount : shift)(noted, move);
   const moved =
-    kind === 'recount'
-      ? recount(noted, move)
-      : withSpareAdded(refill(noted, move), medicineId, -amount, context);
+    kind === 'refill'
+      ? withSpareAdded(counted, medicineId, -amount, context)
+      : counted;
   return reviseSlot(moved, compartment, 'countRev', rev);
 }
 

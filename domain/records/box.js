@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import {PURPOSES} from '../box/handling.js';
 import {slotName, slotValue} from '../box/messages.js';
-import {compartmentNo, id, instant} from './fields.js';
+import {amount, compartmentNo, id, instant, quantity} from './fields.js';
 
 /** The second in which a change was asked for, made to rise. */
 const rev = z.int().min(0);
@@ -11,10 +12,15 @@ const lock = z.strictObject({
   rev, // Of that choice
 });
 
-const refill = z.strictObject({
+const span = z.strictObject({
+  purpose: z.enum(PURPOSES), // What the pills were handled for
   startedAt: instant, // Openings from then on are not doses
   endsAt: instant, // When it was finished, or runs out
-  rev, // Of its start or end
+});
+
+const handling = z.strictObject({
+  spans: z.array(span), // The last few, oldest first
+  rev, // Of the last start or end
 });
 
 const alert = z.strictObject({
@@ -35,11 +41,14 @@ const compartment = z.strictObject({
   planRev: rev, // Of its due times
   countRev: rev, // Of the count that the box should be given
   lock, // What is wanted; `held` has what is confirmed
-  refill: refill.nullable(), // The last refill
+  handling, // When its pills were being handled
+  move: z.strictObject({to: compartmentNo.nullable()}).nullable(), // Where its pills are still to be moved; null is out of the box
+  emptiedAt: instant.nullable(), // When it last held nobody's pills
   alert: alert.nullable(), // An alert that the box has not confirmed
   change: change.nullable(), // The last change to its due times
   pillCount: z.int().min(0), // What the box last sensed
   countDiffers: z.boolean(), // Whether that disagreed with the stock
+  isLossAnnounced: z.boolean(), // Whether family has been told that pills are missing
 });
 
 const sighting = z.strictObject({
@@ -48,10 +57,29 @@ const sighting = z.strictObject({
   at: instant, // When a phone saw that
 });
 
+const phone = z.strictObject({
+  userId: id, // Whose it is
+  number: z.int(), // What the box knows it by
+  hasLeft: z.boolean(), // It signed out, or the box forgot it
+  readRev: rev, // Rises whenever it hands over openings
+});
+
+const announced = z.strictObject({
+  battery: z.enum(['lowBattery', 'flatBattery']).nullable(), // The trouble that stands
+  contact: z.enum(['reset', 'noPhone', 'silent']).nullable(), // Likewise
+  resetAt: instant.nullable(), // The last reset that was told
+});
+
 export const box = z.strictObject({
   id, // Its serial
   firmware: z.string(), // As it said at pairing
   basic: z.boolean(), // It knows only the four basic commands
+  counts: z.boolean(), // It stores how many pills left with each opening
+  keepsLimits: z.boolean(), // It can release an as-needed compartment by itself
+  phones: z.record(id, phone), // Those that hold or held a key, by an id made from it
+  resetAt: instant.nullable(), // When it was last found to have lost its memory
+  isBlank: z.boolean(), // It has not been set up again since
+  announced, // What the circle was last told of its health
   pairedAt: instant, // When it was paired
   pairedRev: rev, // Anything older on the box may be replaced
   battery: z.int().min(0).max(100).nullable(), // Percent; null until heard
@@ -66,20 +94,32 @@ const lidOpening = z.strictObject({
   no: compartmentNo, // Which lid
   at: instant, // The box's time if trusted, or else when it was heard of
   trusted: z.boolean(), // Whether the box's clock could be believed
+  out: z.int().nullable(), // Pills sensed leaving, negative for going in; null if not known
+  isOpen: z.boolean(), // A box that counts has not yet said that the lid closed
+  mark: z.strictObject({due: z.int(), t: z.int()}).nullable(), // The dose that the box took it for, in its own seconds
+  wasReleasedForHandling: z.boolean(), // The box knew that pills were being handled
+  wasForced: z.boolean(), // The lid was locked, and opened by its manual release
   // How it was judged, by the table in docs/pill-box.md
   verdict: z.enum([
-    'ignored',
-    'refill',
+    'history',
+    'open',
+    'handling',
+    'putBack',
+    'pillsIn',
+    'nothingOut',
     'dose',
     'confirms',
-    'again',
+    'extra',
     'asNeeded',
+    'emptyLid',
+    'again',
     'wrong',
     'unclear',
   ]),
+  medicineId: id.nullable(), // Whose pills lay there
   doseId: id.nullable(), // The dose that it was, or may have been, for
-  dueNo: compartmentNo.optional(), // For a wrong lid, the one that was due
-  answer: z.enum(['yes', 'no', 'seen']).optional(), // The person's reply
+  dueNo: compartmentNo.nullable(), // Another lid that was due instead
+  answer: z.enum(['yes', 'extra', 'no', 'seen']).optional(), // The person's reply
   isAnnounced: z.literal(true).optional(), // Family was told of a wrong lid
 });
 
@@ -89,6 +129,20 @@ const unheardSpell = z.strictObject({
   cause: z.enum(['reset', 'away']), // The box forgot, or is basic and had no phone near
   fromAt: instant, // Its start
   at: instant, // Its end
+});
+
+const item = z.strictObject({
+  medicineId: id, // What was taken along
+  from: instant, // Its first dose that the box leaves alone
+  amount, // How much left the box
+  left: quantity, // How much of that is still in the pocket
+});
+
+export const outing = z.strictObject({
+  id, // Made on the phone
+  by: id, // Who took the pills out
+  until: instant, // A dose at this moment is the box's again
+  items: z.array(item), // One for each medicine
 });
 
 export const opening = z.discriminatedUnion('verdict', [

@@ -29,12 +29,14 @@ export const dose = z.strictObject({
   report: report.nullish(), // What became of it
   deduction: deduction.nullish(), // There while it is taken
   openedAt: instant.nullish(), // When its lid was opened
+  out: z.int().positive().nullish(), // Pills that the box sensed leaving for it
+  fromPocket: z.strictObject({outingId: id, amount}).nullish(), // What it drew from pills taken along
   undoneAt: instant.optional(), // When a report was last undone
   snoozes: z.int().positive().optional(), // How often it was snoozed
   ringsAgainAt: instant.optional(), // When the last snooze ends
   released: z.literal(true).optional(), // Someone asked a basic box to unlock for it
   alertedIds: z.array(id).nullish(), // Who was told that it is missed, until that is corrected
-  warningId: id.nullish(), // The tooMuch notice that stands for an extra dose
+  warningId: id.nullish(), // The tooMuch notice that stands for it
   rev: z.int().optional(), // The revision of its last change, for the box
 });
 
@@ -49,6 +51,7 @@ export const pause = z.strictObject({
   from: instant, // Doses from then on are withdrawn
   until: instant, // A dose at this moment is due again
   by: id, // Who made it
+  savedAt: instant, // When; an opening before then is still its dose
   unknownUntil: instant.nullable(), // If it was ended offline, until when the server did not know
   announced: announcement.nullable(), // What the circle was last told
   version, // Its one part is `until`

@@ -1,4 +1,4 @@
-import {box, opening} from './box.js';
+import {box, opening, outing} from './box.js';
 import {member, profile} from './circle.js';
 import {dose, pause} from './dose.js';
 import {appointment, milestone, reading} from './health.js';
@@ -15,6 +15,7 @@ export const RECORDS = {
   openings: opening,
   moves: move,
   pauses: pause,
+  outings: outing,
   notices: notice,
   appointments: appointment,
   readings: reading,

@@ -71,7 +71,7 @@ export const medicine = z.strictObject({
 export const move = z.strictObject({
   id, // The write that made it
   medicineId: id, // Whose stock moved
-  kind: z.enum(['refill', 'recount', 'delivery']), // Adds to stock, sets it, or adds to the spare
+  kind: z.enum(['refill', 'recount', 'delivery', 'takeAlong', 'putBack']), // Adds to stock, sets it, or adds to the spare
   amount: quantity.nullable(), // Null for a recount that stops the counting
   at: instant, // When it was made
   by: id, // Who made it

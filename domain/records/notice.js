@@ -19,7 +19,7 @@ const dosesThatWere = (...outcomes) =>
     .min(1);
 
 const heardFrom = z.strictObject({
-  device: z.enum(['phone', 'box']), // The senior's
+  device: z.enum(['phone', 'box', 'unpairedBox']), // The senior's
   at: instant.nullish(), // When it was last heard from, if ever
 });
 
@@ -47,10 +47,30 @@ export const notice = z.discriminatedUnion('kind', [
       'paused',
       'undone',
       'allowed',
+      'putBack',
     ),
   }),
   ofKind('tooMuch', {
-    doses: dosesThatWere('unplanned', 'tooSoon', 'overDayLimit'), // The extra dose
+    doses: dosesThatWere(
+      'unplanned',
+      'tooSoon',
+      'overDayLimit',
+      'surplus',
+    ).optional(), // The dose, if it is about one
+    loss: z
+      .strictObject({no: compartmentNo, name: label.name, amount})
+      .optional(), // Or else the pills that are missing
+  }),
+  ofKind('boxTrouble', {
+    trouble: z.enum([
+      'lowBattery',
+      'flatBattery',
+      'reset',
+      'noPhone',
+      'silent',
+    ]), // What it is about
+    isMended: z.boolean(), // Whether that is now over
+    battery: z.int().nullable(), // Percent, as last heard
   }),
   ofKind('refill', {
     medicineId: id, // What runs low
@@ -66,7 +86,7 @@ export const notice = z.discriminatedUnion('kind', [
     from: instant, // The pause's start
     until: instant, // Its end, as known then
   }),
-  ofKind('openedAgain', {
+  ofKind(['openedAgain', 'lidForced'], {
     happenedAt: instant, // When the lid was opened
     no: compartmentNo, // Which one
     name: label.name, // The medicine in it

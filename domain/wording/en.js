@@ -145,8 +145,10 @@ export default {
       'This app is too old for the server. Please update it. Your changes are kept on the phone until then.',
     updateServer:
       'The server is too old for this app. Your changes are kept on the phone until it is updated.',
-    asNeededLock:
-      'This medicine is taken as needed. The box cannot know when to open for it, so its compartment stays unlocked.',
+    notAtBox: 'Only the senior, or someone at the box, can say what was taken.',
+    movedMeanwhile:
+      '{{name}} was moved or stopped in the meantime. Check where its pills are.',
+    outingTooLong: 'Doses can be taken along for at most {{most}} days.',
     tooLateToSnooze:
       'This dose is about to count as missed, so it cannot be snoozed.',
     compartmentTaken:
@@ -200,6 +202,8 @@ export default {
     mayBeOpened: 'If it was already opened, do not take more.',
     opened:
       'Its compartment was opened at {{time}}. If the dose was taken then, do not take more.',
+    takenAlong: 'It was taken along, so do not use the box.',
+    extra: 'An extra dose of {{amount}} was taken {{when}}.',
     double: 'It is on the list twice. Check before taking both.',
     lastTitle: 'Medicine is due. Please open the app',
     last: 'This is the last reminder until the app is opened.',
@@ -228,7 +232,34 @@ export default {
       topUp: 'Top it up from the {{amount}} at home.',
       order: 'Order more.',
     },
-    tooMuch: {title: '{{senior}} may have taken too much'},
+    tooMuch: {
+      title: '{{senior}} may have taken too much',
+      loss: 'Compartment {{no}} holds {{amount}} of {{name}} fewer than it should, and no recorded dose explains that.',
+    },
+    lidForced: {
+      title: 'A locked lid of {{senior}}’s pill box was opened',
+      body: 'Compartment {{no}} ({{name}}) was opened on {{when}}, although it was locked. Please check what was taken.',
+    },
+    boxTrouble: {
+      title: '{{senior}}’s pill box needs attention',
+      title_mended: 'Good news of {{senior}}’s pill box',
+      lowBattery:
+        'Its battery is at {{battery}}%. Charge it: when it is nearly flat, every lock opens.',
+      lowBattery_mended: 'Its battery has been charged.',
+      flatBattery: 'Its battery is flat, so every lock is open. Charge it now.',
+      flatBattery_mended:
+        'Its battery has been charged, and its locks hold again.',
+      reset:
+        'It was reset. It does not ring or lock until a phone has set it up again.',
+      reset_mended:
+        'It was reset, and has been set up again. Openings just before may have been lost.',
+      noPhone:
+        'No phone is paired with it, so openings go unheard and changes do not reach it. Pair a phone.',
+      noPhone_mended: 'A phone is paired with it again.',
+      silent:
+        'It has not been heard from for 24 hours, while doses were due. Bring a paired phone near it, with the app open.',
+      silent_mended: 'It has been heard from again.',
+    },
     paused: {
       title: 'Medicine is paused for {{senior}}',
       body: 'All medicines are paused from {{from}} until {{until}}. They do not ring, and no dose counts as missed.',
@@ -259,6 +290,9 @@ export default {
       skipped: '{{name}}, {{amount}}, due {{due}}: skipped on purpose.',
       unscheduled:
         '{{name}}, {{amount}}, due {{due}}: the schedule had been changed.',
+      surplus:
+        '{{name}}, due {{due}}: {{amount}} came out of the box, which is more than the dose.',
+      putBack: '{{name}}, on {{due}}: the pills too many were put back.',
       paused: '{{name}}, {{amount}}, due {{due}}: it was paused.',
       unplanned:
         '{{name}}, {{amount}}, on {{due}}: an extra dose, outside its schedule.',
@@ -278,6 +312,8 @@ export default {
       box: 'The pill box was last heard from on {{when}}.',
     },
     unheard: {
+      unpairedBox:
+        'No phone is paired with the pill box, so it may have been opened.',
       phone: 'Their phone has not been heard from since the dose was due.',
       box: 'The pill box has not been heard from since the dose was due, so it may have been opened.',
     },

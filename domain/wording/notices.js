@@ -43,9 +43,20 @@ export function refillText({name, unit, no, stock, spare, need}) {
     .join(' ');
 }
 
+export const troubleText = ({trouble, isMended, battery}) =>
+  say(`notice.boxTrouble.${trouble}`, {
+    battery,
+    context: isMended ? 'mended' : undefined,
+  });
+
 function bodyLines(notice, zone) {
   const {kind, doses, name, happenedAt, from, until} = notice;
   if (kind === 'refill') return [refillText(notice)];
+  if (kind === 'boxTrouble') return [troubleText(notice)];
+  if (notice.loss) {
+    const amount = amountText({...notice.loss, unit: 'pill'});
+    return [say('notice.tooMuch.loss', {...notice.loss, amount})];
+  }
   const moment = at => at && momentText(at, zone);
   const lines = doses
     ? doseLines(doses, zone)
@@ -70,7 +81,7 @@ export const noticeText = (notice, {name: senior, timezone: zone}) => ({
   title: say(`notice.${notice.kind}.title`, {
     senior,
     count: notice.doses?.length,
-    context: notice.need,
+    context: notice.isMended ? 'mended' : notice.need,
   }),
   body: bodyLines(notice, zone).join('\n'),
 });

@@ -20,6 +20,7 @@ export const NAMED_KINDS = [
   'milestones',
   'appointments',
   'pauses',
+  'outings',
 ];
 
 // Versions are made from the time. If the server was restored from a backup, a
@@ -46,7 +47,7 @@ const LOAD = `-- prepared
           and at between least(since, review_at) - ${CONTEXT_NEEDED}
             and coalesce(until, ${Number.MAX_SAFE_INTEGER})
       union all select kind, id, data from (select kind, id, data, at from records
-        where senior_id = senior.id and kind = 'pauses' and until is not null offset 0
+        where senior_id = senior.id and kind in ('pauses', 'outings') and until is not null offset 0
       ) pause where at > until
       union all select named.* from unnest(ids) wanted,
         unnest('{${NAMED_KINDS}}'::text[]) wanted_kind,

@@ -96,8 +96,18 @@ export class Phone {
 
   signOut() {
     return this.#arranging.runExclusive(async () => {
+      const unpairings = await Promise.all(
+        this.seniors.map(async ({id: seniorId, box, copy}) => {
+          const phone = await box.unpairing();
+          const {newId, now} = this.parts;
+          const write = {...phone, id: newId(), type: 'unpairPhone', at: now()};
+          return phone
+            ? {seniorId, knownVersion: copy.version, writes: [write]}
+            : [];
+        }),
+      );
       await this.#follow([], this.seniors);
-      await this.account.signOut();
+      await this.account.signOut(unpairings.flat());
     });
   }
 

@@ -291,11 +291,11 @@ describe('a full box', () => {
 });
 
 describe('a basic box', () => {
-  const basic = medicine => pairedFamily({isBasic: true}, medicine);
+  const basic = medicine => pairedFamily({model: 'basic'}, medicine);
 
   test('hears only the spec’s four commands, and rings a daily medicine by itself', async () => {
     const {rose, box, go, near, add, newCommands} = await createFamily({
-      isBasic: true,
+      model: 'basic',
     });
     await add('a', {compartment: 3, times: ['08:00', '20:00'], stock: 28});
     await rose.pair();

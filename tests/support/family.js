@@ -11,7 +11,7 @@ import {medicineWith} from './medicines.js';
 /** Rose's phone and box on the real phone-side code, with a memory server. */
 export async function createFamily(options = {}) {
   const {
-    isBasic,
+    model,
     packetSize,
     date = '2027-02-01',
     zone = 'Europe/Berlin',
@@ -22,7 +22,7 @@ export async function createFamily(options = {}) {
   clock.set(at('06:00'));
   const {now} = clock;
   const server = backend?.api ?? createMemoryServer({now});
-  const box = new Hardware({now, random: createDice(1).random, isBasic});
+  const box = new Hardware({now, random: createDice(1).random, model});
   const obeyed = [];
 
   async function signIn(name, role) {

@@ -15,7 +15,7 @@ export class BasicSession extends Session {
   async work() {
     if (this.needsHello) {
       const {memory} = await this.hello();
-      if (!this.#isGreeted) await this.write('greetBox', {memory});
+      if (!this.#isGreeted) await this.greet(memory);
       this.#isGreeted = true;
     }
     const {household} = this.copy;

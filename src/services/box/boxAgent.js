@@ -5,6 +5,7 @@ import {BasicSession} from './basicSession.js';
 import {BoxError} from './boxLink.js';
 import {Conversation} from './conversation.js';
 import {FullSession} from './fullSession.js';
+import {phoneIdOf} from './session.js';
 
 const LONGEST_BACK_OFF = 30 * SECOND;
 
@@ -62,6 +63,7 @@ export class BoxAgent {
   }
 
   async pair({via, deviceId, code}) {
+    const former = await this.unpairing();
     const conversation = await this.#connectTo({via, deviceId});
     try {
       const {serial, fw, features, key} = await conversation.ask(
@@ -69,8 +71,14 @@ export class BoxAgent {
         ({ev}) => ev === 'paired',
       );
       await this.abandon();
-      const basic = !features.includes('full');
-      await this.copy.write('pairBox', {serial, firmware: fw, basic});
+      await this.copy.write('pairBox', {
+        serial,
+        firmware: fw,
+        basic: !features.includes('full'),
+        counts: features.includes('counts'),
+        keepsLimits: features.includes('limits'),
+      });
+
       await this.secrets.save(this.secretName, key);
       const pairing = {serial, deviceId, via, needsCode: false};
       await this.storage.save('pairing', pairing);
@@ -81,6 +89,14 @@ export class BoxAgent {
       throw error;
     }
     await this.retryNow();
+    if (former) await this.copy.write('unpairPhone', former);
+  }
+
+  /** The fields of a write that says that this phone's key is given up; null if it has none. */
+  async unpairing() {
+    const {serial} = this.#pairing ?? {};
+    const key = serial && (await this.secrets.read(this.secretName));
+    return key ? {serial, phoneId: phoneIdOf(key)} : null;
   }
 
   /** Drops this phone's pairing, and leaves the box as it is. */
@@ -164,6 +180,8 @@ export class BoxAgent {
       problem: error instanceof BoxError ? error.code : 'failed',
     });
     if (error.code !== 'needsCode') return;
+    const phone = error.values.isDenied && (await this.unpairing());
+    if (phone) await this.copy.write('noteFactoryReset', phone).catch(this.log);
     this.state.update({pairing: {...pairing, needsCode: true}});
     await this.storage.save('pairing', this.#pairing).catch(this.log);
   }

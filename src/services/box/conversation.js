@@ -51,7 +51,9 @@ export class Conversation {
     if (!this.isOpen) return;
     if (message.ev === 'denied' && this.#question) {
       const {why, wait: seconds} = message;
-      this.#question.reject(new BoxError(DENIALS[why], {seconds}));
+      this.#question.reject(
+        new BoxError(DENIALS[why], {seconds, isDenied: true}),
+      );
     } else if (this.#question?.isAnswer(message)) {
       this.#question.resolve(message);
     } else {

@@ -1,6 +1,6 @@
 import {commandsFor, messagesFor} from '../../../domain/box/commands.js';
 import {heldIn} from '../../../domain/box/compartments.js';
-import {openingId} from '../../../domain/box/openings.js';
+import {isNews} from '../../../domain/box/openings.js';
 import {MINUTE, SECOND} from '../../../domain/time.js';
 import {BoxError} from './boxLink.js';
 import {Session} from './session.js';
@@ -19,7 +19,7 @@ const readSlots = ({slots}) =>
 /** A connection to a box that can be asked what it holds. */
 export class FullSession extends Session {
   #held = null;
-  #phone = null;
+
   #asked = 0;
   #hasNews = false;
   #unacknowledged = null;
@@ -30,15 +30,13 @@ export class FullSession extends Session {
     if (ev !== 'log' || openings.length === 0) return;
     const unknown = openings
       .map(({seq, ...opening}) => ({ev: 'opened', memory, ...opening}))
-      .filter(
-        event => !this.copy.household.openings[openingId(event, this.now())],
-      );
+      .filter(event => isNews(this.copy.household, event, this.now()));
     if (unknown.length > 0) this.storeOpenings(unknown);
     this.#unacknowledged = {op: 'ack', memory, seq: openings.at(-1).seq};
   }
 
   async work() {
-    if (this.needsHello) this.#phone = (await this.hello()).phone;
+    if (this.needsHello) await this.hello();
     if (!this.#held || this.#hasNews || this.isHeartbeatDue) await this.#look();
     for (let round = 0; round < MOST_ROUNDS; round++) {
       const commands = this.#commands();
@@ -57,22 +55,20 @@ export class FullSession extends Session {
       this.copy.household,
       this.#held,
       this.now(),
-      this.#phone,
+      this.number,
     );
   }
 
   async #look() {
     const state = await this.#readLog();
     if (Math.abs(state.t * SECOND - this.now()) > MINUTE) await this.hello();
-    if (state.memory !== this.box.memory) {
-      await this.write('greetBox', {memory: state.memory});
-    }
+    if (state.memory !== this.box.memory || !this.isListed)
+      await this.greet(state.memory);
+    this.acks = state.acks;
     this.#held = readSlots(state);
     const news = Object.entries(this.#held).filter(([slot, {rev, value}]) => {
       const known = heldIn(this.box.held, slot);
-      return (
-        !slot.includes('@') && (known.rev !== rev || known.value !== value)
-      );
+      return known.rev !== rev || known.value !== value;
     });
     if (news.length > 0) await this.confirm(Object.fromEntries(news));
     await this.checkIn();
@@ -84,7 +80,8 @@ export class FullSession extends Session {
       const ack = this.#unacknowledged;
       this.#unacknowledged = null;
       await this.whenOpeningsStored();
-      if (ack) await this.conversation.send(ack);
+      const rev = this.box.phones[this.phoneId]?.readRev;
+      if (ack) await this.conversation.send({...ack, rev});
       const n = ++this.#asked;
       const isAnswer = message => message.ev === 'state' && message.n === n;
       const state = await this.conversation.ask({op: 'report', n}, isAnswer);

@@ -1,12 +1,21 @@
+import crc32 from 'crc-32';
+import {isListed} from '../../../domain/box/phones.js';
 import {HOUR, MINUTE, offsetAt, toSeconds} from '../../../domain/time.js';
 import {BoxError} from './boxLink.js';
 
 const HEARTBEAT = 5 * MINUTE;
 
+/** Names a paired phone to the household without giving its key away. */
+export const phoneIdOf = key => `p${crc32.str(key) >>> 0}`;
+
 /** What a basic and a full box have in common, for one connection. */
 export class Session {
   /** The latest `status` message that the household has not had yet. */
   status = null;
+  /** How far each phone has read the openings, if the box says. */
+  acks;
+  /** What the box knows this phone by. */
+  number = null;
   #clockSet = null;
   #storing = Promise.resolve();
 
@@ -21,6 +30,14 @@ export class Session {
 
   get box() {
     return this.copy.household.box;
+  }
+
+  get phoneId() {
+    return phoneIdOf(this.pairing.key);
+  }
+
+  get isListed() {
+    return isListed(this.box, this.phoneId);
   }
 
   get isHeartbeatDue() {
@@ -47,12 +64,21 @@ export class Session {
     );
     if (welcome.serial !== serial) throw new BoxError('needsCode');
     this.#clockSet = {at, offset};
+    this.number = welcome.phone;
     return welcome;
   }
 
   write(type, fields, options) {
     const {serial} = this.pairing;
-    return this.copy.write(type, {serial, ...fields}, options);
+    return this.copy.write(
+      type,
+      {serial, phoneId: this.phoneId, ...fields},
+      options,
+    );
+  }
+
+  greet(memory) {
+    return this.write('greetBox', {memory, number: this.number});
   }
 
   /** Shows openings the moment they arrive, whatever else is under way. */
@@ -86,7 +112,11 @@ export class Session {
         box.compartments.some(({countDiffers}) => countDiffers));
     if (!this.conversation.isOpen || (!isNews && !this.isHeartbeatDue)) return;
     const events = status ? [status] : [];
-    await this.write('hearBoxEvents', {events}, {isHeartbeat: true});
+    await this.write(
+      'hearBoxEvents',
+      {events, acks: this.acks},
+      {isHeartbeat: true},
+    );
   }
 
   #offsetAt(at) {

@@ -1,4 +1,4 @@
-import {duesOfRuns, isOver} from './compartment.js';
+import {dosesOfRuns, isOver} from './compartment.js';
 
 // What each compartment command does. `slot` names what it sets, and `apply`
 // returns the value that `state` reports for it.
@@ -19,6 +19,7 @@ export const BASIC_COMMANDS = {
         times: [...times].sort(),
         dues: [],
         until: 0,
+        limits: undefined,
       });
       return null;
     },
@@ -52,8 +53,15 @@ export const FULL_COMMANDS = {
     slot: ({c}) => `plan${c}`,
     accepts: ({runs, until, id}) =>
       Array.isArray(runs) && runs.every(isRun) && isWhole(until) && isWhole(id),
-    apply(compartment, {runs, until, id}) {
-      Object.assign(compartment, {dues: duesOfRuns(runs), until, times: []});
+    apply(compartment, {runs, until, id, limits}, t, features) {
+      const doses = dosesOfRuns(runs);
+      Object.assign(compartment, {
+        dues: doses.map(([due]) => due),
+        pills: Object.fromEntries(doses.filter(([, pills]) => pills)),
+        until,
+        times: [],
+        limits: features.includes('limits') ? limits : undefined,
+      });
       return id;
     },
   },
@@ -61,9 +69,13 @@ export const FULL_COMMANDS = {
     slot: ({c, due}) => `dose${c}@${due}`,
     accepts: ({due, as}) =>
       isWhole(due) && ['due', 'quiet', 'done'].includes(as),
-    apply({marks}, {due, as, ringAt, undone}, t) {
-      const {opened} = marks[due] ?? {};
-      marks[due] = {as, ringAt, opened: opened <= undone ? undefined : opened};
+    apply({marks}, {due, as, ringAt, undone, left}, t) {
+      const {lastOpened, ...known} = marks[due] ?? {};
+      const isForgotten = (lastOpened ?? known.opened) <= undone;
+      marks[due] =
+        isForgotten || !marks[due]
+          ? {as, ringAt, left}
+          : {...known, lastOpened, as, ringAt};
       for (const old of Object.keys(marks))
         if (isOver(old, t)) delete marks[old];
       return as;

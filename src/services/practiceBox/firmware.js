@@ -18,7 +18,8 @@ export class Firmware {
     box.onEvent = event => {
       if (event.ev === 'restart') return hangUp();
       if (!this.#phone) return;
-      if (event.ev === 'opened') this.#sendLog();
+      if (event.ev === 'opened' || event.ev === 'counted') this.#sendLog();
+      if (event.ev === 'counted') return;
       this.#send(event);
     };
   }
@@ -53,7 +54,14 @@ export class Firmware {
     }
     if (data.owner !== owner) {
       const compartments = NUMBERS.map(emptyCompartment);
-      Object.assign(data, {owner, keys: [], log: [], slots: {}, compartments});
+      Object.assign(data, {
+        owner,
+        keys: [],
+        log: [],
+        slots: {},
+        acks: {},
+        compartments,
+      });
     }
     const key = box.digits(32, 16);
     Object.assign(data, {
@@ -61,7 +69,7 @@ export class Firmware {
       guesses: 0,
       code: box.digits(6),
     });
-    const features = data.isBasic ? [] : ['full'];
+    const {features} = box;
     this.#send({ev: 'paired', serial: data.serial, fw: '1.0', features, key});
   }
 
@@ -94,6 +102,7 @@ export class Firmware {
     if (op === 'report') this.#report(message);
     if (op === 'ack' && message.memory === data.memory) {
       data.log = data.log.filter(({seq}) => !(seq <= message.seq));
+      if (message.rev) data.acks = {...data.acks, [this.#phone]: message.rev};
     }
   }
 
@@ -101,7 +110,12 @@ export class Firmware {
     const {box} = this;
     if (!NUMBERS.includes(message.c) || !accepts(message)) return;
     const name = slot(message);
-    const value = apply(box.compartment(message.c), message, box.time);
+    const value = apply(
+      box.compartment(message.c),
+      message,
+      box.time,
+      box.features,
+    );
     box.data.slots[name] = [
       message.rev ?? this.#revs[name] ?? 0,
       this.#phone,
@@ -133,6 +147,7 @@ export class Firmware {
       t,
       memory: data.memory,
       kept: data.log.length,
+      acks: data.extras?.length > 0 ? data.acks : undefined,
       slots,
     });
   }

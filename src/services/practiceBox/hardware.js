@@ -1,12 +1,24 @@
 import {
+  countTowards,
   dueAt,
   emptyCompartment,
   hasPlan,
   isCalling,
   isReleased,
+  isUnfinished,
+  isWithinLimits,
+  spend,
 } from './compartment.js';
 
 export const NUMBERS = [1, 2, 3, 4, 5, 6, 7];
+
+/** What each model has beyond the basic messages. "first" is the first protocol's full box. */
+export const MODELS = {
+  basic: {isBasic: true, extras: []},
+  first: {isBasic: false, extras: []},
+  full: {isBasic: false, extras: ['limits']},
+  counts: {isBasic: false, extras: ['limits', 'counts']},
+};
 
 const LOG_SIZE = 500;
 const FLAT_BATTERY = 5;
@@ -19,17 +31,22 @@ export class Hardware {
   /** Told of each event that the box would announce to a phone. */
   onEvent = () => {};
 
-  constructor({now, random, isBasic = false, data}) {
+  constructor({now, random, model = 'full', data}) {
     Object.assign(this, {now, random, data});
     if (data) return;
     const serial = `PB-${this.digits(5)}`;
-    this.data = {serial, isBasic, battery: 90, openLids: []};
+    this.data = {serial, ...MODELS[model], battery: 90, openLids: []};
     this.factoryReset();
   }
 
   digits(length, base = 10) {
     const digit = () => Math.floor(this.random() * base).toString(base);
     return Array.from({length}, digit).join('');
+  }
+
+  get features() {
+    const {isBasic, extras = []} = this.data;
+    return isBasic ? [] : ['full', ...extras];
   }
 
   get time() {
@@ -61,6 +78,7 @@ export class Hardware {
       isBasic ||
       (hasPlan(compartment, this.time) &&
         !this.isRefilling(c) &&
+        !isWithinLimits(compartment, this.time) &&
         !isReleased(compartment, this.dueNow(c)))
     );
   }
@@ -76,7 +94,11 @@ export class Hardware {
   }
 
   isLit(c) {
-    return this.isRinging(c) || this.isRefilling(c);
+    return (
+      this.isRinging(c) ||
+      this.isRefilling(c) ||
+      isUnfinished(this.compartment(c), this.dueNow(c))
+    );
   }
 
   isOpen(c) {
@@ -85,35 +107,74 @@ export class Hardware {
 
   /** Returns whether the lid moved. The manual release is `force`. */
   openLid(c, {force = false} = {}) {
-    if (this.isOpen(c) || (this.isLocked(c) && !force)) return false;
-    const {data, time: t} = this;
+    const wasLocked = this.isLocked(c);
+    if (this.isOpen(c) || (wasLocked && !force)) return false;
+    const {data, time: t, features} = this;
     const compartment = this.compartment(c);
     const refill = this.isRefilling(c) || undefined;
     const due = refill ? undefined : this.dueNow(c);
-    if (due) compartment.marks[due] = {...compartment.marks[due], opened: t};
+    const spends = Boolean(due) && spend(compartment, due, t);
+    if (compartment.limits && !refill && !due) {
+      const recent = (compartment.ownDoses ?? []).slice(-LOG_SIZE);
+      compartment.ownDoses = [...recent, [t, compartment.limits.each]];
+    }
     compartment.alertUntil = 0;
     data.openLids.push(c);
-    if (!data.isBasic) {
-      const unsure = !data.isClockSet || undefined;
-      data.log.push({seq: ++data.seq, c, t, due, refill, unsure});
+    const unsure = !data.isClockSet || undefined;
+    const forced = (wasLocked && features.includes('limits')) || undefined;
+    const opening = {c, t, due, refill, unsure, forced};
+    if (features.includes('counts')) {
+      compartment.lifted = {opening, spends, out: 0};
+      this.#store({...opening, open: true});
+    } else if (!data.isBasic) {
+      this.#store(opening);
     }
+    this.onEvent({ev: 'opened', c, t});
+    return true;
+  }
+
+  #store(opening) {
+    const {data} = this;
+    data.log.push({seq: ++data.seq, ...opening});
     if (data.log.length > LOG_SIZE) {
       data.log.shift();
       data.memory = this.digits(8, 16);
     }
-    this.onEvent({ev: 'opened', c, t});
-    return true;
   }
 
   /** The sensor notices pills going in (positive) or out (negative). */
   movePills(c, pills) {
     const compartment = this.compartment(c);
     compartment.count = Math.max(0, compartment.count + pills);
+    if (compartment.lifted) compartment.lifted.out -= pills;
   }
 
   closeLid(c) {
     this.data.openLids = this.data.openLids.filter(open => open !== c);
+    if (this.compartment(c).lifted) this.#count(c);
     this.onEvent(this.status);
+  }
+
+  /** The opening is stored again, with what came out. */
+  #count(c) {
+    const {data} = this;
+    const compartment = this.compartment(c);
+    const {opening, spends, out} = compartment.lifted;
+    compartment.lifted = undefined;
+    if (spends) countTowards(compartment, opening.due, out);
+    if (
+      compartment.limits?.pieces &&
+      compartment.ownDoses?.at(-1)?.[0] === opening.t
+    ) {
+      compartment.ownDoses.pop();
+      if (out > 0) compartment.ownDoses.push([opening.t, out]);
+    }
+    const first = data.log.find(
+      one => one.open && one.c === c && one.t === opening.t,
+    );
+    data.log = data.log.filter(one => one !== first);
+    this.#store({...opening, unsure: first?.unsure ?? opening.unsure, out});
+    this.onEvent({ev: 'counted'});
   }
 
   get status() {
@@ -136,13 +197,14 @@ export class Hardware {
       seq: 0,
       log: [],
       slots: {},
+      acks: {},
       compartments: NUMBERS.map(emptyCompartment),
     });
     this.onEvent({ev: 'restart'});
   }
 
-  becomeModel({isBasic}) {
-    this.data.isBasic = isBasic;
+  becomeModel(model) {
+    Object.assign(this.data, MODELS[model]);
     this.factoryReset();
   }
 

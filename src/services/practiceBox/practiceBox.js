@@ -9,7 +9,7 @@ const MOST_COMMANDS_SHOWN = 30;
 export function createPracticeBox({asyncStorage, now}) {
   const storage = openStorage(asyncStorage, 'practiceBox');
   const state = createSignal({changes: 0, commands: []});
-  const box = new Hardware({now, random: Math.random});
+  const box = new Hardware({now, random: Math.random, model: 'counts'});
   const room = new Room(box, {
     onObeyed: command =>
       changed({

@@ -1,4 +1,5 @@
 import {Refusal} from '../../../domain/refusal.js';
+import {FORMAT} from '../../../domain/writes.js';
 import {openStorage} from '../storage.js';
 import {createSignal} from '../signal.js';
 
@@ -97,7 +98,9 @@ export class Account {
     });
   }
 
-  async signOut() {
+  /** `lastSyncs` are sent with the old token before it is revoked. */
+  async signOut(lastSyncs) {
+    if (lastSyncs.length > 0) await this.storage.save('lastSyncs', lastSyncs);
     const token = this.#token ?? (await this.secrets.read('token'));
     if (token) await this.secrets.save('tokenToRevoke', token);
     await this.save(SIGNED_OUT);
@@ -110,6 +113,16 @@ export class Account {
   async revokeOldToken() {
     const token = await this.secrets.read('tokenToRevoke');
     if (!token) return;
+    for (const {seniorId, ...request} of (await this.storage.read(
+      'lastSyncs',
+    )) ?? []) {
+      await this.api
+        .sync(token, seniorId, {format: FORMAT, ...request})
+        .catch(error => {
+          if (!['signedOut', 'notFound'].includes(error.code)) throw error;
+        });
+    }
+    await this.storage.remove(['lastSyncs']);
     await this.api.signOut(token).catch(error => {
       if (error.code !== 'signedOut') throw error;
     });

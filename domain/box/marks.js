@@ -1,0 +1,67 @@
+import {WINDOW_LONGEST} from '../doses/schedule.js';
+import {DOSE_HORIZON, isRecorded, medicineDoses} from '../doses/timeline.js';
+import {perRecord} from '../household.js';
+import {toSeconds} from '../time.js';
+import {medicineIn} from './compartments.js';
+import {isFinished} from './locks.js';
+import {isShort} from './pieces.js';
+import {isTakenAlong} from './pocket.js';
+
+// The box marks a dose spent when its lid opens, and keeps what phones tell it
+// by due time. The app's verdict is the one that counts, so wherever the box
+// may hold a mark, it is told what the dose really is.
+
+/** The doses of a compartment that the box has a say in around now. */
+export function dosesOnBox(household, no, now) {
+  const medicine = medicineIn(household, no);
+  const doses = medicine
+    ? medicineDoses(
+        household,
+        medicine,
+        now - WINDOW_LONGEST,
+        now + DOSE_HORIZON,
+      )
+    : [];
+  return doses.filter(dose => !isTakenAlong(household, dose));
+}
+
+export const markSlot = (no, due) => `dose${no}@${due}`;
+
+const lastOpenings = perRecord(openings => {
+  const times = new Map();
+  for (const {no, mark} of Object.values(openings)) {
+    const slot = mark && markSlot(no, mark.due);
+    if (slot) times.set(slot, Math.max(mark.t, times.get(slot) ?? 0));
+  }
+  return times;
+});
+
+/** Any mark from before a medicine came into its lid was another medicine's. */
+function secondOfArrival(household, no) {
+  const {prescriptions} = medicineIn(household, no);
+  const before = prescriptions.findLastIndex(
+    ({compartment}) => compartment !== no,
+  );
+  return toSeconds(prescriptions[before + 1].fromAt);
+}
+
+/** What the box should hold for a dose, as a slot; null if it needs telling nothing. */
+export function markFor(household, no, dose, held) {
+  const due = toSeconds(dose.dueAt);
+  const slot = markSlot(no, due);
+  const opened = lastOpenings(household.openings).get(slot);
+  if (!dose.rev && !opened && !held[slot]) return null;
+  const rev = Math.max(
+    dose.rev ?? 0,
+    opened ? opened + 1 : 0,
+    secondOfArrival(household, no),
+  );
+  const quiet = isRecorded(dose) ? 'quiet' : 'due';
+  const as = isFinished(dose) ? 'done' : quiet;
+  const message = {op: 'dose', c: no, rev, due, as};
+  if (dose.ringsAgainAt) message.ringAt = toSeconds(dose.ringsAgainAt);
+  const undone = Math.max(opened ?? 0, toSeconds(dose.undoneAt ?? 0));
+  if (undone && as !== 'done') message.undone = undone;
+  if (isShort(dose)) message.left = dose.amount - dose.out;
+  return {slot, rev, value: as, message, wasOpened: Boolean(opened)};
+}
