@@ -56,6 +56,7 @@ export default {
     },
     action: {
       correct: 'Correct the time',
+      snoozed: 'Snoozed',
       snoozeFor: 'Snooze {{minutes}} min',
       taken: 'Taken',
       early: 'I took it early',

@@ -68,7 +68,7 @@ test('acceptance 4: a dose 61 minutes late is missed, and family is told', async
   await rose.sees('Missed', 'today');
   await tom.sees('Rose may have missed a dose');
   await tom.tap('Show me');
-  await tom.sees(/Aspirin, due .*8:00.*nothing recorded/, 'notice');
+  await tom.sees(/Aspirin, 1 pill, due .*8:00.*nothing recorded/, 'notice');
   const alerts = () => stage.server.mailbox.alertsTo(family.contact);
   await eventually(() =>
     expect(alerts()).toMatchObject([{subject: 'Rose may have missed a dose'}]),

@@ -131,7 +131,7 @@ test('giving a compartment to another medicine first asks to empty it', async ()
   const {rose} = await roseWithBox();
   await rose.tap('Back');
   await rose.tap('Medicines');
-  await rose.tap('Edit Statin');
+  await rose.onMedicine('Statin', 'Edit');
   await rose.tap('Compartment 3');
   await rose.tap('Save medicine');
   await rose.sees('Compartment 3 holds Aspirin');

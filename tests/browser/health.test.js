@@ -154,13 +154,13 @@ test('Medicine Info has a summary, or says that it is unavailable', async () => 
     await addMedicine(account, {name, strength: '20 mg'});
   const rose = await stage.arrive(account);
   await rose.tap('Medicines');
-  await rose.tap('Info on LIPITOR');
+  await rose.onMedicine('LIPITOR', 'Info');
   await rose.sees('Lowers cholesterol');
   await rose.sees('has not been clinically reviewed');
   for (const name of ['Lipitr', 'Metformin']) {
     await rose.tap('Back');
     await rose.context.setOffline(name === 'Metformin');
-    await rose.tap(`Info on ${name}`);
+    await rose.onMedicine(name, 'Info');
     await rose.sees('Information unavailable');
   }
 });

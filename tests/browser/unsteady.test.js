@@ -53,5 +53,7 @@ test('a control that waits out a second tap keeps the keyboard’s focus', async
   await snooze.click({trial: true});
   await snooze.press('Enter');
   await rose.sees('Snoozed until');
-  expect(await snooze.evaluate(button => button.matches(':focus'))).toBe(true);
+  expect(
+    await rose.control('Snoozed').evaluate(button => button.matches(':focus')),
+  ).toBe(true);
 });

@@ -58,7 +58,8 @@ test('the main job runs on the phone’s own modules, from sign-in to an opening
   await tap('Add schedule');
   await type('Name', 'Aspirin');
   await type('Time', '8');
-  await type('Pills in stock', '28');
+  await type('In stock', '28');
+  await tap('Set a first or last day');
   await tap('Choose on a calendar');
   fireEvent(
     screen.getByTestId('date-picker'),

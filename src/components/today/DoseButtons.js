@@ -23,8 +23,9 @@ export default function DoseButtons({dose, children}) {
   const doseId = dose.id;
   const {opensAt, closesAt} = windowOf(household, dose);
   const timing = (now < opensAt && 'early') || (now >= closesAt && 'past');
-  const isRinging = stateOf(dose, now) === 'due' && !isSnoozed(dose, now);
-  const noSnooze = isRinging && snoozeRefusal(dose, now);
+  const isDue = stateOf(dose, now) === 'due';
+  const isWaiting = isSnoozed(dose, now);
+  const noSnooze = isDue && !isWaiting && snoozeRefusal(dose, now);
   const report = state => write('reportDose', {doseId, state, shown: dose});
   if (isAskingWhen) return <WhenTaken dose={dose} />;
   return (
@@ -43,14 +44,18 @@ export default function DoseButtons({dose, children}) {
       />
       {children}
       <ButtonRow>
-        {isRinging && !noSnooze && (
+        {isDue && !noSnooze && (
           <Button
             grow
             tone="info"
             icon="alarm-snooze"
-            label={t('dose.action.snoozeFor', {
-              minutes: Math.ceil((snoozeEnd(dose, now) - now) / MINUTE),
-            })}
+            disabled={isWaiting}
+            label={t(
+              isWaiting ? 'dose.action.snoozed' : 'dose.action.snoozeFor',
+              {
+                minutes: Math.ceil((snoozeEnd(dose, now) - now) / MINUTE),
+              },
+            )}
             steady
             onPress={() => write('snoozeDose', {doseId})}
           />
