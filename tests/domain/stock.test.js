@@ -110,3 +110,37 @@ test('an uncounted stock stays so through doses and undo, and never reminds', ()
   expect(home.medicine('a').stock).toBe(9);
   expect(home.edit('a', {stock: null}).take().medicine('a').stock).toBeNull();
 });
+
+test('a refill that arrives after a later recount is not added again', () => {
+  const home = new Home().add('a').go('10:00');
+  const move = (kind, amount, time) =>
+    home
+      .write('moveStock', {medicineId: 'a', kind, amount, at: home.at(time)})
+      .stock();
+  expect([
+    move('recount', 50, '09:00'),
+    move('refill', 20, '08:59'),
+    move('refill', 5, '09:00'),
+  ]).toEqual([50, 50, 55]);
+});
+
+test('a recount that arrives late keeps what followed it, in order, unless a newer one stands', () => {
+  const home = new Home()
+    .add('a', {pillsPerDose: 2})
+    .add('b')
+    .go('08:00')
+    .take();
+  const move = (medicineId, kind, amount, time) =>
+    home
+      .go('12:00')
+      .write('moveStock', {medicineId, kind, amount, at: home.at(time)})
+      .stock();
+  move('a', 'refill', 7, '06:30');
+  move('a', 'refill', 10, '07:30');
+  move('a', 'delivery', 100, '09:00');
+  move('b', 'refill', 100, '09:00');
+  expect([
+    move('a', 'recount', 1, '06:30'),
+    move('a', 'recount', 40, '06:29'),
+  ]).toEqual([9, 9]);
+});

@@ -207,7 +207,7 @@ describe('a full box', () => {
 
   test('unlocks and lights for a refill, and ends an abandoned one with no phone', async () => {
     const {rose, box, go, near} = await pairedFamily();
-    await rose.write('startRefill', {no: 3});
+    await rose.write('startHandling', {lids: [3], purpose: 'fill'});
     expect([box.isLocked(3), box.isLit(3)]).toEqual([false, true]);
     await near(false);
     await go('06:15');

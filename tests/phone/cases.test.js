@@ -328,6 +328,8 @@ test('Pause: no ring, miss or alert for three days, and it resumes by itself', a
   expect(Object.values(tom.household.notices).map(({kind}) => kind)).toEqual([
     'paused',
     'resumed',
+    // The box is still unheard from when its first dose falls due.
+    'boxTrouble',
   ]);
 });
 

@@ -129,6 +129,8 @@ test('a busy format 1 opens whole, and its queue lands but for an edit that is o
     shapeFaults(before),
     before.box.compartments[0].change.isAnnounced,
   ]).toEqual([[], true]);
+  // The second sends what the box said after the first.
+  await rose.sync();
   await rose.sync();
   expect(rose.senior.copy.state.get()).toMatchObject({
     waiting: 0,

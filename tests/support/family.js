@@ -1,5 +1,12 @@
+import {isHandlingConfirmed} from '../../domain/box/handling.js';
+import {pillsToTakeAlong} from '../../domain/box/outings.js';
+import {openQuestions} from '../../domain/box/questions.js';
+import {compartmentView} from '../../domain/box/view.js';
 import {dosesBetween} from '../../domain/doses/timeline.js';
-import {DAY, dayOfDate, instantOf} from '../../domain/time.js';
+import {noticesFor} from '../../domain/notices.js';
+import {planReminders} from '../../domain/reminders.js';
+import {DAY, SECOND, dayOfDate, instantOf} from '../../domain/time.js';
+import {noticeText} from '../../domain/wording/notices.js';
 import {createMemoryServer} from '../../src/services/api/memoryApi.js';
 import {Hardware} from '../../src/services/practiceBox/hardware.js';
 import {Room} from '../../src/services/practiceBox/room.js';
@@ -17,7 +24,9 @@ export async function createFamily(options = {}) {
     zone = 'Europe/Berlin',
     backend,
   } = options;
-  const at = (time, days = 0) => instantOf(dayOfDate(date) + days, time, zone);
+  const at = (time, days = 0) =>
+    instantOf(dayOfDate(date) + days, time.slice(0, 5), zone) +
+    time.slice(6) * SECOND;
   const clock = backend?.clock ?? createClock(0);
   clock.set(at('06:00'));
   const {now} = clock;
@@ -84,6 +93,88 @@ export async function createFamily(options = {}) {
       box.closeLid(c);
       await rose.syncBox();
       return moved;
+    },
+  };
+}
+
+/**
+ * Rose with her son Tom far away, and a paired box that holds `medicines`,
+ * by id, all locked. `options.pair` pairs her phone some other way.
+ */
+export async function boxedFamily(medicines, options = {}) {
+  const family = await createFamily(options);
+  const {rose, box, clock, doses} = family;
+  const tom = await family.addTom();
+  for (const [id, fields] of Object.entries(medicines)) {
+    await family.add(id, fields);
+  }
+  await (options.pair ?? (() => rose.pair()))(family);
+  const lids = Object.values(medicines).flatMap(one => one.compartment ?? []);
+  await rose.write('lockLids', {lids});
+  await rose.sync();
+  const asked = () => openQuestions(rose.household, clock.now());
+  const isConfirmed = (no, phone = rose) =>
+    isHandlingConfirmed(phone.household, no, clock.now());
+
+  async function noticesTo(phone) {
+    for (const each of [rose, phone]) await each.sync();
+    const {household, app} = phone;
+    return noticesFor(household, app.account.user.id)
+      .reverse()
+      .map(notice => ({...notice, ...noticeText(notice, household.profile)}));
+  }
+
+  /** Starts a guided flow. As on the screen, it goes on only once the box knows. */
+  async function handle(purpose, ...handled) {
+    await rose.write('startHandling', {lids: handled, purpose});
+    if (!handled.every(no => isConfirmed(no))) {
+      throw new Error('The box has not confirmed the handling');
+    }
+  }
+
+  return {
+    ...family,
+    tom,
+    /** Rose's phone is online on either side of the wait. */
+    async go(time, days) {
+      await rose.sync();
+      await family.go(time, days);
+      await rose.sync();
+    },
+    asked,
+    handle,
+    isConfirmed,
+    noticesTo,
+    /** The kinds of notice that Tom, or another, has had. */
+    told: async (phone = tom) => (await noticesTo(phone)).map(({kind}) => kind),
+    view: (no, phone = rose) =>
+      compartmentView(phone.household, no, clock.now()),
+    stock: (id = 'a') => rose.household.medicines[id].stock,
+    /** What a person at the box sees of a lid. */
+    seen: no =>
+      `${box.isLocked(no) ? 'locked' : 'free'}${box.isRinging(no) ? ', ringing' : ''}`,
+    reminders: () =>
+      planReminders([{household: rose.household, isOwn: true}], clock.now()),
+    report: (state, dose = doses()[0]) =>
+      rose.write('reportDose', {doseId: dose.id, state}),
+    undo: (dose = doses()[0]) =>
+      rose.write('undoReport', {doseId: dose.id, reportId: dose.report.id}),
+    edit: (medicineId, changes, fields) =>
+      rose.write('editMedicine', {medicineId, changes, ...fields}),
+    answer: (answer, {opening, dose} = asked()[0]) =>
+      rose.write('answerOpening', {
+        openingId: opening.id,
+        doseId: dose?.id,
+        answer,
+      }),
+    /** The whole flow for taking doses along. Resolves to the amounts, by lid. */
+    async takeAlong(until) {
+      const items = pillsToTakeAlong(rose.household, until, clock.now());
+      await handle('takeAlong', ...items.map(({no}) => no));
+      for (const {no, amount} of items) await family.takeFromBox(no, amount);
+      clock.advance(30 * SECOND);
+      await rose.write('takeAlong', {outingId: 'trip', until, items});
+      return Object.fromEntries(items.map(({no, amount}) => [no, amount]));
     },
   };
 }

@@ -1,3 +1,6 @@
+import {commandsFor} from '../../domain/box/commands.js';
+import {openQuestions} from '../../domain/box/questions.js';
+import {compartmentView} from '../../domain/box/view.js';
 import {addMember, newHousehold} from '../../domain/circle.js';
 import {dosesBetween, stateOf} from '../../domain/doses/timeline.js';
 import {newProfile} from '../../domain/input/people.js';
@@ -5,10 +8,23 @@ import {editedMedicine} from '../../domain/medicines/editing.js';
 import {asItStands} from '../../domain/medicines/prescriptions.js';
 import {questionsBeforeSaving} from '../../domain/medicines/questions.js';
 import {review} from '../../domain/review.js';
-import {DAY, dayOfDate, instantOf, toSeconds} from '../../domain/time.js';
+import {
+  DAY,
+  SECOND,
+  dayOfDate,
+  instantOf,
+  toSeconds,
+} from '../../domain/time.js';
 import {applyWrite, readWrite} from '../../domain/writes.js';
 import {medicineWith} from './medicines.js';
 import {shapeFaults} from './shapes.js';
+
+const FEATURES = {
+  basic: {basic: true},
+  first: {},
+  full: {keepsLimits: true},
+  counts: {keepsLimits: true, counts: true},
+};
 
 /** A household with Rose and her son Tom, changed by the rules alone. */
 export class Home {
@@ -36,9 +52,15 @@ export class Home {
     this.reviewAt = this.now;
   }
 
-  /** A wall time on the first day, or `days` after it. */
+  /** A wall time, with seconds or without, on the first day or `days` after it. */
   at(time, days = 0) {
-    return instantOf(dayOfDate(this.date) + days, time, this.zone);
+    const day = dayOfDate(this.date) + days;
+    return instantOf(day, time.slice(0, 5), this.zone) + time.slice(6) * SECOND;
+  }
+
+  /** That time as a box tells it. */
+  t(time, days) {
+    return toSeconds(this.at(time, days));
   }
 
   go(time, days) {
@@ -110,8 +132,74 @@ export class Home {
     );
   }
 
-  withBox(basic = false) {
-    return this.write('pairBox', {serial: 'PB-1', firmware: '1', basic});
+  withBox(model = 'first') {
+    return this.fromBox('pairBox', {firmware: '1', ...FEATURES[model]});
+  }
+
+  fromBox(type, fields, actorId) {
+    return this.write(type, {serial: 'PB-1', ...fields}, actorId);
+  }
+
+  /** What the box would be sent now. */
+  commands() {
+    return commandsFor(this.household, this.household.box.held, this.now);
+  }
+
+  /** The box confirms all that is waiting for it. */
+  obey() {
+    const held = Object.fromEntries(
+      this.commands().map(({slot, rev, value = null}) => [slot, {rev, value}]),
+    );
+    return this.fromBox('confirmSlots', {held, seenAt: this.now}).write(
+      'hearBoxEvents',
+      {events: []},
+    );
+  }
+
+  /** The box says its battery level, and its counts by compartment. */
+  status({batt = 90, ...byLid} = {}, fields) {
+    const counts = [1, 2, 3, 4, 5, 6, 7].map(no => byLid[no] ?? 0);
+    const events = [{ev: 'status', batt, counts}];
+    return this.write('hearBoxEvents', {events, ...fields});
+  }
+
+  view(no) {
+    return compartmentView(this.household, no, this.now);
+  }
+
+  lock(no, on = true) {
+    return this.write('setLock', {no, on});
+  }
+
+  handle(purpose, ...lids) {
+    return this.write('startHandling', {lids, purpose});
+  }
+
+  /** The questions and warnings that openings have raised. */
+  asked() {
+    return openQuestions(this.household, this.now);
+  }
+
+  answer(answer, {opening, dose} = this.asked()[0]) {
+    const write = {openingId: opening.id, doseId: dose?.id, answer};
+    return this.write('answerOpening', write);
+  }
+
+  stock(medicineId = 'a') {
+    return this.household.medicines[medicineId].stock;
+  }
+
+  extras() {
+    return Object.values(this.household.doses).filter(
+      ({scheduleId}) => scheduleId === null,
+    );
+  }
+
+  /** The kinds of notice so far, apart from missed doses. */
+  told() {
+    return this.notices()
+      .map(({kind}) => kind)
+      .filter(kind => kind !== 'missed');
   }
 
   medicine(id) {
