@@ -27,6 +27,9 @@ const dayOrMoment = (zone, earliest) =>
       instantOf(dayOfDate(date), time ?? '00:00', zone),
     );
 
+export const outingEntry = (zone, earliest) =>
+  z.object({until: wallMoment(zone, earliest)});
+
 export const pauseEntry = (zone, earliest) =>
   z.object({
     from: dayOrMoment(zone, earliest),

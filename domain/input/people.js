@@ -43,7 +43,15 @@ export const area = z.object(
   say('input.area'),
 );
 
+/** A number to call, kept as it was typed. */
+const numberToCall = text(30).refine(
+  number => number === '' || /^\+?([ ()./-]*\d){3,17}$/.test(number),
+  say('input.numberToCall'),
+);
+
 const profileFields = {
+  phone: numberToCall.optional(),
+  familyPhone: numberToCall.optional(),
   name: personName,
   birthYear: blankAsNull(wholeNumber(1900, 2100)),
   timezone: timeZone,

@@ -28,6 +28,14 @@ function writeOf(household, {medicineId, opened, values, answers}, now) {
   return {type: 'editMedicine', fields, make: editedMedicine};
 }
 
+/** With a box, a medicine changes compartment only once its pills have been moved. */
+function withMoveDeferred({box, medicines}, fields) {
+  const {compartment: to, ...changes} = fields.changes ?? {};
+  const from =
+    to !== undefined && latestOf(medicines[fields.medicineId]).compartment;
+  return box && from ? {...fields, changes, move: {to}} : fields;
+}
+
 /**
  * What the editor's `values` would save: the write's {type, fields}, and the
  * `medicine` after it. `opened` is the medicine that the form was opened with.
@@ -44,5 +52,5 @@ export function draftOf(household, form, now) {
   if (isStarting && hasEnded(latestOf(medicine), now)) {
     throw new Refusal('alreadyEnded', {field: 'patterns.0.endDate'});
   }
-  return {type, fields, medicine};
+  return {type, fields: withMoveDeferred(household, fields), medicine};
 }

@@ -14,6 +14,8 @@ export const profile = z.strictObject({
   timezone: z.string(), // The IANA zone of every dose and date
   conditions: z.string(), // Free text, for the circle
   emergencyNote: z.string(), // Free text, for an emergency
+  phone: z.string().optional(), // Where family calls the senior
+  familyPhone: z.string().optional(), // Where the senior calls family
   area: area.optional(), // Where a search for caretakers starts
   version, // Each field is a part
 });

@@ -8,9 +8,12 @@ const STYLES = {
   fullDate: {weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'},
   day: {day: 'numeric', month: 'long'},
   dayAndYear: {day: 'numeric', month: 'long', year: 'numeric'},
+  shortWeekday: {weekday: 'short'},
+  shortDateAndYear: {day: 'numeric', month: 'short', year: 'numeric'},
   shortDate: {day: 'numeric', month: 'short'},
 };
 
+let reader = {};
 let formats;
 // Intl is slow, and the same few days and minutes are written again and again.
 let written;
@@ -29,6 +32,11 @@ export function setReaderLocale(locale, hour12) {
 }
 setReaderLocale('en-US');
 
+/** With the reader's `zone` and `now`, other zones and years are named. */
+export function setReaderPlace(place) {
+  reader = place;
+}
+
 // Wall times are formatted as UTC, so only time.js needs to know any zone.
 function write(style, wall) {
   const isTime = style === 'time';
@@ -40,15 +48,34 @@ function write(style, wall) {
   return written[style].get(moment);
 }
 
-export const timeText = (at, zone) => write('time', at + offsetAt(at, zone));
-export const wallTimeText = time =>
-  write('time', Date.parse(`1970-01-01T${time}Z`));
-export const dateText = day => write('date', day * DAY);
-export const fullDateText = day => write('fullDate', day * DAY);
-export const shortDateText = day => write('shortDate', day * DAY);
-export const weekdayText = weekday => write('weekday', (weekday + 3) * DAY);
+export const bareTimeText = (at, zone) =>
+  write('time', at + offsetAt(at, zone));
+
+export const isElsewhere = (at, zone) =>
+  Boolean(reader.zone) && offsetAt(at, reader.zone()) !== offsetAt(at, zone);
+
+export const timeText = (at, zone) =>
+  isElsewhere(at, zone)
+    ? say('clock.elsewhere', {
+        time: bareTimeText(at, zone),
+        place: zoneText(zone),
+      })
+    : bareTimeText(at, zone);
 
 const yearOf = day => dateOfDay(day).slice(0, 4);
+const isOtherYear = day =>
+  Boolean(reader.now) &&
+  yearOf(day) !== yearOf(localDay(reader.now(), reader.zone()));
+
+export const wallTimeText = time =>
+  write('time', Date.parse(`1970-01-01T${time}Z`));
+export const dateText = day =>
+  write(isOtherYear(day) ? 'fullDate' : 'date', day * DAY);
+export const fullDateText = day => write('fullDate', day * DAY);
+export const shortDateText = day =>
+  write(isOtherYear(day) ? 'shortDateAndYear' : 'shortDate', day * DAY);
+export const shortWeekdayText = day => write('shortWeekday', day * DAY);
+export const weekdayText = weekday => write('weekday', (weekday + 3) * DAY);
 
 /** "March 14", with its year if that is not the year of `today`. */
 export const dayText = (day, today) =>

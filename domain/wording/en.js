@@ -6,6 +6,7 @@ export default {
     today: 'today at {{time}}',
     tomorrow: 'tomorrow at {{time}}',
     dated: '{{date}} at {{time}}',
+    elsewhere: '{{time}} in {{place}}',
     span: '{{start}} to {{end}}',
   },
   ...prescriptions,
@@ -48,6 +49,7 @@ export default {
       'This e-mail address is not complete. It looks like ann@example.com.',
     phone:
       'This phone number is not complete. Start with the country code, as in +1 415 555 0123.',
+    numberToCall: 'Type a phone number in digits, such as +1 415 555 0123.',
     code: 'The code has 6 digits.',
     decimal: 'Type a number such as 36.8 or 36,8, with at most two decimals.',
     range: '{{what}} must be from {{least}} to {{most}} {{unit}}.',

@@ -60,6 +60,8 @@ export default {
     conditions: 'Conditions',
     emergencyNote: 'Emergency note',
     area: 'Area',
+    phone: 'Phone number',
+    familyPhone: 'Family’s phone number',
     title: 'Title',
     kind: 'Type',
     at: 'Time',

@@ -1,12 +1,6 @@
-import {
-  createContext,
-  startTransition,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import {createContext, useContext, useMemo} from 'react';
 import {canManage} from '../../domain/circle';
+import {SENIOR} from '../../domain/notices';
 import {EMPTY_HOUSEHOLD} from '../../domain/household';
 import {SECOND} from '../../domain/time';
 import {useAccount} from '../hooks/useAccount';
@@ -20,8 +14,6 @@ const NOBODY = createSignal({
   waiting: 0,
   refusals: [],
 });
-
-const UNHURRIED_DELAY = 60;
 
 const Senior = createContext(null);
 
@@ -40,28 +32,11 @@ export function SeniorProvider({children}) {
       ...state,
       beat,
       manages: canManage(state.household, user?.id),
+      isOwn: SENIOR(state.household.members[user?.id] ?? {}),
       now: now(),
       zone: state.household.profile?.timezone,
     }),
     [senior, state, beat, now, user?.id],
   );
   return <Senior value={value}>{children}</Senior>;
-}
-
-/**
- * Draws its children only after what is urgent, such as the answer to a tap, has
- * been painted. They must be the same elements each time, and use the context.
- * With `isFirst`, they are part of the screen's first paint.
- */
-export function Unhurried({isFirst, children}) {
-  const current = useSenior();
-  const [shown, setShown] = useState(isFirst ? current : null);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => startTransition(() => setShown(current)),
-      UNHURRIED_DELAY,
-    );
-    return () => clearTimeout(timer);
-  }, [current]);
-  return shown?.id === current.id && <Senior value={shown}>{children}</Senior>;
 }

@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import QuestionBanner from '../components/box/QuestionBanner';
 import ReminderBanner from '../components/today/ReminderBanner';
 import {useLook} from '../context/LookProvider';
 import {SeniorProvider, useSenior} from '../context/SeniorProvider';
@@ -9,7 +10,7 @@ import {useAccount} from '../hooks/useAccount';
 import BoxScreen from '../screens/box/BoxScreen';
 import PairingScreen from '../screens/box/PairingScreen';
 import PracticeBoxScreen from '../screens/box/PracticeBoxScreen';
-import RefillScreen from '../screens/box/RefillScreen';
+import HandlingScreen from '../screens/box/HandlingScreen';
 import BookingReviewScreen from '../screens/care/BookingReviewScreen';
 import BookingScreen from '../screens/care/BookingScreen';
 import BookingsScreen from '../screens/care/BookingsScreen';
@@ -31,7 +32,10 @@ import CodeScreen from '../screens/signIn/CodeScreen';
 import RoleScreen from '../screens/signIn/RoleScreen';
 import StartingScreen from '../screens/signIn/StartingScreen';
 import WelcomeScreen from '../screens/signIn/WelcomeScreen';
+import AwayScreen from '../screens/today/AwayScreen';
 import HistoryScreen from '../screens/today/HistoryScreen';
+import ToDoScreen from '../screens/today/ToDoScreen';
+import TomorrowScreen from '../screens/today/TomorrowScreen';
 import ProfileSetupScreen from '../screens/work/ProfileSetupScreen';
 import SeniorDayScreen from '../screens/work/SeniorDayScreen';
 import {navigationTheme} from '../theme/libraries';
@@ -57,7 +61,10 @@ const SENIOR = {
   History: HistoryScreen,
   Box: BoxScreen,
   Pairing: PairingScreen,
-  Refill: RefillScreen,
+  Handling: HandlingScreen,
+  Away: AwayScreen,
+  ToDo: ToDoScreen,
+  Tomorrow: TomorrowScreen,
   MedicineInfo: MedicineInfoScreen,
   Appointments: AppointmentsScreen,
   AppointmentEditor: AppointmentEditorScreen,
@@ -94,9 +101,15 @@ const Screens = memo(function Screens({seniorId}) {
   );
 });
 
-const ScreensOfSenior = () => (
-  <Screens seniorId={useSenior().household.profile?.id} />
-);
+function ScreensOfSenior() {
+  const seniorId = useSenior().household.profile?.id;
+  return (
+    <>
+      <Screens seniorId={seniorId} />
+      {seniorId && <QuestionBanner />}
+    </>
+  );
+}
 
 export default function RootStack() {
   const {t} = useTranslation();

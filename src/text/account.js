@@ -145,6 +145,8 @@ export default {
     about: 'About {{name}}',
     name: 'Name',
     birthYear: 'Year of birth',
+    phoneHint: 'For family’s Call button. Optional.',
+    familyPhoneHint: 'Whom to call after taking too much. Optional.',
     zone: 'Time zone',
     zoneHint: 'Doses follow this zone, wherever the phone is.',
     move: {

@@ -99,7 +99,9 @@ export default {
     stop: {
       label: 'Stop this medicine',
       title: 'Stop {{name}}?',
-      text: 'Its reminders end and its compartment becomes free. Its history stays, and it can be started again.',
+      text: 'Its reminders end. Its history stays, and it can be started again.',
+      text_boxed:
+        'Its reminders end. Compartment {{no}} stays as it is until it is emptied. Its history stays, and it can be started again.',
       action: 'Yes, stop it',
     },
     remove: {
@@ -167,10 +169,10 @@ export default {
     moved: {
       title: 'Move the pills',
       text_into:
-        'Compartment {{from}} will unlock. Move its pills into compartment {{no}}, using Refill if that is locked.',
+        'It stays in compartment {{from}}, and rings there, until its pills are in compartment {{no}}. After saving, tap “Move the pills” when you are at the box.',
       text_out:
-        'Compartment {{from}} will unlock. Take its pills out, since the box will no longer ring for them.',
-      action: 'I will move them',
+        'It stays in compartment {{from}}, and rings there, until its pills are out. After saving, tap “Move the pills” when you are at the box.',
+      action: 'Save, and move them next',
     },
     emptied: {
       title: 'Empty compartment {{no}} first',

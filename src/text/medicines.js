@@ -48,16 +48,10 @@ export default {
       amount: 'How much came?',
       add: 'Add to the spare at home',
     },
-    waiting:
-      'Waiting for the box to unlock compartment {{no}}. Keep the phone near it.',
-    open: 'Compartment {{no}} is unlocked and lit. Open it now.',
-    ended:
-      'The refill has ended, and the lock is back as it was. You can still save the count.',
-    again: 'Unlock it again',
-    putIn: 'Put in your {{name}}, and close the lid.',
+
     count: 'How many pills are in it now?',
     countHint: 'Count old and new together. The app had {{amount}}.',
-    lockAfter: 'Lock it afterwards',
+    countHint_first: 'Count old and new together.',
     finish: 'Finish refill',
     cancel: 'Stop without counting',
   },

@@ -1,5 +1,8 @@
 // Colours by meaning. Each tone is an `ink` for text and icons, on its `tint`.
 
+/** A lid's light, which is the same by day and by night. */
+const LIT = {ink: '#3B1A03', tint: '#FCD34D'};
+
 const light = {
   page: '#F5F7FA',
   card: '#FFFFFF',
@@ -14,6 +17,7 @@ const light = {
   warn: {ink: '#92400e', tint: '#FEF3C7'},
   bad: {ink: '#991b1b', tint: '#FEE2E2'},
   plain: {ink: '#374151', tint: '#EFF3F8'},
+  lit: LIT,
 };
 
 const dark = {
@@ -30,6 +34,7 @@ const dark = {
   warn: {ink: '#FCD34D', tint: '#451a03'},
   bad: {ink: '#FCA5A5', tint: '#450a0a'},
   plain: {ink: '#E5E7EB', tint: '#252836'},
+  lit: LIT,
 };
 
 const lightContrast = {

@@ -8,6 +8,7 @@ export const TYPE = {
   figure: {size: 30, weight: '700'},
   title: {size: 26, weight: '700'},
   heading: {size: 21, weight: '700'},
+  large: {size: 21, weight: '700'},
   strong: {size: 18, weight: '700'},
   body: {size: 18, weight: '400'},
   label: {size: 16, weight: '700'},

@@ -1,17 +1,23 @@
 import {isSnoozed} from '../../domain/doses/snoozing';
 import {isExtra, outcomeOf} from '../../domain/doses/timeline';
-import {amountText} from '../../domain/wording/amounts';
+import {isTakenAlong} from '../../domain/box/pocket';
+import {openingFor} from '../../domain/box/questions';
+import {extraBefore} from '../../domain/doses/extras';
+import {namesakesOf} from '../../domain/medicines/namesakes';
+import {tallyOf} from '../../domain/rounds';
+import {amountText, nameText} from '../../domain/wording/amounts';
 import {momentText, timeText} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
 
 export const DOSE_LOOKS = {
   pending: {tone: 'plain', icon: 'clock-outline'},
-  due: {tone: 'info', icon: 'bell-ring'},
-  taken: {tone: 'good', icon: 'check-circle'},
-  late: {tone: 'good', icon: 'check-circle'},
-  extra: {tone: 'good', icon: 'plus-circle'},
-  skipped: {tone: 'warn', icon: 'minus-circle'},
-  missed: {tone: 'bad', icon: 'alert-circle'},
+  due: {tone: 'warn', icon: 'bell-ring'},
+  taken: {tone: 'good', icon: 'check'},
+  late: {tone: 'warn', icon: 'clock-check-outline'},
+  extra: {tone: 'info', icon: 'plus'},
+  skipped: {tone: 'plain', icon: 'minus'},
+  missed: {tone: 'bad', icon: 'close'},
+  paused: {tone: 'plain', icon: 'pause'},
 };
 
 export const UNIT_ICONS = {
@@ -32,8 +38,50 @@ export function doseBadge(dose, now) {
   return {...DOSE_LOOKS[outcome], label: say(`dose.state.${outcome}`)};
 }
 
+/** "4 taken, 1 missed". */
+export const tallyText = (doses, now) =>
+  Object.entries(tallyOf(doses, now))
+    .filter(([, count]) => count > 0)
+    .map(([outcome, count]) => say(`round.tally.${outcome}`, {count}))
+    .join(', ');
+
+/** A round in one line. A single dose is named. */
+export function roundText(doses, now) {
+  if (doses.length > 1) return tallyText(doses, now);
+  const [dose] = doses;
+  const isAhead = outcomeOf(dose, now) === 'pending';
+  return [
+    nameText(dose),
+    amountText(dose),
+    !isAhead && doseBadge(dose, now).label,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Why an unrecorded dose may already have been had. */
+export function cautionsFor(household, dose, now) {
+  const when = at => momentText(at, household.profile.timezone, now);
+  const opening = openingFor(household, dose);
+  const extra = extraBefore(household, dose);
+  const medicine = household.medicines[dose.medicineId];
+  return [
+    opening &&
+      say('dose.caution.wasOpened', {no: opening.no, when: when(opening.at)}),
+    extra &&
+      say('reminder.extra', {
+        amount: amountText(extra),
+        when: when(extra.dueAt),
+      }),
+    namesakesOf(household, medicine, now).length > 0 && say('reminder.double'),
+  ].filter(Boolean);
+}
+
 /** How much to take, and from where. */
-export function portionText({box}, dose) {
+export function portionText(household, dose) {
+  const {box} = household;
+  if (isTakenAlong(household, dose))
+    return `${amountText(dose)} · ${say('round.along')}`;
   const [amount, no] = [amountText(dose), dose.compartment];
   return box && no ? say('dose.fromCompartment', {amount, no}) : amount;
 }

@@ -1,4 +1,6 @@
-import {momentText, timeText} from '../../domain/wording/clock';
+import {prescriptionAt} from '../../domain/medicines/prescriptions';
+import {amountText} from '../../domain/wording/amounts';
+import {momentText} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
 
 function whatHappened({no, at, trusted}, zone, now) {
@@ -6,19 +8,33 @@ function whatHappened({no, at, trusted}, zone, now) {
   return say(trusted ? 'opening.opened' : 'opening.openedUnsure', {no, when});
 }
 
-export function questionText({profile}, opening, dose, now) {
-  const {timezone: zone} = profile;
+/** A question about an opening. Distant family reads of it in the third person. */
+export function questionText(
+  {profile, medicines},
+  {kind, opening, dose},
+  now,
+  {isDistant} = {},
+) {
+  const {timezone: zone, name: senior} = profile;
+  const amount = number => amountText({amount: number, unit: 'pill'});
   const values = {
-    ...opening,
-    name: dose?.name ?? say('opening.itsMedicine'),
-    due: dose && timeText(dose.dueAt, zone),
-    recorded: dose?.report && timeText(dose.report.at, zone),
+    senior,
+    no: opening.no,
+    dueNo: opening.dueNo,
+    name: prescriptionAt(medicines[opening.medicineId], opening.at).name,
+    due: dose && momentText(dose.dueAt, zone, now),
+    amount: dose && amountText(dose),
+    out: dose?.out && amount(dose.out),
+    difference: dose?.out && amount(Math.abs(dose.out - dose.amount)),
     happened: whatHappened(opening, zone, now),
-    context: dose?.report?.state,
+    context: dose ? 'dose' : undefined,
   };
+  const told = isDistant
+    ? `opening.distant.${kind === 'short' ? kind : 'asked'}`
+    : `opening.${kind}`;
   return {
-    title: say(`opening.${opening.verdict}.title`, values),
-    text: say(`opening.${opening.verdict}.text`, values),
+    title: say(`${told}.title`, values),
+    text: say(`${told}.text`, values),
   };
 }
 
@@ -27,7 +43,15 @@ export function historyLine({profile: {timezone: zone}}, opening, now) {
   if (opening.verdict !== 'unheard') {
     return {
       title: whatHappened(opening, zone, now),
-      detail: say(`opening.verdict.${opening.verdict}`),
+      detail: [
+        say(`opening.verdict.${opening.verdict}`),
+        opening.out &&
+          say(opening.out > 0 ? 'opening.out' : 'opening.in', {
+            count: Math.abs(opening.out),
+          }),
+      ]
+        .filter(Boolean)
+        .join(' '),
     };
   }
   const from = momentText(opening.fromAt, zone, now);

@@ -8,13 +8,12 @@ import PracticeBoxButton from '../practice/PracticeBoxButton';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 import ConfirmButton from '../ui/Confirm';
-import MendBluetooth from './MendBluetooth';
 
 export default function BoxActions() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {household, box: agent, now} = useSenior();
-  const {pairing, problem} = useSignal(agent.state);
+  const {pairing} = useSignal(agent.state);
   const write = useWrite();
   const {box} = household;
   const hasNewer = box?.compartments.some(
@@ -37,9 +36,7 @@ export default function BoxActions() {
           onPress={() => navigate('Pairing')}
         />
       )}
-      {pairing && (
-        <MendBluetooth link={agent.links[pairing.via]} problem={problem} />
-      )}
+
       {box?.basic && (
         <Callout
           tone="info"

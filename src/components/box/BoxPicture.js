@@ -12,18 +12,18 @@ export default function BoxPicture({label, cellOf}) {
       accessible
       role="img"
       aria-label={label}
-      className="flex-row gap-1 rounded-2xl p-2"
+      className="flex-row gap-1 rounded-2xl p-1.5"
       style={{backgroundColor: colors.primary}}>
       {COMPARTMENTS.map(no => {
         const {icon, isLit, isEmpty} = cellOf(no);
         const {ink, tint} =
-          colors[(isLit && 'warn') || (isEmpty ? 'plain' : 'info')];
+          colors[(isLit && 'lit') || (isEmpty ? 'plain' : 'info')];
         return (
           <View
             key={no}
-            className="flex-1 items-center gap-2 rounded-lg py-3"
+            className="flex-1 items-center rounded-lg py-0.5"
             style={{backgroundColor: tint}}>
-            <Text variant="strong" color={ink}>
+            <Text variant="label" color={ink}>
               {no}
             </Text>
             <Icon name={icon} size={20} color={ink} />

@@ -1,41 +1,30 @@
 import {useTranslation} from 'react-i18next';
-import {momentText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
-import {useSignal} from '../../hooks/useSignal';
-import Badge from '../ui/Badge';
-import Text from '../ui/Text';
+import {useBoxStatus} from '../../hooks/useBoxStatus';
+import Callout from '../ui/Callout';
+import MendBluetooth from './MendBluetooth';
 
+/** Says why changes are not reaching the box at once. */
 export default function BoxStatus() {
   const {t} = useTranslation();
-  const {household, box, zone, now} = useSenior();
-  const {pairing, isConnected, problem} = useSignal(box.state);
-  const {battery, lastSyncAt, basic} = household.box;
-  const explains = problem && !['outOfRange', 'dropped'].includes(problem);
+  const {household, box} = useSenior();
+  const {pairing, isConnected, problem} = useBoxStatus();
+  if (!household.box || isConnected) return null;
+  const explains =
+    problem && !['outOfRange', 'dropped', 'needsCode'].includes(problem);
+  const notes = [
+    explains && t(`box.problem.${problem}`),
+    household.box.basic && t('box.basic.unheard'),
+  ];
   return (
-    <>
-      {isConnected ? (
-        <Badge
-          tone="good"
-          icon="bluetooth-connect"
-          label={t('box.connected')}
-        />
-      ) : (
-        <>
-          <Badge
-            tone={pairing ? 'warn' : 'plain'}
-            icon="bluetooth-off"
-            label={t(pairing ? 'box.away' : 'box.remote')}
-          />
-          {explains && <Text>{t(`box.problem.${problem}`)}</Text>}
-          <Text muted>
-            {lastSyncAt
-              ? t('box.lastHeard', {when: momentText(lastSyncAt, zone, now)})
-              : t('box.neverHeard')}
-          </Text>
-          {basic && <Text muted>{t('box.basic.unheard')}</Text>}
-        </>
+    <Callout
+      tone={pairing ? 'warn' : 'plain'}
+      icon="bluetooth-off"
+      title={t(pairing ? 'box.away' : 'box.remote')}
+      text={notes.filter(Boolean).join(' ') || undefined}>
+      {pairing && (
+        <MendBluetooth link={box.links[pairing.via]} problem={problem} />
       )}
-      {battery !== null && <Text muted>{t('box.battery', {battery})}</Text>}
-    </>
+    </Callout>
   );
 }

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {codeEntry} from '../../../domain/input/people';
 import {useSenior} from '../../context/SeniorProvider';
@@ -10,8 +11,12 @@ import Card from '../ui/Card';
 export default function CodeStep({via, found: {deviceId}, onPaired}) {
   const {t} = useTranslation();
   const {box} = useSenior();
+  const [refused, setRefused] = useState(null);
   const entry = useEntry(codeEntry, {code: ''}, async ({code}) => {
+    // The box allows few guesses, and a tap on Pair must not spend one on the same code.
+    if (refused?.code === code) throw refused.error;
     await box.pair({via, deviceId, code}).catch(error => {
+      if (error.code === 'wrongCode') setRefused({code, error});
       throw Object.assign(error, {field: 'code'});
     });
     onPaired();

@@ -6,13 +6,13 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 
 const MOST_SHOWN = 12;
-const WORRYING = ['again', 'wrong', 'unheard'];
+const WORRYING = ['again', 'wrong', 'extra', 'unheard'];
 
 export default function HistoryCard() {
   const {t} = useTranslation();
   const {household, now} = useSenior();
   const openings = Object.values(household.openings)
-    .filter(({verdict}) => verdict !== 'ignored')
+
     .sort((a, b) => b.at - a.at)
     .slice(0, MOST_SHOWN);
   return (

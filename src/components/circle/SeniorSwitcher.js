@@ -1,32 +1,45 @@
 import {useTranslation} from 'react-i18next';
 import {SENIOR} from '../../../domain/notices';
+import {worryAbout} from '../../../domain/rounds';
 import {useSenior} from '../../context/SeniorProvider';
 import {useAccount} from '../../hooks/useAccount';
 import Choices from '../form/Choices';
 import Text from '../ui/Text';
 
-export default function SeniorSwitcher() {
+/** With `isNamed`, the screen's title already says whose it is. */
+export default function SeniorSwitcher({isNamed}) {
   const {t} = useTranslation();
   const {seniors, user, remember} = useAccount();
-  const {id, household} = useSenior();
+  const {id, household, now} = useSenior();
   if (seniors.length < 2) {
     const isOwn =
       !household.profile || SENIOR(household.members[user?.id] ?? {});
     return (
-      !isOwn && (
+      !isOwn &&
+      !isNamed && (
         <Text variant="strong">{t('circle.showing', household.profile)}</Text>
       )
     );
   }
   return (
     <Choices
+      segmented
       label={t('circle.switcher')}
       value={id}
       onChange={chosenId => remember({chosenId})}
-      options={seniors.map(senior => ({
-        value: senior.id,
-        label: senior.copy.household.profile?.name ?? t('common.loading'),
-      }))}
+      options={seniors.map(({id: value, copy: {household: theirs}}) => {
+        const label = theirs.profile?.name ?? t('common.loading');
+        const hasTrouble =
+          value !== id && theirs.profile && worryAbout(theirs, now);
+        return hasTrouble
+          ? {
+              value,
+              label,
+              icon: 'alert',
+              name: t('family.needsAttention', {name: label}),
+            }
+          : {value, label};
+      })}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {byTime} from '../../../domain/doses/schedule';
@@ -11,8 +12,9 @@ import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 import WhenTaken from './WhenTaken';
 
-/** Offers to record today's doses whose time had passed when they were saved. */
-export default function PassedDosesCard() {
+/** Offers to record today's doses whose time had passed when they were saved. With `isBrief`, several are one row. */
+export default function PassedDosesCard({isBrief}) {
+  const {navigate} = useNavigation();
   const {t} = useTranslation();
   const {household, zone, now} = useSenior();
   const [open, setOpen] = useState(null);
@@ -21,6 +23,18 @@ export default function PassedDosesCard() {
     .sort(byTime);
   const close = () => setOpen(null);
   if (doses.length === 0) return null;
+  if (isBrief && doses.length > 1) {
+    return (
+      <Card isList>
+        <Row
+          icon="history"
+          title={t('today.passed.title')}
+          detail={t('today.passed.count', {count: doses.length})}
+          onPress={() => navigate('Medicines')}
+        />
+      </Card>
+    );
+  }
   return (
     <Card title={t('today.passed.title')} testID="passed">
       <Text muted>{t('today.passed.text', {count: doses.length})}</Text>

@@ -19,7 +19,7 @@ export function ErrorText({error}) {
 export default function Labelled({label, hint, error, children}) {
   return (
     <View className="gap-1.5">
-      <Text variant="strong">{label}</Text>
+      {label && <Text variant="strong">{label}</Text>}
       {children}
       <ErrorText error={error} />
       {Boolean(hint) && !error && (

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {capitalised} from '../../utils/doseText';
-import Badge from '../ui/Badge';
+
 import Row from '../ui/Row';
 
 export default function AppointmentRow({appointment, isOfDay}) {
@@ -16,18 +16,16 @@ export default function AppointmentRow({appointment, isOfDay}) {
     : capitalised(momentText(at, zone, now));
   return (
     <Row
-      title={`${when} · ${title}`}
-      detail={place}
+      icon={kind === 'doctor' ? 'doctor' : 'stethoscope'}
+      title={when}
+      detail={[title, place, !isOfDay && t(`appointment.kind.${kind}`)]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={
         manages
           ? () => navigate('AppointmentEditor', {entry: appointment})
           : undefined
-      }>
-      <Badge
-        tone="info"
-        icon={kind === 'doctor' ? 'doctor' : 'stethoscope'}
-        label={t(`appointment.kind.${kind}`)}
-      />
-    </Row>
+      }
+    />
   );
 }

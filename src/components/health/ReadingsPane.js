@@ -6,7 +6,7 @@ import {READING_TYPES} from '../../../domain/health/readings';
 import {PHONE_HISTORY} from '../../../domain/household';
 import {useSenior} from '../../context/SeniorProvider';
 import {useServerList} from '../../hooks/useServer';
-import Choices from '../form/Choices';
+import PickField from '../form/PickField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Fetched from '../ui/Fetched';
@@ -59,15 +59,18 @@ export default function ReadingsPane() {
         label={t('log.addReading')}
         onPress={() => navigate('ReadingEditor', {type})}
       />
-      <Choices
-        label={t('log.show')}
-        value={type}
-        onChange={chosen => choose({type: chosen})}
-        options={Object.keys(READING_TYPES).map(value => ({
-          value,
-          label: t(`reading.${value}`),
-        }))}
-      />
+      <Card>
+        <PickField
+          icon="heart-pulse"
+          label={t('log.show')}
+          value={type}
+          onChange={chosen => choose({type: chosen})}
+          options={Object.keys(READING_TYPES).map(value => ({
+            value,
+            label: t(`reading.${value}`),
+          }))}
+        />
+      </Card>
       {readings.length > 1 && <TrendCard readings={readings} />}
       <Card testID="readings">
         {readings.length === 0 && <Text>{t('log.noReadings')}</Text>}

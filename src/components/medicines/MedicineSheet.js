@@ -5,7 +5,7 @@ import {statusOf} from '../../../domain/medicines/prescriptions';
 import {nameText, sentenceText} from '../../../domain/wording/amounts';
 import {dosingText, plannedText} from '../../../domain/wording/prescription';
 import {useSenior} from '../../context/SeniorProvider';
-import {useStartRefill} from '../../hooks/useStartRefill';
+
 import {stockText} from '../../utils/medicineText';
 import ExtraDoseForm from '../doses/ExtraDoseForm';
 import Button, {ButtonRow} from '../ui/Button';
@@ -17,7 +17,7 @@ function Overview({medicine, onChoose, onClose}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {household, now} = useSenior();
-  const startRefill = useStartRefill();
+
   const {id, stock, instructions, asNeeded, compartment} = medicine;
   const isCurrent = statusOf(medicine, now) === 'current';
   const no = household.box && compartment;
@@ -47,7 +47,13 @@ function Overview({medicine, onChoose, onClose}) {
           action(
             'refill.refill.label',
             'pill-multiple',
-            no ? leave(() => startRefill(no)) : () => onChoose('refill'),
+            no
+              ? open('Handling', {
+                  purpose: 'fill',
+                  lids: [no],
+                  isConfirmed: true,
+                })
+              : () => onChoose('refill'),
           )}
         {isCurrent &&
           stock !== null &&

@@ -1,7 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
-import {useStartRefill} from '../../hooks/useStartRefill';
+
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
 import StockForm from './StockForm';
@@ -14,7 +15,7 @@ export default function RefillButton({
 }) {
   const {t} = useTranslation();
   const {box} = useSenior().household;
-  const startRefill = useStartRefill();
+  const {navigate} = useNavigation();
   const [isAdding, setAdding] = useState(false);
   const no = kind === 'refill' && box && medicine.compartment;
   const title = t(`refill.${kind}.named`, {name: medicine.name});
@@ -27,7 +28,15 @@ export default function RefillButton({
         label={t(`refill.${kind}.label`)}
         aria-label={title}
         steady
-        onPress={() => (no ? startRefill(no) : setAdding(true))}
+        onPress={() =>
+          no
+            ? navigate('Handling', {
+                purpose: 'fill',
+                lids: [no],
+                isConfirmed: true,
+              })
+            : setAdding(true)
+        }
       />
       {isAdding && (
         <Sheet

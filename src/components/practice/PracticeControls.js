@@ -45,11 +45,17 @@ export default function PracticeControls({box, room, handle, commands}) {
           label={t('practice.factoryReset')}
           onPress={() => handle(() => box.factoryReset())}
         />
-        <SwitchRow
-          icon="archive"
-          title={t('practice.basic')}
-          value={box.data.isBasic}
-          onChange={on => handle(() => box.becomeModel({isBasic: on}))}
+        <Choices
+          label={t('practice.model')}
+          value={
+            ['counts', 'full'].find(model => box.features.includes(model)) ??
+            'basic'
+          }
+          onChange={model => handle(() => box.becomeModel(model))}
+          options={['basic', 'full', 'counts'].map(value => ({
+            value,
+            label: t(`practice.models.${value}`),
+          }))}
         />
       </Card>
       {commands.length > 0 && (

@@ -1,36 +1,45 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {outcomeOf} from '../../../domain/doses/timeline';
+import {isExtra, isTaken} from '../../../domain/doses/timeline';
 import {eventsOfDay} from '../../../domain/doses/today';
+import {roundsOf} from '../../../domain/rounds';
 import {useSenior} from '../../context/SeniorProvider';
+import RoundRow from '../doses/RoundRow';
 import AppointmentRow from '../health/AppointmentRow';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
-import DoseRow from './DoseRow';
 
+/** The timeline of the senior's today (0) or tomorrow (1), by round. */
 export default function DayCard({daysAhead}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {household, now, manages} = useSenior();
-  const day = ['yesterday', 'today', 'tomorrow'][daysAhead + 1];
-  // Of yesterday, only what may still need correcting.
-  const events = eventsOfDay(household, now, daysAhead).filter(
-    event =>
-      daysAhead >= 0 || (event.dueAt && outcomeOf(event, now) !== 'taken'),
+  const day = daysAhead === 0 ? 'today' : 'tomorrow';
+  const events = eventsOfDay(household, now, daysAhead);
+  const doses = events.filter(({dueAt}) => dueAt);
+  const planned = doses.filter(dose => !isExtra(dose));
+  const rows = [...roundsOf(doses), ...events.filter(({at}) => at)].sort(
+    (a, b) => (a.dueAt ?? a.at) - (b.dueAt ?? b.at),
   );
-  if (daysAhead !== 0 && events.length === 0) return null;
+  const progress = {taken: planned.filter(isTaken).length, all: planned.length};
   return (
-    <Card title={t(`today.${day}`)} testID={day}>
-      {events.map(event =>
-        event.dueAt ? (
-          <DoseRow key={event.id} dose={event} showsState={daysAhead <= 0} />
+    <Card
+      isList
+      title={t(`today.${day}`)}
+      note={
+        daysAhead === 0 && progress.all > 0 && t('today.progress', progress)
+      }
+      testID={day}>
+      {rows.map(row =>
+        row.doses ? (
+          <RoundRow key={row.id} round={row} />
         ) : (
-          <AppointmentRow key={event.id} appointment={event} isOfDay />
+          <AppointmentRow key={row.id} appointment={row} isOfDay />
         ),
       )}
-      {events.length === 0 && <Text>{t('today.nothing')}</Text>}
-      {events.length === 0 && manages && (
+      {rows.length === 0 && <Text>{t('today.nothing')}</Text>}
+      {rows.length === 0 && manages && (
         <Button
           icon="plus"
           label={t('today.addSchedule')}

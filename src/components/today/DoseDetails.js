@@ -7,13 +7,13 @@ import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {doseBadge, historyText, portionText} from '../../utils/doseText';
 import RecordedButtons from '../doses/RecordedButtons';
+import ReleaseButton from '../doses/ReleaseButton';
 import Badge from '../ui/Badge';
 
 import Callout from '../ui/Callout';
 import Text from '../ui/Text';
 import DoseButtons from './DoseButtons';
 import DoseCautions from './DoseCautions';
-import ReleaseButton from './ReleaseButton';
 
 /** One dose, with all that can be done about it. */
 export default function DoseDetails({dose}) {
@@ -45,11 +45,10 @@ export default function DoseDetails({dose}) {
         </>
       ) : (
         <DoseButtons dose={dose}>
-          {history && <Text variant="strong">{history}</Text>}
           <DoseCautions dose={dose} />
         </DoseButtons>
       )}
-      <ReleaseButton dose={dose} />
+      <ReleaseButton doses={[dose]} />
     </View>
   );
 }

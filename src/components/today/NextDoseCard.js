@@ -1,35 +1,94 @@
 import {useTranslation} from 'react-i18next';
-import {dosesToTake, nextDoses} from '../../../domain/doses/today';
-import {nameText} from '../../../domain/wording/amounts';
+import {View} from 'react-native';
+
+import {WINDOW_LEAD, isTaken, stateOf} from '../../../domain/doses/timeline';
+import {dosesAtHand, eventsOfDay, nextDoses} from '../../../domain/doses/today';
+import {amountText, nameText} from '../../../domain/wording/amounts';
 import {momentText} from '../../../domain/wording/clock';
+import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
-import {UNIT_ICONS, capitalised, portionText} from '../../utils/doseText';
+import {useWrite} from '../../hooks/useWrite';
+import ReleaseButton from '../doses/ReleaseButton';
+import Button from '../ui/Button';
 import Card from '../ui/Card';
-import Row from '../ui/Row';
+import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 
-/** Shown only when there is nothing to take now. */
+const MOST_NAMED = 2;
+
+/** For when there is nothing to take: that all is done, and what comes next. */
 export default function NextDoseCard() {
   const {t} = useTranslation();
+  const {colors, isCramped} = useLook();
   const {household, zone, now} = useSenior();
-  const next =
-    dosesToTake(household, now).length > 0 ? [] : nextDoses(household, now);
-  if (next.length === 0) return null;
+  const write = useWrite();
+  const when = at => momentText(at, zone, now);
+  const next = nextDoses(household, now);
+  const states = eventsOfDay(household, now, 0).flatMap(dose =>
+    dose.dueAt ? stateOf(dose, now) : [],
+  );
+  const isDone = states.includes('taken') && !states.includes('missed');
+  const justTaken = dosesAtHand(household, now).filter(isTaken);
+  const tapped = justTaken.filter(
+    ({report, openedAt}) => report.source === 'app' && !openedAt,
+  );
+  const takenEarly = justTaken.filter(
+    ({report, dueAt}) => report.at < dueAt - WINDOW_LEAD,
+  );
+  if (next.length === 0 && !isDone) return null;
+  const tone = isDone ? 'good' : 'info';
+  const {ink} = colors[tone];
   return (
-    <Card title={t('today.nextDose')} testID="next-dose">
-      <Text variant="figure">
-        {capitalised(momentText(next[0].dueAt, zone, now))}
-      </Text>
-      {next.map(dose => (
-        <Row
-          key={dose.id}
-          icon={UNIT_ICONS[dose.unit]}
-          title={nameText(dose)}
-          detail={[portionText(household, dose), dose.instructions]
-            .filter(Boolean)
-            .join(' · ')}
-        />
+    <Card tone={tone} testID="next-dose">
+      <View className="flex-row items-center gap-4">
+        {!isCramped && (
+          <Icon
+            name={isDone ? 'check-circle' : 'clock-outline'}
+            size={52}
+            color={ink}
+          />
+        )}
+        <View className="flex-1" aria-live="polite">
+          <Text variant="large" color={ink}>
+            {t(isDone ? 'today.allDone' : 'today.nothingNow')}
+          </Text>
+          {next.length > 0 && (
+            <Text>{t('today.next', {when: when(next[0].dueAt)})}</Text>
+          )}
+          {next.length > MOST_NAMED ? (
+            <Text>{t('round.tally.pending', {count: next.length})}</Text>
+          ) : (
+            next.map(dose => (
+              <Text
+                key={dose.id}>{`${nameText(dose)} · ${amountText(dose)}`}</Text>
+            ))
+          )}
+        </View>
+      </View>
+      {takenEarly.map(dose => (
+        <Text key={dose.id} variant="strong">
+          {t('today.takenEarly', {
+            name: nameText(dose),
+            when: when(dose.report.at),
+          })}
+        </Text>
       ))}
+      <ReleaseButton doses={justTaken} />
+      {tapped.length > 0 && (
+        <Button
+          steady
+          tone="plain"
+          icon="undo"
+          label={t('dose.action.undo')}
+          onPress={() =>
+            tapped
+              .filter(({dueAt}) => dueAt === tapped.at(-1).dueAt)
+              .forEach(({id, report}) =>
+                write('undoReport', {doseId: id, reportId: report.id}),
+              )
+          }
+        />
+      )}
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import {NavigationContainerRefContext} from '@react-navigation/native';
-import {useContext, useEffect, useSyncExternalStore} from 'react';
+import {useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
 import {useAccount} from '../../hooks/useAccount';
+import {useRouteName} from '../../hooks/useRouteName';
 import {useSignal} from '../../hooks/useSignal';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
@@ -16,10 +17,7 @@ export default function ReminderBanner() {
   const {id} = useSenior();
   const {user} = useAccount();
   const navigation = useContext(NavigationContainerRefContext);
-  const route = useSyncExternalStore(
-    changed => navigation.addListener('state', changed),
-    () => (navigation.isReady() ? navigation.getCurrentRoute().name : 'Tabs'),
-  );
+  const route = useRouteName();
   const isOnShow = one =>
     ['Tabs', 'Today', 'Home'].includes(route) &&
     /^(dose|notice)/.test(one.id) &&

@@ -20,10 +20,10 @@ export default function Button({
     ? colors[tone]
     : {ink: colors.onPrimary, tint: colors.primary};
   const style = {
-    backgroundColor: tint,
-    borderWidth: highContrast ? 2 : 1,
-    borderColor: tone ? ink : tint,
-    ...(large && {minHeight: 72}),
+    // A plain tint alone would be lost on the page.
+    backgroundColor: tone === 'plain' && !highContrast ? colors.line : tint,
+    ...(highContrast && {borderWidth: 2, borderColor: tone ? ink : tint}),
+    ...(large && {minHeight: 64}),
     ...(grow && {flexGrow: 1, maxWidth: '100%'}),
   };
   return (
@@ -31,7 +31,10 @@ export default function Button({
       <View className="flex-row items-center justify-center gap-2 px-3 py-2">
         {busy && <ActivityIndicator aria-hidden color={ink} />}
         {icon && !busy && <Icon name={icon} color={ink} />}
-        <Text variant="strong" color={ink} style={{textAlign: 'center'}}>
+        <Text
+          variant={large ? 'large' : 'strong'}
+          color={ink}
+          style={{textAlign: 'center'}}>
           {label}
         </Text>
       </View>

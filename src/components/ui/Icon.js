@@ -26,7 +26,7 @@ export function IconCircle({name, tone = 'info'}) {
   if (isCramped) return null;
   return (
     <View
-      className="h-12 w-12 items-center justify-center rounded-full"
+      className="h-11 w-11 items-center justify-center rounded-full"
       style={{backgroundColor: colors[tone].tint}}>
       <Icon name={name} color={colors[tone].ink} />
     </View>

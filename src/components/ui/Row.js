@@ -7,6 +7,7 @@ import Touch from './Touch';
 /** A row of a list: icon, title and detail. With `onPress` it leads on. */
 export default function Row({
   icon,
+  lead,
   tone,
   title,
   detail,
@@ -14,17 +15,19 @@ export default function Row({
   children,
   ...touch
 }) {
-  const {colors} = useLook();
+  const {colors, isCramped} = useLook();
   const content = (
     <View className="flex-row items-center gap-3 py-1">
-      {icon && <IconCircle name={icon} tone={tone} />}
-      <View className="flex-1 gap-1">
+      {lead || (icon && <IconCircle name={icon} tone={tone} />)}
+      <View className="flex-1">
         <Text variant="strong">{title}</Text>
         {Boolean(detail) && <Text muted>{detail}</Text>}
         {children}
       </View>
       {end ??
-        (touch.onPress && <Icon name="chevron-right" color={colors.muted} />)}
+        (touch.onPress && !isCramped && (
+          <Icon name="chevron-right" color={colors.muted} />
+        ))}
     </View>
   );
   return touch.onPress ? <Touch {...touch}>{content}</Touch> : content;

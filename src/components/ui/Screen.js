@@ -28,7 +28,7 @@ function BackButton() {
 }
 
 /** The header scrolls with the page, so that large text leaves room to read. */
-export default function Screen({title, subtitle, header, children}) {
+export default function Screen({title, subtitle, header, footer, children}) {
   const {key} = useRoute();
   const isRoot = useNavigationState(
     ({type, routes}) => type === 'tab' || routes[0].key === key,
@@ -43,7 +43,7 @@ export default function Screen({title, subtitle, header, children}) {
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
         <View
-          className={`gap-1 px-5 pb-4 ${isRoot ? 'pt-4' : ''}`}
+          className={`${isCramped ? 'px-3 pb-1' : 'px-5 pb-3'} ${isRoot && !isCramped ? 'pt-3' : ''}`}
           style={white}>
           <Text variant="title">{title}</Text>
           {subtitle && (
@@ -54,11 +54,12 @@ export default function Screen({title, subtitle, header, children}) {
           {header}
         </View>
         <View
-          className="gap-4"
-          style={{padding: isCramped ? 10 : 16, marginBottom: bottom + 16}}>
+          className="gap-3"
+          style={{padding: isCramped ? 6 : 12, marginBottom: bottom + 16}}>
           {children}
         </View>
       </ScrollView>
+      {footer}
     </KeyboardAvoidingView>
   );
 }

@@ -15,11 +15,11 @@ export default function TabBar({state, descriptors, navigation, insets}) {
   return (
     <View
       role="tablist"
-      className="flex-row flex-wrap border-t p-1"
+      className="flex-row flex-wrap border-t"
       style={{
         backgroundColor: colors.card,
         borderColor: colors.line,
-        paddingBottom: insets.bottom + 4,
+        paddingBottom: insets.bottom,
       }}>
       {state.routes.map(({key, name}, index) => {
         const isShown = index === state.index;
@@ -27,8 +27,8 @@ export default function TabBar({state, descriptors, navigation, insets}) {
         const style = {
           flexGrow: 1,
           flexBasis: inTwoRows ? '50%' : 'auto',
-          backgroundColor: isShown ? colors.info.tint : colors.card,
-          borderWidth: 2,
+          borderRadius: 0,
+          borderTopWidth: 4,
           borderColor: isShown ? ink : colors.card,
         };
         return (
@@ -41,7 +41,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
             <View
               className={`items-center justify-center py-1 ${inTwoRows ? 'flex-row gap-1' : ''}`}>
               <Icon name={descriptors[key].options.icon} color={ink} />
-              <Text variant="label" color={ink}>
+              <Text variant={isShown ? 'label' : 'small'} color={ink}>
                 {t(`tab.${name}`)}
               </Text>
             </View>

@@ -7,12 +7,14 @@ import PracticeBoxButton from '../../components/practice/PracticeBoxButton';
 import Button from '../../components/ui/Button';
 import Screen from '../../components/ui/Screen';
 import Steps from '../../components/ui/Steps';
+import {useSenior} from '../../context/SeniorProvider';
 import {usePairing} from '../../hooks/usePairing';
 
 export default function PairingScreen({navigation}) {
   const {t} = useTranslation();
   const [found, setFound] = useState(null);
   const {via, link, readiness, choosePractice} = usePairing();
+  const [isNew] = useState(!useSenior().household.box);
   const step = (readiness !== 'ready' && 1) || (found ? 3 : 2);
   return (
     <Screen title={t('pairing.title')} subtitle={t('pairing.subtitle')}>
@@ -23,7 +25,7 @@ export default function PairingScreen({navigation}) {
         <CodeStep
           via={via}
           found={found}
-          onPaired={() => navigation.popTo('Box')}
+          onPaired={() => navigation.popTo('Box', {isNew})}
         />
       )}
       {choosePractice && !found && (

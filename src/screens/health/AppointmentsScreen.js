@@ -6,16 +6,18 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWhose} from '../../hooks/useWhose';
 
 export default function AppointmentsScreen({navigation}) {
   const {t} = useTranslation();
   const {household, now} = useSenior();
+  const whose = useWhose();
   const coming = appointmentsBetween(household, now);
   const past = appointmentsBetween(household, 0, now).reverse();
   return (
     <Screen
       title={t('appointment.list')}
-      subtitle={t('appointment.count', {count: coming.length})}>
+      subtitle={whose(t('appointment.count', {count: coming.length}))}>
       <Button
         icon="plus"
         label={t('log.addAppointment')}

@@ -16,6 +16,7 @@ export default function HealthScreen() {
   return (
     <SeniorScreen title={t('tab.Health')} subtitle={t('log.subtitle')}>
       <Choices
+        segmented
         label={t('log.title')}
         value={pane}
         onChange={setPane}

@@ -10,6 +10,7 @@ import {typedReadingWith} from '../../../domain/input/health';
 import Choices from '../../components/form/Choices';
 import Field from '../../components/form/Field';
 import MomentField from '../../components/form/MomentField';
+import PickField from '../../components/form/PickField';
 import EditorScreen from '../../components/health/EditorScreen';
 import {useSenior} from '../../context/SeniorProvider';
 import {useLogEditor} from '../../hooks/useLogEditor';
@@ -61,7 +62,8 @@ export default function ReadingEditorScreen({route: {params}}) {
 
   return (
     <EditorScreen what="Reading" editor={editor}>
-      <Choices
+      <PickField
+        icon="heart-pulse"
         label={t('log.type')}
         value={type}
         onChange={chooseType}

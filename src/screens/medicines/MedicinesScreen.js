@@ -1,15 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {asItStands, isCurrent} from '../../../domain/medicines/prescriptions';
-import BoxWarnings from '../../components/box/BoxWarnings';
+
 import PassedDosesCard from '../../components/doses/PassedDosesCard';
 import DoubleQuestions from '../../components/medicines/DoubleQuestions';
 import MedicineRow from '../../components/medicines/MedicineRow';
 import PauseCards from '../../components/pauses/PauseCards';
+import ToDoCards from '../../components/toDos/ToDoCards';
 import SyncCards from '../../components/today/SyncCards';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useSenior} from '../../context/SeniorProvider';
+import {useBoxToDos} from '../../hooks/useBoxToDos';
+import {useWhose} from '../../hooks/useWhose';
 
 const rowsOf = medicines =>
   medicines.map(medicine => (
@@ -19,6 +22,7 @@ const rowsOf = medicines =>
 export default function MedicinesScreen({navigation}) {
   const {t} = useTranslation();
   const {household, now} = useSenior();
+  const whose = useWhose();
   const medicines = Object.values(household.medicines)
     .map(medicine => asItStands(medicine, now))
     .sort((a, b) => a.name.localeCompare(b.name));
@@ -27,7 +31,7 @@ export default function MedicinesScreen({navigation}) {
   return (
     <Screen
       title={t('medicine.list')}
-      subtitle={t('medicine.count', {count: current.length})}>
+      subtitle={whose(t('medicine.count', {count: current.length}))}>
       <Button
         icon="plus"
         label={t('medicine.add')}
@@ -36,7 +40,7 @@ export default function MedicinesScreen({navigation}) {
       <SyncCards />
       <DoubleQuestions />
       <PauseCards />
-      <BoxWarnings />
+      <ToDoCards toDos={useBoxToDos()} />
       <PassedDosesCard />
       {current.length > 0 && <Card testID="current">{rowsOf(current)}</Card>}
       {current.length > 0 && (

@@ -23,9 +23,11 @@ export default function ProfileScreen({route}) {
   const {household, copy, now} = useSenior();
   const isNew = route.name === 'NewProfile';
   const [key] = useState(newId);
-  const [opened] = useState(
-    isNew ? {name: '', timezone: phoneZone()} : household.profile,
-  );
+  const [opened] = useState({
+    phone: '',
+    familyPhone: '',
+    ...(isNew ? {name: '', timezone: phoneZone()} : household.profile),
+  });
   const [isSaved, setSaved] = useState(false);
   const [moving, setMoving] = useState(null);
   const edited = useEditedVersion(() => copy?.household.profile?.version);
@@ -56,6 +58,16 @@ export default function ProfileScreen({route}) {
           label={t('profile.birthYear')}
           inputMode="numeric"
         />
+        {['phone', 'familyPhone'].map(name => (
+          <Field
+            key={name}
+            form={form}
+            name={name}
+            label={t(`field.${name}`)}
+            hint={t(`profile.${name}Hint`)}
+            inputMode="tel"
+          />
+        ))}
         <ZoneField form={form} name="timezone" />
         <Field
           form={form}

@@ -1,47 +1,86 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DAYS_TO_CORRECT} from '../../../domain/doses/timeline';
-import {eventsOfDay} from '../../../domain/doses/today';
+import {tallyOf} from '../../../domain/rounds';
 import {localDay} from '../../../domain/time';
-import {dateText} from '../../../domain/wording/clock';
-import DoseRow from '../../components/today/DoseRow';
+import {dayText} from '../../../domain/wording/clock';
+import DaysCard from '../../components/history/DaysCard';
+import ShareButton from '../../components/history/ShareButton';
+import WeekGrid from '../../components/history/WeekGrid';
 import Button, {ButtonRow} from '../../components/ui/Button';
-import Card from '../../components/ui/Card';
+import Fetched from '../../components/ui/Fetched';
+import Figures from '../../components/ui/Figures';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {useSenior} from '../../context/SeniorProvider';
+import {useServerData} from '../../hooks/useServer';
+import {useWhose} from '../../hooks/useWhose';
+import {pastDoses} from '../../utils/pastDoses';
+
+function Week({days, doses}) {
+  const {t} = useTranslation();
+  const tally = tallyOf(doses, useSenior().now);
+  if (doses.length === 0) return <Text>{t('history.none')}</Text>;
+  return (
+    <>
+      <Figures
+        testID="week"
+        figures={['taken', 'late', 'missed'].map(key => ({
+          label: t(`history.figure.${key}`),
+          value: tally[key],
+        }))}
+      />
+      <DaysCard days={days} doses={doses} />
+      <WeekGrid days={days} doses={doses} />
+    </>
+  );
+}
 
 export default function HistoryScreen() {
   const {t} = useTranslation();
-  const {household, zone, now} = useSenior();
-  const [daysAgo, setDaysAgo] = useState(1);
-  const doses = eventsOfDay(household, now, -daysAgo).filter(
-    ({dueAt}) => dueAt,
+  const {id, household, zone, now} = useSenior();
+  const whose = useWhose();
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const today = localDay(now, zone);
+  const days = [6, 5, 4, 3, 2, 1, 0].map(back => today - 7 * weeksAgo - back);
+  const {range, merge} = pastDoses(household, days[0], days[6], now);
+  const query = useServerData(['allDoses', id, range], {
+    enabled: Boolean(range),
+  });
+  const hasEarlier = Object.values(household.medicines).some(
+    ({prescriptions: [first]}) => localDay(first.fromAt, zone) < days[0],
   );
-  const step = (label, icon, days) => (
+  const turn = (label, icon, weeks) => (
     <Button
       grow
       tone="info"
       icon={icon}
       label={t(label)}
-      onPress={() => setDaysAgo(daysAgo + days)}
+      onPress={() => setWeeksAgo(weeksAgo + weeks)}
     />
   );
   return (
-    <Screen title={t('history.title')} subtitle={t('history.subtitle')}>
-      <ButtonRow>
-        {daysAgo < DAYS_TO_CORRECT &&
-          step('history.earlier', 'chevron-left', 1)}
-        {daysAgo > 0 && step('history.later', 'chevron-right', -1)}
-      </ButtonRow>
-      <Card
-        title={dateText(localDay(now, zone) - daysAgo)}
-        testID="history-day">
-        {doses.map(dose => (
-          <DoseRow key={dose.id} dose={dose} showsState />
-        ))}
-        {doses.length === 0 && <Text>{t('history.none')}</Text>}
-      </Card>
+    <Screen
+      title={t('history.title')}
+      subtitle={whose(
+        t('clock.span', {
+          start: dayText(days[0], today),
+          end: dayText(days[6], today),
+        }),
+      )}>
+      {(hasEarlier || weeksAgo > 0) && (
+        <ButtonRow>
+          {hasEarlier && turn('history.earlier', 'chevron-left', 1)}
+          {weeksAgo > 0 && turn('history.later', 'chevron-right', -1)}
+        </ButtonRow>
+      )}
+      {range ? (
+        <Fetched query={query} offline={t('history.offline')}>
+          {({items}) => <Week days={days} doses={merge(items)} />}
+        </Fetched>
+      ) : (
+        <Week days={days} doses={merge()} />
+      )}
+      <ShareButton />
     </Screen>
   );
 }

@@ -1,58 +1,62 @@
-import {useTranslation} from 'react-i18next';
-import BoxWarnings from '../../components/box/BoxWarnings';
+import OutingCards from '../../components/away/OutingCards';
+import OpeningQuestions from '../../components/box/OpeningQuestions';
 import BookingNotices from '../../components/care/BookingNotices';
 import SeniorScreen from '../../components/circle/SeniorScreen';
-import AsNeededCard from '../../components/doses/AsNeededCard';
+import SeniorSwitcher from '../../components/circle/SeniorSwitcher';
 import PassedDosesCard from '../../components/doses/PassedDosesCard';
 import DoubleQuestions from '../../components/medicines/DoubleQuestions';
 import PauseCards from '../../components/pauses/PauseCards';
-import AppointmentCard from '../../components/today/AppointmentCard';
-import BoxCard from '../../components/today/BoxCard';
+import ToDoRow from '../../components/toDos/ToDoRow';
 import DayCard from '../../components/today/DayCard';
-import DosesNowCard from '../../components/today/DosesNowCard';
-import LatestReadingCard from '../../components/today/LatestReadingCard';
-import NextDoseCard from '../../components/today/NextDoseCard';
-import NoticeCards from '../../components/today/NoticeCards';
-import OpeningQuestions from '../../components/today/OpeningQuestions';
-import RefillCards from '../../components/today/RefillCards';
+import FamilyCards from '../../components/today/FamilyCards';
+import GlanceCard from '../../components/today/GlanceCard';
+import {Greeting, TheirDay} from '../../components/today/Greeting';
+import NowCards from '../../components/today/NowCards';
+import QuickActions from '../../components/today/QuickActions';
 import ReminderProblem from '../../components/today/ReminderProblem';
-import Shortcuts from '../../components/today/Shortcuts';
+import {RoundFooter} from '../../components/today/RoundButton';
 import SyncCards from '../../components/today/SyncCards';
-import TodaysDate from '../../components/today/TodaysDate';
-import WeekCard from '../../components/today/WeekCard';
-import ZoneCard from '../../components/today/ZoneCard';
-import {Unhurried} from '../../context/SeniorProvider';
+import {useLook} from '../../context/LookProvider';
+import {useSenior} from '../../context/SeniorProvider';
+import {useIsAtBox} from '../../hooks/useIsAtBox';
+
+function FirstCards() {
+  const {isOwn} = useSenior();
+  const {isPresent} = useIsAtBox();
+  return (
+    <>
+      {isPresent && <NowCards hasFooter />}
+      {!isOwn && <FamilyCards />}
+    </>
+  );
+}
 
 export default function TodayScreen() {
-  const {t} = useTranslation();
+  const {isCramped} = useLook();
+  const header = (
+    <>
+      <SeniorSwitcher isNamed />
+      <QuickActions />
+    </>
+  );
   return (
-    <SeniorScreen title={t('tab.Today')} subtitle={<TodaysDate />}>
+    <SeniorScreen
+      title={<Greeting />}
+      subtitle={!isCramped && <TheirDay />}
+      header={header}
+      footer={<RoundFooter />}>
       <OpeningQuestions />
-      <DosesNowCard />
-      <Unhurried isFirst>
-        <PauseCards />
-        <NextDoseCard />
-      </Unhurried>
-      <Unhurried>
-        <DoubleQuestions />
-        <NoticeCards />
-        <BookingNotices />
-        <ReminderProblem />
-        <BoxWarnings />
-        <RefillCards />
-        <SyncCards />
-        <ZoneCard />
-        <Shortcuts />
-        <PassedDosesCard />
-        <DayCard daysAhead={0} />
-        <AsNeededCard />
-        <DayCard daysAhead={1} />
-        <BoxCard />
-        <AppointmentCard />
-        <LatestReadingCard />
-        <DayCard daysAhead={-1} />
-        <WeekCard />
-      </Unhurried>
+      <FirstCards />
+      <ReminderProblem />
+      <DoubleQuestions />
+      <PauseCards />
+      <OutingCards onlyRunning />
+      <SyncCards />
+      <ToDoRow />
+      <BookingNotices />
+      <DayCard daysAhead={0} />
+      <PassedDosesCard isBrief />
+      <GlanceCard />
     </SeniorScreen>
   );
 }

@@ -1,24 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import SeniorScreen from '../../components/circle/SeniorScreen';
-import AsNeededCard from '../../components/doses/AsNeededCard';
+import AsNeededRows from '../../components/doses/AsNeededRows';
 import PauseCards from '../../components/pauses/PauseCards';
 import DayCard from '../../components/today/DayCard';
-import DosesNowCard from '../../components/today/DosesNowCard';
-import NextDoseCard from '../../components/today/NextDoseCard';
+import {TheirDay} from '../../components/today/Greeting';
+import NowCards from '../../components/today/NowCards';
 import SyncCards from '../../components/today/SyncCards';
-import ZoneCard from '../../components/today/ZoneCard';
 
 export default function SeniorDayScreen() {
   const {t} = useTranslation();
   return (
-    <SeniorScreen title={t('tab.Today')}>
-      <DosesNowCard />
+    <SeniorScreen title={t('tab.Today')} subtitle={<TheirDay />}>
+      <NowCards />
       <PauseCards />
-      <NextDoseCard />
       <SyncCards />
-      <ZoneCard />
       <DayCard daysAhead={0} />
-      <AsNeededCard />
+      <AsNeededRows />
       <DayCard daysAhead={1} />
     </SeniorScreen>
   );

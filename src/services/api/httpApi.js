@@ -59,6 +59,19 @@ export function createHttpApi(baseURL) {
     deleteAccount: token => call(token, 'delete', '/me'),
     readings: (token, seniorId, cursor) =>
       get(token, `/seniors/${seniorId}/readings`, {cursor}),
+    async allDoses(token, seniorId, range) {
+      const items = [];
+      let cursor;
+      do {
+        const page = await get(token, `/seniors/${seniorId}/doses`, {
+          ...range,
+          cursor,
+        });
+        items.push(...page.items);
+        cursor = page.next;
+      } while (cursor);
+      return {items};
+    },
     medicineInfo: (token, query) => get(token, '/medicine-info', query),
     places: (token, q) => get(token, '/places', {q}),
     /** Null until the caretaker has set up a profile. */

@@ -1,3 +1,5 @@
+import {download} from './download.js';
+
 /** A browser has no calendar, so it saves an .ics file for one. */
 export const createCalendar = ({now}) => ({
   async add(senior, {id, title, place, at}) {
@@ -13,13 +15,7 @@ export const createCalendar = ({now}) => ({
       duration: {hours: 1},
     });
     if (error) throw error;
-    const href = URL.createObjectURL(
-      new Blob([value], {type: 'text/calendar'}),
-    );
-    Object.assign(document.createElement('a'), {
-      href,
-      download: 'appointment.ics',
-    }).click();
+    download('appointment.ics', 'text/calendar', value);
   },
   follow: async () => {},
 });

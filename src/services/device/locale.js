@@ -1,5 +1,9 @@
 import {getCalendars, getLocales} from 'expo-localization';
-import {setReaderLocale} from '../../../domain/wording/clock.js';
+import {AppState} from 'react-native';
+import {
+  setReaderLocale,
+  setReaderPlace,
+} from '../../../domain/wording/clock.js';
 
 export const phoneZone = () => getCalendars()[0].timeZone;
 export const phoneRegion = () => getLocales()[0].regionCode ?? undefined;
@@ -10,4 +14,8 @@ export function followPhoneLocale() {
   const [{uses24hourClock}] = getCalendars();
   const hour12 = uses24hourClock === true ? false : undefined;
   setReaderLocale(phoneLanguage(), hour12);
+  // Asking the phone is slow, and its zone changes only between journeys.
+  let zone = phoneZone();
+  AppState.addEventListener('change', () => (zone = phoneZone()));
+  setReaderPlace({zone: () => zone, now: () => Date.now()});
 }

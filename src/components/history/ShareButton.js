@@ -1,0 +1,48 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {localDay} from '../../../domain/time';
+import {useShowProblem} from '../../context/ProblemProvider';
+import {useRuntime} from '../../context/RuntimeProvider';
+import {useSenior} from '../../context/SeniorProvider';
+import {sharePage} from '../../services/device/sharePage';
+import {DAYS_FOR_DOCTOR, doctorPage} from '../../utils/doctorPage';
+import {pastDoses} from '../../utils/pastDoses';
+import Button from '../ui/Button';
+
+export default function ShareButton() {
+  const {t} = useTranslation();
+  const {account} = useRuntime().phone;
+  const {id, household, zone, now} = useSenior();
+  const showProblem = useShowProblem();
+  const [isBusy, setBusy] = useState(false);
+
+  async function share() {
+    const today = localDay(now, zone);
+    const {range, merge} = pastDoses(
+      household,
+      today - DAYS_FOR_DOCTOR + 1,
+      today,
+      now,
+    );
+    const {items} = await account.call('allDoses', id, range);
+    await sharePage(
+      doctorPage(household, merge(items), now),
+      t('history.share'),
+    );
+  }
+
+  return (
+    <Button
+      tone="info"
+      icon="share-variant"
+      busy={isBusy}
+      label={t('history.share')}
+      onPress={() => {
+        setBusy(true);
+        share()
+          .catch(showProblem)
+          .finally(() => setBusy(false));
+      }}
+    />
+  );
+}

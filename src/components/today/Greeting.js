@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {localDay, toWall, weekdayOf} from '../../../domain/time';
+import {
+  dateText,
+  isElsewhere,
+  timeText,
+  weekdayText,
+} from '../../../domain/wording/clock';
+import {useLook} from '../../context/LookProvider';
+import {useSenior} from '../../context/SeniorProvider';
+
+const PARTS_OF_DAY = [
+  ['04', 'evening'],
+  ['12', 'morning'],
+  ['18', 'afternoon'],
+  ['24', 'evening'],
+];
+
+export function Greeting() {
+  const {t} = useTranslation();
+  const {isCramped} = useLook();
+  const {household, zone, now, isOwn} = useSenior();
+  if (!household.profile || (isOwn && isCramped)) return t('tab.Today');
+  const {name} = household.profile;
+  const [, part] = PARTS_OF_DAY.find(([end]) => toWall(now, zone).time < end);
+  return isOwn ? t(`today.greeting.${part}`, {name}) : name;
+}
+
+/** The senior's date, or their day and time where those are not the phone's. */
+export function TheirDay() {
+  const {zone, now} = useSenior();
+  if (!zone) return null;
+  const day = localDay(now, zone);
+  return isElsewhere(now, zone)
+    ? `${weekdayText(weekdayOf(day))}, ${timeText(now, zone)}`
+    : dateText(day);
+}

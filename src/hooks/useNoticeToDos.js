@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import {openQuestions} from '../../domain/box/questions';
+import {isCorrected, noticesFor} from '../../domain/notices';
+import {noticeText} from '../../domain/wording/notices';
+import {useSenior} from '../context/SeniorProvider';
+import {questionText} from '../utils/openingText';
+import {useAccount} from './useAccount';
+import {useIsAtBox} from './useIsAtBox';
+
+// Any other has a card of its own for as long as its cause lasts, or only ends one.
+const ALERTS = ['tooMuch', 'openedAgain', 'wrongCompartment', 'lidForced'];
+
+/** Alerts that have not been read on this phone. All the missed doses are one. */
+export function useNoticeToDos() {
+  const {t} = useTranslation();
+  const {user, readNotices, remember} = useAccount();
+  const {id: seniorId, household, now, isOwn} = useSenior();
+  const {isPresent} = useIsAtBox();
+  const {profile} = household;
+  const read = readNotices[seniorId] ?? [];
+  const isKept = id => household.notices[id] || household.openings[id];
+  const item = (ids, words) => ({
+    id: ids[0],
+    testID: 'notice',
+    tone: 'bad',
+    icon: 'bell',
+    title: words.title,
+    text: words.body ?? words.text,
+    actions: [
+      {
+        label: t('common.ok'),
+        onPress: () =>
+          remember({
+            readNotices: {
+              ...readNotices,
+              [seniorId]: [...read.filter(isKept), ...ids],
+            },
+          }),
+      },
+    ],
+  });
+  // The senior has these as questions, in their own words.
+  const unread = (isOwn ? [] : noticesFor(household, user?.id)).filter(
+    notice => !read.includes(notice.id) && !isCorrected(household, notice),
+  );
+  const missed = unread.filter(({kind}) => kind === 'missed');
+  const doses = missed
+    .flatMap(notice => notice.doses)
+    .filter(({doseId}) => household.doses[doseId]?.alertedIds)
+    .sort((a, b) => a.dueAt - b.dueAt);
+  const questions = (isPresent ? [] : openQuestions(household, now)).filter(
+    ({opening, kind}) =>
+      !read.includes(opening.id) &&
+      !['extra', 'surplus', 'pastLimit', 'again'].includes(kind),
+  );
+  return [
+    ...unread
+      .filter(({kind}) => ALERTS.includes(kind))
+      .map(notice => item([notice.id], noticeText(notice, profile))),
+    ...(doses.length > 0
+      ? [
+          item(
+            missed.map(({id}) => id),
+            noticeText({...missed[0], doses}, profile),
+          ),
+        ]
+      : []),
+    ...questions.map(question => ({
+      ...item(
+        [question.opening.id],
+        questionText(household, question, now, {isDistant: true}),
+      ),
+      tone: 'warn',
+    })),
+  ];
+}

@@ -1,0 +1,11 @@
+import {NavigationContainerRefContext} from '@react-navigation/native';
+import {useContext, useSyncExternalStore} from 'react';
+
+/** The name of the screen on show, for what stands outside every screen. */
+export function useRouteName() {
+  const navigation = useContext(NavigationContainerRefContext);
+  return useSyncExternalStore(
+    changed => navigation.addListener('state', changed),
+    () => (navigation.isReady() ? navigation.getCurrentRoute().name : 'Tabs'),
+  );
+}
