@@ -10,9 +10,10 @@ const page = readFileSync(
   new URL('../../docs/box-protocol.md', import.meta.url),
   'utf8',
 );
-const lines = [...page.matchAll(/```exchange\n(.*?)\n```/gs)].flatMap(
-  ([, block]) => block.split('\n'),
-);
+const linesFor = model =>
+  [...page.matchAll(/```exchange ?(\w*)\n(.*?)\n```/gs)]
+    .filter(([, label]) => (label || 'first') === model)
+    .flatMap(([, , block]) => block.split('\n'));
 
 /** A box whose random numbers are the ones printed on the page. */
 class PrintedBox extends Hardware {
@@ -24,10 +25,15 @@ class PrintedBox extends Hardware {
   }
 }
 
-for (const packetSize of [20, 182]) {
-  test(`the exchanges in the protocol’s page replay in ${packetSize}-byte packets`, async () => {
+for (const [model, packetSize] of [
+  ['first', 20],
+  ['first', 182],
+  ['counts', 20],
+  ['counts', 182],
+]) {
+  test(`the protocol page’s exchanges with a "${model}" box replay in ${packetSize}-byte packets`, async () => {
     const clock = createClock(1801461600_000);
-    const box = new PrintedBox({now: clock.now});
+    const box = new PrintedBox({now: clock.now, model});
     const link = createPracticeLink(new Room(box, {packetSize}), {
       log: console.error,
     });
@@ -39,25 +45,29 @@ for (const packetSize of [20, 182]) {
       });
     let connection = await connect();
     const seen = c =>
-      (box.isRinging(c) && 'ringing') || (box.isLocked(c) ? 'locked' : 'free');
+      (box.isRinging(c) && 'ringing') ||
+      (box.isLocked(c) && 'locked') ||
+      (box.isLit(c) && !box.isRefilling(c) ? 'lit' : 'free');
     const happenings = {
       wait: seconds => clock.advance(seconds * 1000),
       open: c => box.openLid(c),
-      close: c => (box.movePills(c, -1), box.closeLid(c)),
+      force: c => box.openLid(c, {force: true}),
+      close: (c, pills = 1) => (box.movePills(c, -pills), box.closeLid(c)),
       lose: async () => (box.losePower(), (connection = await connect())),
     };
 
+    const lines = linesFor(model);
     expect(lines.length).toBeGreaterThan(30);
     for (const line of lines) {
-      const [mark, word, number] = line.split(' ');
+      const [mark, word, ...numbers] = line.split(' ');
       if (mark === '<') {
         expect(heard.shift()).toEqual(JSON.parse(word));
         continue;
       }
       expect(heard).toEqual([]);
       if (mark === '>') await connection.send(JSON.parse(word));
-      else if (happenings[word]) await happenings[word](Number(number));
-      else expect(`! ${seen(Number(number))} ${number}`).toBe(line);
+      else if (happenings[word]) await happenings[word](...numbers.map(Number));
+      else expect(`! ${seen(Number(numbers[0]))} ${numbers[0]}`).toBe(line);
     }
     expect(heard).toEqual([]);
   });
