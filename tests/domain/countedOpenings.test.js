@@ -335,6 +335,25 @@ test('pills that came out at an unknown time are asked about', () => {
   });
 });
 
+test('a count that follows an extra dose does not take its warning back', () => {
+  for (const [pillsPerDose, stock] of [
+    [2, 27],
+    [0.5, 29.5],
+  ]) {
+    const home = boxed({pillsPerDose})
+      .edit('a', {active: false})
+      .obey()
+      .go('08:05');
+    home.open(3, {due: home.t('08:00')});
+    home.open(3, {due: home.t('08:00'), out: 3});
+    expect(outcome(home)).toMatchObject({
+      stock,
+      asked: ['extra'],
+      told: ['tooMuch'],
+    });
+  }
+});
+
 test('a stopped medicine’s extra dose follows the count that comes after it', () => {
   for (const [out, extras, stock] of [
     [0, [], 30],
