@@ -138,7 +138,7 @@ describe.each([
     clock.advance(30_000);
     expect(await pair(conversation)).toMatchObject({
       serial: box.data.serial,
-      features: ['full'],
+      features: ['full', 'limits'],
     });
   });
 

@@ -36,6 +36,8 @@ export const blePlx = {
       room,
       faults: {},
       calls: [],
+      pending: null,
+      cancel: null,
       isScanning: false,
       isUnknown: false,
     });
