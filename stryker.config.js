@@ -1,0 +1,31 @@
+// `npm run test:mutation`. It runs the tests that need no server, apart from the
+// slow ones that draw random cases, so the score is the same each time.
+module.exports = {
+  mutate: ['domain/box/*.js', 'domain/doses/*.js', 'domain/medicines/*.js'],
+  testRunner: 'mocha',
+  mochaOptions: {
+    require: ['tests/domain/underMocha.cjs'],
+    spec: [
+      'tests/domain/!(time|prescriptions|care|input|packets).test.js',
+      'tests/phone/@(box|boxAlone|cases|faults|handling).test.js',
+      'tests/domain/packets.test.js',
+    ],
+    grep: '^(?!opening and saving any|edits never rewrite|windows hold|the box joins|random bytes)',
+  },
+  ignorePatterns: [
+    '/*',
+    '!/domain',
+    '!/scripts',
+    '!/src',
+    '!/tests',
+    '!/package.json',
+  ],
+  tempDirName: 'test-output/stryker',
+  incrementalFile: 'test-output/mutation-incremental.json',
+  jsonReporter: {fileName: 'test-output/mutation.json'},
+  reporters: ['progress', 'clear-text', 'json'],
+  clearTextReporter: {reportTests: false},
+  concurrency: 2,
+  timeoutMS: 10_000,
+  thresholds: {high: 90, low: 90, break: 90},
+};
