@@ -70,7 +70,7 @@ function toReminder({household, isOwn, at, doses}) {
 }
 
 /** Every moment at which a household's next doses should ring. */
-function ringsOf({household, isOwn}, now) {
+function ringsOf({household, isOwn}, now, most) {
   const rings = new Map();
   function add(at, dose, rank) {
     if (at <= now) return;
@@ -88,7 +88,8 @@ function ringsOf({household, isOwn}, now) {
       medicine,
       now - 2 * MISSED_AFTER,
     )) {
-      if (!latestOf(medicine).active || count++ > MOST_REMINDERS + 24) break;
+      if (!latestOf(medicine).active || count > most) break;
+      if (dose.dueAt > now) count += 1;
       const ringsAt = dose.ringsAgainAt ?? dose.dueAt;
       add(ringsAt, dose, 0);
       REPEATS.map(delay => dose.dueAt + delay)
@@ -103,15 +104,15 @@ function ringsOf({household, isOwn}, now) {
  * The reminders that a phone should have pending, soonest first. Doses at one
  * time share a reminder. If there are more than fit, the last says so.
  */
-export function planReminders(cared, now) {
+export function planReminders(cared, now, most = MOST_REMINDERS) {
   const rings = cared
-    .flatMap(one => ringsOf(one, now))
+    .flatMap(one => ringsOf(one, now, most))
     .sort((a, b) => a.at - b.at);
   const firsts = rings.filter(({rank}) => rank === 0);
   const repeats = rings
     .filter(({rank}) => rank === 1)
-    .slice(0, Math.max(FEWEST_REPEATS, MOST_REMINDERS - firsts.length));
-  const kept = firsts.slice(0, MOST_REMINDERS - repeats.length);
+    .slice(0, Math.max(FEWEST_REPEATS, most - firsts.length));
+  const kept = firsts.slice(0, most - repeats.length);
   const reminders = [...kept, ...repeats]
     .sort((a, b) => a.at - b.at)
     .map(toReminder);

@@ -1,4 +1,4 @@
-import {stateOf} from '../doses/timeline.js';
+import {WINDOW_LEAD, stateOf} from '../doses/timeline.js';
 import {CLOCK_TOLERANCE, toSeconds} from '../time.js';
 import {COMPARTMENTS, heldIn} from './compartments.js';
 import {expectedCount} from './counts.js';
@@ -25,20 +25,30 @@ function dailyPlanSlot(household, {no: c, planRev: rev}, held, now) {
   return {slot: `plan${c}`, rev, value: times.join(), message};
 }
 
-const doseSlots = (household, {no}, held, now) =>
-  isLidOpen(household, no, now)
+/** Under a plan that this phone has not heard of, a mark could lock up another medicine's dose. */
+function doseSlots(household, {no, planRev}, held, now, phone) {
+  const plan = heldIn(held, `plan${no}`);
+  return isLidOpen(household, no, now) ||
+    isAnothers(household.box, plan, planRev, now, phone)
     ? []
     : dosesOnBox(household, no, now).flatMap(
         dose => markFor(household, no, dose, held) ?? [],
       );
+}
 
-/** The phone rings a basic box for what `setSchedule` could not say. */
+/** The phone rings a basic box for what `setSchedule` could not say, or an early look has silenced. */
 function ringSlots(household, {no: c}, held, now) {
   const dailyTimes = String(heldIn(held, `plan${c}`).value).split(',');
+  const wasOpenedBefore = ({dueAt}) =>
+    Object.values(household.openings).some(
+      ({no, at}) => no === c && at >= dueAt - WINDOW_LEAD && at < dueAt,
+    );
   return dosesOnBox(household, c, now)
     .filter(dose => stateOf(dose, now) === 'due')
-    .filter(({ringsAgainAt, time}) =>
-      ringsAgainAt ? now >= ringsAgainAt : !dailyTimes.includes(time),
+    .filter(dose =>
+      dose.ringsAgainAt
+        ? now >= dose.ringsAgainAt
+        : !dailyTimes.includes(dose.time) || wasOpenedBefore(dose),
     )
     .map(dose => toSeconds(dose.ringsAgainAt ?? dose.dueAt))
     .map(rev => ({slot: `ring${c}@${rev}`, rev, message: {op: 'alert', c}}));
@@ -121,6 +131,9 @@ export const isNewerOnBox = (box, held, wantedRev, now) =>
   held.rev > Math.max(wantedRev, box.pairedRev) &&
   held.rev <= toSeconds(now + CLOCK_TOLERANCE);
 
+const isAnothers = (box, held, wantedRev, now, phone) =>
+  held.by !== phone && isNewerOnBox(box, held, wantedRev, now);
+
 /**
  * What to send to a box that holds `held`, oldest change first. `phone` is the
  * number by which the box knows this phone: it may take back its own changes.
@@ -130,13 +143,13 @@ export function commandsFor(household, held, now, phone) {
   const isWaiting = ({slot, rev, value}) => {
     const has = heldIn(held, slot);
     if (value === undefined) return rev > has.rev;
-    if (has.by !== phone && isNewerOnBox(box, has, rev, now)) return false;
+    if (isAnothers(box, has, rev, now, phone)) return false;
     return has.rev !== rev || has.value !== value;
   };
   const commands = box.compartments
     .flatMap(compartment =>
       (box.basic ? BASIC_BOX : FULL_BOX).flatMap(slotsOf =>
-        slotsOf(household, compartment, held, now),
+        slotsOf(household, compartment, held, now, phone),
       ),
     )
     .filter(isWaiting);

@@ -40,7 +40,12 @@ export const changeCompartment = (household, no, changes) =>
 /** Marks a compartment's plan or count as changed, if there is a box to tell. */
 export function reviseSlot(household, no, key, rev) {
   if (!household.box || !no) return household;
-  const revised = nextRev(compartmentOf(household, no)[key], rev);
+  // Any phone may replace what is older than the pairing.
+  const last = Math.max(
+    compartmentOf(household, no)[key],
+    key === 'planRev' ? household.box.pairedRev : 0,
+  );
+  const revised = nextRev(last, rev);
   return changeCompartment(household, no, {[key]: revised});
 }
 

@@ -1,7 +1,8 @@
 import {changeDose} from '../doses/reports.js';
 import {doseInWindow, isTaken} from '../doses/timeline.js';
-import {mustFind} from '../household.js';
+import {mustFind, put} from '../household.js';
 import {editMedicine} from '../medicines/editing.js';
+import {leftIn, medicineHeldAt} from '../medicines/occupants.js';
 import {isCurrent, latestOf} from '../medicines/prescriptions.js';
 import {countAfterFilling} from '../medicines/stock.js';
 import {Refusal} from '../refusal.js';
@@ -13,6 +14,7 @@ import {
 } from './compartments.js';
 import {endHandling} from './handling.js';
 import {chooseLock} from './locks.js';
+import {rejudgeLid} from './openings.js';
 
 // How each way of handling a lid's pills ends.
 
@@ -31,20 +33,46 @@ export function countLid(household, {no, medicineId, amount}, context) {
   return countAfterFilling(settled, {medicineId, amount}, context);
 }
 
-/** The pills are now in `to`, or out of the box if that is null. Their lock goes with them. */
-export function movePills(household, {medicineId, from, to}, context) {
-  const {name, compartment} = latestOf(
-    mustFind(household, 'medicines', medicineId),
+/** A medicine that someone stopped meanwhile has still left its pills in the new lid. */
+function moveLeftover(household, medicine, {from, to}, context) {
+  const {at, rev} = context;
+  const emptied = changeCompartment(household, from, {
+    move: null,
+    emptiedAt: at,
+  });
+  if (!to) return emptied;
+  const moved = put(emptied, 'medicines', leftIn(medicine, to, context));
+  const told = reviseSlot(
+    reviseSlot(moved, from, 'planRev', rev),
+    to,
+    'planRev',
+    rev,
   );
-  if (compartment !== from) throw new Refusal('movedMeanwhile', {name});
+  return rejudgeLid(
+    chooseLock(told, from, false, context),
+    to,
+    medicine.id,
+    context,
+  );
+}
+
+/** The pills are now in `to`, or out of the box if that is null. Their lock goes with them. */
+export function movePills(household, write, context) {
+  const {medicineId, from, to} = write;
+  const medicine = mustFind(household, 'medicines', medicineId);
+  const {name, compartment, active} = latestOf(medicine);
+  const isLeftover =
+    !active &&
+    medicineHeldAt(household, from, context.at) === medicine &&
+    !(to && medicineIn(household, to));
+  if (compartment !== from && !isLeftover)
+    throw new Refusal('movedMeanwhile', {name});
   const {on} = compartmentOf(household, from).lock;
   const lids = to ? [from, to] : [from];
   const ended = endHandling(household, {lids}, context);
-  const moved = editMedicine(
-    ended,
-    {medicineId, changes: {compartment: to}},
-    context,
-  );
+  const moved = isLeftover
+    ? moveLeftover(ended, medicine, write, context)
+    : editMedicine(ended, {medicineId, changes: {compartment: to}}, context);
   return to ? chooseLock(moved, to, on, context) : moved;
 }
 

@@ -7,7 +7,7 @@ import {prescriptionAt} from '../medicines/prescriptions.js';
 import {FAMILY, addNotice} from '../notices.js';
 import {CLOCK_TOLERANCE, DAY, MINUTE, SECOND, toSeconds} from '../time.js';
 import {requestAlert} from './locks.js';
-import {isShort, surplusOf} from './pieces.js';
+import {isShort, isTakenInPieces, surplusOf} from './pieces.js';
 import {judge} from './verdicts.js';
 
 // What follows from each verdict on an opening.
@@ -134,12 +134,24 @@ function store(household, heard, context) {
   return EFFECTS[verdict]?.(lit, opening, judged, context) ?? lit;
 }
 
+/** What had come out for a dose before an opening with no count was taken to complete it. */
+const countedFor = ({openings}, {id, openedAt}) =>
+  Object.values(openings)
+    .filter(({doseId, at, out}) => doseId === id && at >= openedAt && out > 0)
+    .filter(({verdict}) => ['dose', 'confirms'].includes(verdict))
+    .reduce((sum, {out}) => sum + out, 0);
+
 /** The household without what an opening did; null if a person has since had their say. */
 function without(household, {id, at, verdict, doseId, answer}, context) {
   const dose = household.doses[doseId];
   if (answer) return null;
   if (verdict === 'confirms' && dose?.openedAt === at) {
     return changeDose(household, dose, {openedAt: null}, context);
+  }
+  if (verdict === 'confirms' && dose?.openedAt && dose.out === null) {
+    const medicine = household.medicines[dose.medicineId];
+    const out = isTakenInPieces(medicine, at) && countedFor(household, dose);
+    return out ? setPillsOut(household, doseId, out, context) : household;
   }
   if (!['dose', 'extra', 'asNeeded'].includes(verdict)) return household;
   if (dose?.report?.id !== id || dose.report.source !== 'box') return null;
@@ -151,11 +163,30 @@ function without(household, {id, at, verdict, doseId, answer}, context) {
 /** Judges an opening again, now that its lid has closed. */
 function settle(household, known, out, context) {
   const closed = {...known, out, isOpen: false};
+  const dose = household.doses[known.doseId];
+  // An extra dose that stands keeps its warning, which must not be taken back.
+  if (dose && ['extra', 'asNeeded'].includes(known.verdict)) {
+    const next = put(household, 'openings', closed);
+    const medicine = household.medicines[dose.medicineId];
+    if (!isTakenInPieces(medicine, known.at)) return next;
+    if (out > 0) return setPillsOut(next, dose.id, out, context);
+  }
   const before = without(household, known, context);
   return before
     ? store(before, closed, context)
     : put(household, 'openings', closed);
 }
+
+/** Openings that were heard before it was known whose pills had come into a lid. */
+export const rejudgeLid = (household, no, medicineId, context) =>
+  Object.values(household.openings)
+    .filter(one => one.no === no && one.at >= context.at)
+    .filter(one => one.medicineId !== medicineId)
+    .sort((a, b) => a.at - b.at)
+    .reduce((next, known) => {
+      const before = without(next, known, context);
+      return before ? store(before, known, context) : next;
+    }, household);
 
 export function hearOpening(household, event, context) {
   if (!isNews(household, event, context.at)) return household;

@@ -1,6 +1,8 @@
 import crc32 from 'crc-32';
 import {EVERY_DAY} from '../input/medicine.js';
+import {MISSED_AFTER} from '../doses/schedule.js';
 import {
+  WINDOW_LEAD,
   dosesOn,
   isRecorded,
   medicineDoses,
@@ -126,25 +128,29 @@ export const timesOf = schedules =>
 
 /**
  * The times that a basic box may ring by itself. It rings them daily for ever,
- * so a time is left out while its next ring would be wrong.
+ * for an hour, so a time is left out while its present or next ring would be wrong.
  */
 export function dailyTimesFor(household, no, now) {
   const medicine = medicineIn(household, no);
   const zone = household.profile.timezone;
   if (!medicine) return [];
   // The box's clock may run a little behind the phone's.
-  const from = now - 2 * MINUTE;
+  const from = now - MISSED_AFTER - 2 * MINUTE;
   const today = localDay(from, zone);
   const startsAt = latestOf(medicine).firstDoseAt ?? 0;
+  const mayRing = dose =>
+    dose?.dueAt >= startsAt &&
+    !isRecorded(dose) &&
+    !dose.ringsAgainAt &&
+    !isTakenAlong(household, dose);
+  // An opening in its window has silenced it, unless the box has forgotten that.
+  const isSilenced = ({openedAt, dueAt} = {}) =>
+    openedAt >= Math.max(dueAt - WINDOW_LEAD, household.box.resetAt);
   return steadyTimes(household, medicine, now).filter(time => {
-    const day = instantOf(today, time, zone) >= from ? today : today + 1;
-    return dosesOn(household, medicine, day).some(
-      dose =>
-        dose.time === time &&
-        dose.dueAt >= startsAt &&
-        !isRecorded(dose) &&
-        !isTakenAlong(household, dose),
-    );
+    const day = instantOf(today, time, zone) > from ? today : today + 1;
+    const doseOn = one =>
+      dosesOn(household, medicine, one).find(dose => dose.time === time);
+    return mayRing(doseOn(isSilenced(doseOn(day)) ? day + 1 : day));
   });
 }
 
@@ -174,11 +180,15 @@ function firstDifference(before, after, no, at) {
 export function notePlanChange(before, after, no, {at, rev, actorId}) {
   if (!after.box || !no) return after;
   const differsAt = firstDifference(before, after, no, at);
+  const [old, fresh] = [before, after].map(
+    one => `${medicineIn(one, no)?.id} ${planFor(one, no, at).id}`,
+  );
+  const isChanged = differsAt < Infinity || old !== fresh;
   const revised = reviseSlot(
     after,
     no,
     'planRev',
-    differsAt < Infinity ? rev : SMALLEST_REV,
+    isChanged ? rev : SMALLEST_REV,
   );
   const earlier = isPlanWaiting(after.box, no)
     ? compartmentOf(after, no).change

@@ -1,7 +1,12 @@
 import {hasOwnAccount} from '../circle.js';
 import {recordExtra} from '../doses/extras.js';
 import {changeDose, recordDose} from '../doses/reports.js';
-import {isRecorded, isTaken, lookUpDose} from '../doses/timeline.js';
+import {
+  isRecorded,
+  isTaken,
+  lookUpDose,
+  lookUpShownDose,
+} from '../doses/timeline.js';
 import {lookUp, mustFind, perRecord, put} from '../household.js';
 import {FAMILY, SENIOR, addNotice} from '../notices.js';
 import {Refusal} from '../refusal.js';
@@ -115,7 +120,7 @@ export function answerOpening(household, write, context) {
     return next;
   const report = {id, state: 'taken', at, by: context.actorId, source: 'app'};
   const dose =
-    answer === 'yes' && doseId ? lookUpDose(next, doseId) : undefined;
+    answer === 'yes' && doseId ? lookUpShownDose(next, doseId) : undefined;
   // If nothing came out, its pills are still to be had from the lid.
   const opened = verdict === 'nothingOut' ? {} : {openedAt: at};
   if (dose && !isRecorded(dose)) {

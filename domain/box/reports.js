@@ -63,7 +63,7 @@ function hearStatus(household, {batt, counts}, {caughtUp, acks}, context) {
   const isWhole = caughtUp && hasEveryOpening(household, acks);
   return COMPARTMENTS.reduce(
     (next, no) => hearCount(next, no, counts[no - 1], isWhole, context),
-    changeBox(household, {battery: batt}),
+    changeBox(household, {battery: batt, ...(acks && {acks})}),
   );
 }
 

@@ -1,6 +1,7 @@
 import {canRecordTaken} from '../doses/reports.js';
 import {
   doseInWindow,
+  doseNear,
   formerDose,
   isExtra,
   isRecorded,
@@ -34,10 +35,12 @@ const QUESTION_REACH = 12 * HOUR;
 function doseBoxMeant(household, occupant, {no, mark}) {
   const dueAt = mark.due * SECOND;
   const day = localDay(dueAt, household.profile.timezone);
-  const matches = dose => dose.dueAt === dueAt && dose.compartment === no;
-  return (occupant ? [occupant] : Object.values(household.medicines))
+  const matches = dose =>
+    dose.dueAt === dueAt && (occupant || dose.compartment === no);
+  const former = (occupant ? [occupant] : Object.values(household.medicines))
     .map(medicine => formerDose(household, medicine, day, matches))
     .find(Boolean);
+  return former ?? (occupant && doseNear(household, occupant, dueAt));
 }
 
 /** Whether a dose's medicine had been stopped or paused by the time of an opening. */

@@ -10,7 +10,7 @@ import {hasFlatBattery} from './health.js';
 import {areLimitsMet, limitsFor} from './limits.js';
 import {isAlertStale, isFinished, isUnlockStale} from './locks.js';
 import {markFor} from './marks.js';
-import {hasNoPhone} from './phones.js';
+import {hasEveryOpening, hasNoPhone} from './phones.js';
 import {PLAN_LASTS_AT_LEAST, isPlanWaiting, timesOf} from './plan.js';
 import {isTakenAlong} from './pocket.js';
 
@@ -29,7 +29,7 @@ function lockUnderPlan(household, no, now) {
   const {rev, value} = heldIn(held, wanted.slot);
   if (rev === wanted.rev && value === wanted.value) return state;
   // The box has not heard. Without an opening, it goes by the last that it was told.
-  if (wanted.wasOpened)
+  if (wanted.wasOpened || dose.report?.source === 'box')
     return state === 'locked' && !dose.undoneAt ? state : 'unknown';
   return value === 'done' ? 'locked' : 'released';
 }
@@ -44,7 +44,13 @@ function confirmedLock(household, no, now) {
   if (box.basic) return 'locked';
   if (now > box.lastSyncAt + PLAN_LASTS_AT_LEAST) return 'unknown';
   if (heldIn(box.held, `refill${no}`).value * SECOND > now) return 'handling';
-  return isPlanWaiting(box, no) ? 'unknown' : lockUnderPlan(household, no, now);
+  const isOtherPlan =
+    isPlanWaiting(box, no) ||
+    heldIn(box.held, `plan${no}`).rev > box.compartments[no - 1].planRev;
+  const lock = isOtherPlan ? 'unknown' : lockUnderPlan(household, no, now);
+  // An opening that only another phone has heard of may have locked it again.
+  const isBehind = box.acks && !hasEveryOpening(household, box.acks);
+  return lock === 'released' && isBehind ? 'unknown' : lock;
 }
 
 /** One compartment for the screen: confirmed state apart from waiting state. */

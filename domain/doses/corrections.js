@@ -8,6 +8,12 @@ import {findDose, isExtra, isTaken, takenDoses} from './timeline.js';
 
 // A correction names its report, so that it cannot touch someone else's.
 
+/** The server may have recorded a report under another id than the phone did. */
+const reportedDose = (household, doseId, reportId) =>
+  Object.values(household.doses).find(
+    ({report}) => report?.id === reportId && !report.takenAs,
+  ) ?? findDose(household, doseId);
+
 /** A dose that is undone or moved may be all that made a neighbour too much. */
 const recheckNeighbours = (household, {medicineId, dueAt}, context) =>
   takenDoses(household, medicineId)
@@ -25,7 +31,7 @@ export function takeBackDose(household, dose, outcome, context) {
 }
 
 export function undoReport(household, {doseId, reportId}, context) {
-  const dose = findDose(household, doseId);
+  const dose = reportedDose(household, doseId, reportId);
   if (dose.report?.id !== reportId) return household;
   return takeBackDose(household, dose, 'undone', context);
 }
@@ -44,8 +50,10 @@ export function setPillsOut(household, doseId, out, context) {
   return warnIfTooMuch(deductDose(changed, doseId, context), doseId, context);
 }
 
-export function correctTime(household, {doseId, reportId, takenAt}, context) {
-  const dose = findDose(household, doseId);
+export function correctTime(household, write, context) {
+  const {reportId, takenAt} = write;
+  const dose = reportedDose(household, write.doseId, reportId);
+  const doseId = dose.id;
   if (dose.report?.id !== reportId || !isTaken(dose)) {
     throw new Refusal('recordChanged');
   }

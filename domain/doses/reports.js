@@ -10,10 +10,11 @@ import {isTooSoonAfter, usualGap} from './spacing.js';
 import {
   DOSE_HORIZON,
   dosesOn,
-  findDose,
   isExtra,
   isRecorded,
   isTaken,
+  lookUpDose,
+  lookUpShownDose,
   medicineDoses,
   nextDose,
   requireRecent,
@@ -103,8 +104,9 @@ export function requireLikelyTime({profile}, dose, takenAt, {at, now}) {
 export function reportDose(household, write, context) {
   const {doseId, state, takenAt, shown} = write;
   const {writeId: id, at, actorId: by} = context;
-  const dose = findDose(household, doseId);
-  if (dose.dueAt > context.now + DOSE_HORIZON) throw new Refusal('notFound');
+  const dose = (shown ? lookUpShownDose : lookUpDose)(household, doseId);
+  if (!dose || dose.dueAt > context.now + DOSE_HORIZON)
+    throw new Refusal('notFound');
   if (state === 'taken' ? !canRecordTaken(dose, at) : isRecorded(dose)) {
     return household;
   }

@@ -9,12 +9,13 @@ import {firstDayFrom} from './repeats.js';
 export const MISSED_AFTER = 60 * MINUTE;
 export const WINDOW_LONGEST = 4 * HOUR;
 
-/** An extra dose's id has no day. */
+/** An extra dose's id has no day or time. */
 export function readDoseId(id) {
-  const [, medicineId, date] =
-    /^([\w-]+)(?:_(\d{4}-\d\d-\d\d)_\d{4}|:.+)$/.exec(id) ?? [];
+  const [, medicineId, date, hours, minutes] =
+    /^([\w-]+)(?:_(\d{4}-\d\d-\d\d)_(\d\d)(\d\d)|:.+)$/.exec(id) ?? [];
   const day = date && dayOfDate(date);
-  return !medicineId || Number.isNaN(day) ? null : {medicineId, day};
+  const time = date && `${hours}:${minutes}`;
+  return !medicineId || Number.isNaN(day) ? null : {medicineId, day, time};
 }
 
 export const scheduleIdOf = (medicineId, index) =>

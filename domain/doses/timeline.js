@@ -1,7 +1,7 @@
 import {lookUp, perRecord} from '../household.js';
 import {latestOf} from '../medicines/prescriptions.js';
 import {Refusal} from '../refusal.js';
-import {DAY, HOUR, MINUTE, localDay} from '../time.js';
+import {DAY, HOUR, MINUTE, instantOf, localDay, nearestTo} from '../time.js';
 import {firstDayFrom} from './repeats.js';
 import {
   MISSED_AFTER,
@@ -72,10 +72,10 @@ function successorOf({id, prescriptions}, dose, doses) {
 }
 
 /**
- * A medicine's scheduled doses on a day. One recorded under a prescription that
- * has since changed still stands, and takes the place of the one that it became.
+ * One recorded under a prescription that has since changed still stands, and
+ * takes the place of the one that it became.
  */
-export function dosesOn(household, medicine, day) {
+function workOutDoses(household, medicine, day) {
   let doses = plannedOn(medicine, day).map(dose => {
     const stored = household.doses[dose.id];
     if (!stored) return dose;
@@ -90,6 +90,18 @@ export function dosesOn(household, medicine, day) {
   return doses.filter(
     dose => isRecorded(dose) || !isPaused(household, medicine.id, dose.dueAt),
   );
+}
+
+const daysWorkedOut = perRecord(() =>
+  perRecord(() => perRecord(() => new Map())),
+);
+
+/** A medicine's scheduled doses on a day. */
+export function dosesOn(household, medicine, day) {
+  const {pauses, doses} = household;
+  const days = daysWorkedOut(pauses)(doses)(medicine.prescriptions);
+  if (!days.has(day)) days.set(day, workOutDoses(household, medicine, day));
+  return days.get(day);
 }
 
 /** One medicine's doses that are due from `from` up to, but not at, `to`. */
@@ -222,6 +234,32 @@ export function lookUpDose(household, id) {
     dosesOn(household, medicine, day).find(hasId) ??
     formerDose(household, medicine, day, hasId)
   );
+}
+
+/** The dose that is meant by a time which no prescription gives, as that of an edit which was refused. */
+export const doseNear = (household, medicine, at) =>
+  nearestTo(
+    at,
+    medicineDoses(
+      household,
+      medicine,
+      at - WINDOW_LONGEST,
+      at + WINDOW_LONGEST,
+    ),
+  );
+
+/** As lookUpDose, for a dose that a phone has shown. */
+export function lookUpShownDose(household, id) {
+  const {medicineId, day, time} = readDoseId(id) ?? {};
+  const medicine = lookUp(household, 'medicines', medicineId);
+  const dose = lookUpDose(household, id);
+  return dose || !medicine || !time
+    ? dose
+    : doseNear(
+        household,
+        medicine,
+        instantOf(day, time, latestOf(medicine).zone),
+      );
 }
 
 export function findDose(household, id) {

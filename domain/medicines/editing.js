@@ -4,6 +4,7 @@ import {
   reviseSlot,
 } from '../box/compartments.js';
 import {chooseLock, needsPhoneToOpen} from '../box/locks.js';
+import {rejudgeLid} from '../box/openings.js';
 import {notePlanChange} from '../box/plan.js';
 import {clearReport} from '../doses/reports.js';
 import {findDose, isRecorded, isTaken} from '../doses/timeline.js';
@@ -57,7 +58,10 @@ export function saveMedicine(household, medicine, context) {
   const emptied = {move: null, emptiedAt: context.at};
   if (left)
     next = changeCompartment(next, left, active ? emptied : {move: null});
-  if (entered) next = changeCompartment(next, entered, emptied);
+  if (entered) {
+    next = changeCompartment(next, entered, emptied);
+    next = rejudgeLid(next, entered, medicine.id, context);
+  }
   // Pills still being taken must not be locked in, left behind or needed at will.
   const becomesAsNeeded =
     asNeeded && (entered || !latestOf(before ?? medicine).asNeeded);

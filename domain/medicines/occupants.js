@@ -24,6 +24,24 @@ export function medicineHeldAt({medicines, box}, no, at) {
     .sort((a, b) => stoppedIn(b, no, at) - stoppedIn(a, no, at))[0];
 }
 
+/** A stopped medicine, with its pills in another compartment from `at` on. */
+export function leftIn(medicine, compartment, {at, now}) {
+  const {prescriptions} = medicine;
+  const past = prescriptions.filter(({fromAt}) => fromAt <= at);
+  const later = prescriptions
+    .slice(past.length)
+    .map(one => (one.active ? {...one, compartment} : one));
+  const moment = {fromAt: at, knownAt: now};
+  const moved = {
+    ...past.findLast(({active}) => active),
+    ...moment,
+    compartment,
+  };
+  // If it was stopped by then, the one that names the compartment is in force for no time.
+  const stop = past.at(-1).active ? [] : [{...past.at(-1), ...moment}];
+  return {...medicine, prescriptions: [...past, moved, ...stop, ...later]};
+}
+
 /** A stopped or finished medicine whose pills are still to be taken out of a compartment. */
 export function leftoverIn(household, no, now) {
   const medicine = medicineHeldAt(household, no, now);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {PURPOSES} from '../box/handling.js';
-import {slotName, slotValue} from '../box/messages.js';
+import {acks, slotName, slotValue} from '../box/messages.js';
 import {amount, compartmentNo, id, instant, quantity} from './fields.js';
 
 /** The second in which a change was asked for, made to rise. */
@@ -77,6 +77,7 @@ export const box = z.strictObject({
   counts: z.boolean(), // It stores how many pills left with each opening
   keepsLimits: z.boolean(), // It can release an as-needed compartment by itself
   phones: z.record(id, phone), // Those that hold or held a key, by an id made from it
+  acks: acks.optional(), // How far each phone had read its openings, if it has said
   resetAt: instant.nullable(), // When it was last found to have lost its memory
   isBlank: z.boolean(), // It has not been set up again since
   announced, // What the circle was last told of its health

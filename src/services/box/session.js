@@ -1,6 +1,7 @@
 import crc32 from 'crc-32';
 import {isListed} from '../../../domain/box/phones.js';
 import {HOUR, MINUTE, offsetAt, toSeconds} from '../../../domain/time.js';
+import {isSame} from '../../../domain/versions.js';
 import {BoxError} from './boxLink.js';
 
 const HEARTBEAT = 5 * MINUTE;
@@ -10,19 +11,22 @@ export const phoneIdOf = key => `p${crc32.str(key) >>> 0}`;
 
 /** What a basic and a full box have in common, for one connection. */
 export class Session {
-  /** The latest `status` message that the household has not had yet. */
-  status = null;
   /** How far each phone has read the openings, if the box says. */
   acks;
   /** What the box knows this phone by. */
   number = null;
+  #status = null;
+  #isStatusFresh = false;
   #clockSet = null;
   #storing = Promise.resolve();
 
   constructor({conversation, pairing, copy, now, onNews}) {
     Object.assign(this, {conversation, pairing, copy, now});
     conversation.onNews = message => {
-      if (message.ev === 'status') this.status = message;
+      if (message.ev === 'status') {
+        this.#status = message;
+        this.#isStatusFresh = true;
+      }
       this.hear(message);
       onNews();
     };
@@ -102,21 +106,20 @@ export class Session {
   /** Tells the household the box's status, and that it has been heard from. */
   async checkIn() {
     await this.#storing;
-    const {status, box} = this;
-    this.status = null;
+    const {box, acks} = this;
+    const status = this.#status;
     const counts = box.compartments.map(({pillCount}) => pillCount);
     const isNews =
-      status &&
+      this.#isStatusFresh &&
       (status.batt !== box.battery ||
         `${status.counts}` !== `${counts}` ||
+        (acks && !isSame(acks, box.acks ?? {})) ||
         box.compartments.some(({countDiffers}) => countDiffers));
+    this.#isStatusFresh = false;
     if (!this.conversation.isOpen || (!isNews && !this.isHeartbeatDue)) return;
+    // Also one that was told before, since this write replaces an unsent heartbeat.
     const events = status ? [status] : [];
-    await this.write(
-      'hearBoxEvents',
-      {events, acks: this.acks},
-      {isHeartbeat: true},
-    );
+    await this.write('hearBoxEvents', {events, acks}, {isHeartbeat: true});
   }
 
   #offsetAt(at) {

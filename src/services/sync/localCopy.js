@@ -5,6 +5,7 @@ import {
   withoutOldHistory,
 } from '../../../domain/household.js';
 import {Refusal} from '../../../domain/refusal.js';
+import {isSame} from '../../../domain/versions.js';
 import {
   FORMAT,
   MOST_WRITES_AT_ONCE,
@@ -22,6 +23,16 @@ const NO_COPY = {
 const MOST_REFUSALS = 50;
 
 const keyOf = ({place}) => `write/${place}`;
+
+/** Doses are cached by their prescriptions, which a change of stock need not replace. */
+function keepingDoses(change, {medicines}) {
+  const {kind, id, data} = change;
+  const prescriptions =
+    kind === 'medicines' && data && medicines[id]?.prescriptions;
+  return prescriptions && isSame(prescriptions, data.prescriptions)
+    ? {...change, data: {...data, prescriptions}}
+    : change;
+}
 
 /**
  * One household on this phone: the server's last copy, with the queue of this
@@ -131,7 +142,13 @@ export class LocalCopy {
     );
     const copy = {
       version,
-      household: withoutOldHistory(withChanges(base, changes), this.now()),
+      household: withoutOldHistory(
+        withChanges(
+          base,
+          changes.map(change => keepingDoses(change, base)),
+        ),
+        this.now(),
+      ),
       place: batch.at(-1)?.place ?? before.place,
       refusals: [...before.refusals, ...refused].slice(-MOST_REFUSALS),
     };
