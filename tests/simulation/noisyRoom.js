@@ -6,6 +6,7 @@ const isWholeOrLast = ([header]) => header < 128 || header & 32;
 export class NoisyRoom extends Room {
   /** The odds of trouble, for each message's worth of packets. */
   noise = 0;
+  troubles = 0;
 
   constructor(box, {dice, tally, ...options}) {
     super(box, options);
@@ -16,6 +17,7 @@ export class NoisyRoom extends Room {
     const odds = (this.noise * this.packetSize) / 182;
     if (!odds || !this.dice.chance(odds)) return null;
     const kind = this.dice.pick(kinds);
+    this.troubles += 1;
     this.tally(kind);
     return kind;
   }

@@ -2,7 +2,7 @@ import {parentPort, workerData} from 'node:worker_threads';
 import {createHttpApi} from '../../src/services/api/httpApi.js';
 import {createMemoryServer} from '../../src/services/api/memoryApi.js';
 import {createClock} from '../support/clock.js';
-import {simulate} from './world.js';
+import {simulate} from './week.js';
 
 function memoryBackend() {
   const clock = createClock(0);
@@ -22,10 +22,10 @@ async function realBackend() {
 
 for (const seed of workerData.seeds) {
   const backend = await (workerData.server ? realBackend() : memoryBackend());
-  const {violations, tally} = await simulate(seed, backend).catch(error => ({
+  const result = await simulate(seed, backend, workerData).catch(error => ({
+    seed,
     violations: [error.stack],
-    tally: {},
   }));
   await backend.stop();
-  parentPort.postMessage({seed, violations, tally});
+  parentPort.postMessage(result);
 }

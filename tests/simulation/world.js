@@ -1,209 +1,233 @@
 import {EMPTY_HOUSEHOLD, withChanges} from '../../domain/household.js';
-import {DAY, HOUR, MINUTE} from '../../domain/time.js';
+import {Refusal} from '../../domain/refusal.js';
 import {FORMAT} from '../../domain/writes.js';
 import {BoxError} from '../../src/services/box/boxLink.js';
 import {Hardware} from '../../src/services/practiceBox/hardware.js';
 import {createDice} from '../support/dice.js';
 import {Handset} from '../support/handset.js';
-import {daysFrom} from './calendar.js';
-import {FAULTS, bringNear} from './faults.js';
-import {judgeCommand, judgeMoment} from './judgeBox.js';
-import {judgeEnd} from './judgeEnd.js';
+import {judgeBox} from './judge/box.js';
+import {SECOND, daysFrom} from './judge/calendar.js';
+import {Judge} from './judge/judge.js';
 import {NoisyRoom} from './noisyRoom.js';
-import {DOINGS, planComingDoses, someSchedule} from './people.js';
-import {Record} from './record.js';
 
-const DAYS = 14;
-// All but the last have a clock change within the fortnight.
+const MODELS = {basic: 2, first: 2, full: 2, counts: 4};
+const NAMES = ['rose', 'visitor', 'tom'];
+
+// All but the last have a clock change on the fourth night.
 const PLACES = [
-  ['Europe/Berlin', '2027-03-21'],
-  ['Europe/London', '2027-10-24'],
-  ['America/New_York', '2027-03-07'],
-  ['America/Los_Angeles', '2027-11-01'],
-  ['Australia/Sydney', '2027-03-29'],
-  ['Asia/Kolkata', '2027-06-01'],
+  ['Europe/Berlin', '2027-03-25'],
+  ['Europe/London', '2027-10-28'],
+  ['America/New_York', '2027-03-11'],
+  ['America/Los_Angeles', '2027-11-04'],
+  ['Australia/Sydney', '2027-04-01'],
+  ['Asia/Kolkata', '2027-06-03'],
 ];
 
-function createWorld(seed, {clock, api}) {
-  const dice = createDice(seed);
-  const {now} = clock;
-  const [zone, firstDate] = dice.pick(PLACES);
-  const days = daysFrom(firstDate, zone);
-  clock.set(days[1].at('06:00'));
-  const world = {
-    seed,
-    dice,
-    now,
-    zone,
-    agenda: [],
-    violations: [],
-    tally: {},
-    plannedUntil: 0,
-  };
-  const tally = name => (world.tally[name] = (world.tally[name] ?? 0) + 1);
-  const box = new Hardware({
-    now,
-    random: dice.random,
-    isBasic: dice.chance(0.2),
-  });
-  const [rose, visitor, tom] = ['rose', 'visitor', 'tom'].map(name => {
+/** One household's box, phones and server, with the judge looking on. */
+export class World {
+  agenda = [];
+  tally = {};
+  /** The medicine whose pills lie in each lid, and how many there are of each. */
+  lids = {};
+  pills = {};
+  /** The server's records, as read by a phone that is never off. */
+  served = {household: EMPTY_HOUSEHOLD, version: 0};
+
+  /** What the last undisturbed exchange left, so that it is not repeated for nothing. */
+  #settled = null;
+
+  now = () => this.clock.now();
+  count = (name, by = 1) =>
+    void (this.tally[name] = (this.tally[name] ?? 0) + by);
+
+  constructor(seed, {clock, api}, trace) {
+    const dice = createDice(seed);
+    const [zone, firstDate] = dice.pick(PLACES);
+    const days = daysFrom(firstDate, zone);
+    const model = dice.weighted(MODELS);
+    Object.assign(this, {seed, dice, zone, days, model, clock, api, trace});
+    clock.set(days[0].at('05:00'));
+    const {now} = this;
+    this.box = new Hardware({now, random: dice.random, model});
+    this.judge = new Judge({box: this.box, model, days, names: NAMES, now});
+    this.handsets = NAMES.map(name => this.#createHandset(name));
+    [this.rose, this.visitor, this.tom] = this.handsets;
+    // A basic box cannot tell one phone what another has set, so it gets just one.
+    this.paired = model === 'basic' ? [this.rose] : [this.rose, this.visitor];
+  }
+
+  #createHandset(name) {
+    const {box, dice, judge, api, now} = this;
     const room = new NoisyRoom(box, {
       dice,
-      tally,
-      packetSize: dice.chance(0.15) ? 20 : 182,
-      onObeyed: command =>
-        world.violations.push(...judgeCommand(world, handset, command)),
+      tally: this.count,
+      packetSize: dice.chance(0.1) ? 20 : 182,
+      onObeyed: command => {
+        this.trace?.(name, 'sets', command);
+        judge.seeCommand(handset, command);
+      },
     });
-    const handset = new Handset({name, server: api, now, room});
     room.state.update({isNear: false});
-    return handset;
-  });
-  return Object.assign(world, {
-    box,
-    rose,
-    visitor,
-    tom,
-    handsets: [rose, visitor, tom],
-    numbers: [1, 2, 3, 4, 5],
-    record: new Record(days, now),
-    count: tally,
-    plan(at, act) {
-      const later = world.agenda.findIndex(item => item.at > at);
-      world.agenda.splice(later < 0 ? world.agenda.length : later, 0, {
-        at,
-        act,
-      });
-    },
-  });
-}
-
-async function setUpHousehold(world, {codeFor}) {
-  const {seed, dice, rose, visitor, record, zone: timezone} = world;
-  for (const handset of world.handsets) {
-    const {name: displayName} = handset;
-    const contact = `${displayName}${seed}@example.com`;
-    const role = handset === rose ? 'senior' : 'family';
-    await handset.start();
-    await handset.api.requestCode({contact});
-    await handset.app.signIn({
-      contact,
-      code: codeFor(contact),
-      role,
-      displayName,
-      timezone,
-    });
-    await handset.sync();
-    if (handset !== rose)
-      await handset.app.join(
-        (await rose.app.invite(rose.senior.id, 'family')).code,
-      );
-  }
-  for (const c of [1, 2, 3, 4]) {
-    const schedule = someSchedule(dice, c === 4);
-    const medicine = {
-      name: `Medicine ${c}`,
-      stock: 200,
-      pillsPerDose: dice.between(1, 2),
-      compartment: c,
-      schedule,
+    const sync = async (token, seniorId, request) => {
+      await this.lookAtServer();
+      const reply = await api.sync(token, seniorId, request);
+      this.trace?.(name, 'syncs', request.writes.length);
+      judge.hearsay.seeExchange(name, request.writes, reply.results);
+      if (request.writes.length > 0)
+        await this.lookAtServer({hasChanged: true});
+      return reply;
     };
-    await rose.write('addMedicine', {medicineId: `m${c}-${seed}`, medicine});
-    record.noteSchedule(c, schedule);
-    record.compartments[c].pillsPerDose = medicine.pillsPerDose;
-    record.compartments[c].counts.push({at: 0, pills: 200, isSure: true});
+    const handset = new Handset({name, server: {...api, sync}, now, room});
+    const {setItem} = handset.storage;
+    handset.storage.setItem = async (key, json) => {
+      if (key.includes('/write/'))
+        this.trace?.(name, 'stores', JSON.parse(json).write);
+      judge.hearsay.seeStored(name, key, json);
+      return setItem(key, json);
+    };
+    return handset;
   }
-  for (const handset of [rose, visitor]) {
-    await handset.sync();
-    bringNear(world, handset);
-    await handset.pair();
-    await handset.sync();
-  }
-  bringNear(world, rose);
-  for (const handset of world.handsets) await handset.sync();
-}
 
-/** What the phones do by themselves, and a person does when the app asks. */
-async function letPhonesWork(world, isCalm) {
-  const {dice} = world;
-  for (const handset of world.handsets) {
-    if (!handset.app && (isCalm || dice.chance(0.5))) await handset.start();
-    await handset.syncBox();
-    if (isCalm || dice.chance(0.15)) await handset.sync();
-    const needsCode = handset.senior?.box.state.get().pairing?.needsCode;
-    const isUnpaired =
-      handset !== world.tom &&
+  storyOf(handset) {
+    return this.judge.hearsay.storyOf(handset);
+  }
+
+  plan(at, act, {isLook = false} = {}) {
+    const later = this.agenda.findIndex(item => item.at > at);
+    this.agenda.splice(later < 0 ? this.agenda.length : later, 0, {
+      at,
+      act,
+      isLook,
+    });
+  }
+
+  /** The paired phone that is in the box's range, if there is one. */
+  get near() {
+    return this.paired.find(({room}) => room.isReachable);
+  }
+
+  /** A box takes one connection, so at most one phone is near it. */
+  bringNear(near) {
+    this.trace?.('near', near?.name);
+    this.#settled = null;
+    for (const handset of this.paired) {
+      if (handset !== near) handset.room.state.update({isNear: false});
+    }
+    near?.room.state.update({isNear: true});
+  }
+
+  async lookAtServer({hasChanged = false} = {}) {
+    const {watcher, served, judge} = this;
+    if (!watcher || (!hasChanged && served.at === this.now())) return;
+    const request = {format: FORMAT, knownVersion: served.version, writes: []};
+    const {version, changes} = await this.api.sync(
+      watcher.token,
+      watcher.seniorId,
+      request,
+    );
+    const household = withChanges(
+      served.household,
+      JSON.parse(JSON.stringify(changes)),
+    );
+    const news = changes.filter(
+      ({kind, id}) => kind !== 'notices' || !served.household.notices[id],
+    );
+    this.served = {household, version, at: this.now()};
+    for (const {kind, data} of news)
+      if (kind === 'notices') this.trace?.('notice', data);
+    judge.hearsay.passTime();
+    judge.seeServer(household, news, watcher.familyIds);
+  }
+
+  /** Lets a phone in range have its exchange with the box. */
+  async meetBox(handset) {
+    if (handset !== this.near) return;
+    const {room, secrets} = handset;
+    const situation = () => [
+      this.now(),
+      handset.household,
+      room.troubles,
+      this.box.data.memory,
+    ];
+    if (
       handset.app &&
-      !handset.senior.box.state.get().pairing;
-    if ((needsCode || isUnpaired) && handset.room.isReachable) {
+      this.#settled?.every((part, index) => part === situation()[index])
+    )
+      return true;
+    const hasKey = () =>
+      this.box.data.keys.some(key =>
+        [...secrets.values.values()].includes(key),
+      );
+    const before = room.troubles;
+    await handset.syncBox();
+    // A person who is asked for the box's code types it in.
+    const {pairing} = handset.senior?.box.state.get() ?? {};
+    if (handset.app && (!pairing || pairing.needsCode)) {
       await handset.pair().catch(error => {
         if (!(error instanceof BoxError)) throw error;
       });
     }
+    const isSetUp =
+      hasKey() && handset.senior?.box.state.get().pairing?.needsCode === false;
+    const wasDisturbed = !isSetUp || room.troubles > before;
+    this.judge.seeContact(handset, wasDisturbed);
+    this.#settled = wasDisturbed ? null : situation();
+    return !wasDisturbed;
   }
-}
 
-async function liveFortnight(world, clock) {
-  const {dice, now, plan, agenda} = world;
-  const endsAt = now() + DAYS * DAY;
-  const noise = dice.pick([0.003, 0.01, 0.04]);
-  world.handsets.forEach(({room}) => (room.noise = noise));
-  for (const [name, [perDay, act]] of Object.entries({...DOINGS, ...FAULTS})) {
-    for (let hour = 0; hour < DAYS * 24; hour++) {
-      if (!dice.chance(perDay / 24)) continue;
-      plan(
-        now() + hour * HOUR + dice.between(1, HOUR),
-        () => (world.count(name), act(world)),
-      );
-    }
-  }
-  for (let at = now(); at < endsAt; at += 3 * HOUR) plan(at, () => {});
-  while (agenda[0]?.at < endsAt && world.violations.length === 0) {
-    const {at, act} = agenda.shift();
-    clock.set(Math.max(at, now() + 1500));
-    world.violations.push(...judgeMoment(world));
-    await act();
-    await letPhonesWork(world);
-    planComingDoses(world);
-  }
-}
-
-async function calmDown(world, clock) {
-  for (const handset of world.handsets) {
-    handset.room.noise = 0;
-    handset.api.faults.fail = null;
-    await handset.restart();
-  }
-  world.box.setBattery(90);
-  for (const near of [
-    world.visitor,
-    world.visitor,
-    world.rose,
-    world.rose,
-    null,
-    null,
-  ]) {
-    clock.advance(near ? 70 * MINUTE : 0);
-    bringNear(world, near);
-    await letPhonesWork(world, true);
-  }
-}
-
-/** Lives two weeks of one household. `backend` is {clock, api, codeFor}. */
-export async function simulate(seed, backend) {
-  const world = createWorld(seed, backend);
-  await setUpHousehold(world, backend);
-  await liveFortnight(world, backend.clock);
-  if (world.violations.length === 0) {
-    await calmDown(world, backend.clock);
-    const {app, senior} = world.tom;
-    const {changes} = await app.account.call('sync', senior.id, {
-      format: FORMAT,
-      writes: [],
-    });
-    world.violations.push(
-      ...judgeEnd(world, withChanges(EMPTY_HOUSEHOLD, changes)),
+  async meetServer(handset) {
+    const hasWorked = await handset.use(app =>
+      app.refresh().then(
+        () => true,
+        error => {
+          if (!/was lost/.test(error.message)) throw error;
+        },
+      ),
     );
+    if (hasWorked) {
+      await this.lookAtServer();
+      this.judge.hearsay.adopt(handset);
+      this.judge.health.seeSent(handset);
+      this.judge.health.requireAllTold();
+    }
+    await this.meetBox(handset);
   }
-  const tally = {...world.tally, opening: world.record.openings.length};
-  return {seed, violations: world.violations, tally, world};
+
+  /** What the phones do by themselves. */
+  async letPhonesWork({isCalm = false} = {}) {
+    const {dice} = this;
+    for (const handset of this.handsets) {
+      if (!handset.app && (isCalm || dice.chance(0.5))) await handset.start();
+      await this.meetBox(handset);
+      if (isCalm || dice.chance(this.syncOdds)) await this.meetServer(handset);
+    }
+    this.judge.health.seePills(this.pills);
+    judgeBox(this.judge);
+  }
+
+  /** A few seconds pass, within something that a person is doing. */
+  async beat(seconds = 5) {
+    this.clock.advance(seconds * SECOND);
+    await this.letPhonesWork();
+  }
+
+  /** A person opens the app and makes a write. Resolves to its fact, if it was stored. */
+  async write(handset, type, fields, meaning) {
+    if (!handset.app) await handset.start();
+    const expected = this.judge.hearsay.expect(handset, type, meaning);
+    await handset
+      .use(() => handset.senior.copy.write(type, fields))
+      .catch(error => {
+        if (!(error instanceof Refusal)) throw error;
+        this.trace?.(handset.name, 'is refused', type, error.code);
+        expected.refusal = error.code;
+      });
+    expected.type = null;
+    await this.meetBox(handset);
+    if (expected.refusal && !['tooEarlyToUnlock'].includes(expected.refusal))
+      this.judge.fail(
+        `${handset.name} was refused ${type}: ${expected.refusal}`,
+      );
+    return expected.fact;
+  }
 }

@@ -1,0 +1,143 @@
+import {HOUR, MINUTE} from './calendar.js';
+import {forget, recordDose, recordExtra, setOut} from './records.js';
+import {
+  LIDS,
+  doseInWindow,
+  doseOnceDueAt,
+  holderOf,
+  isHandled,
+  isShort,
+  isTaken,
+  outingFor,
+  surplusOf,
+  takenOf,
+} from './story.js';
+
+// The judge's own reading of the table of openings.
+
+export const ROWS = {
+  repeat: 'A repeat of a known one',
+  handling: 'While pills are being handled',
+  pillsIn: 'Pills went in',
+  nothingOut: 'Nothing came out',
+  dose: 'In the window of an unrecorded dose',
+  stands: 'The record stands',
+  withdrawn: 'For a stopped or paused medicine',
+  extra: 'Any other, and pills came out',
+  asked: 'Any other, with no count',
+  asNeeded: 'As needed',
+};
+
+const belongsTo = (record, at, out) =>
+  (isTaken(record) && !record.openedAt && !record.fromPocket) ||
+  isShort(record) ||
+  (out === null && Math.abs(at - record.openedAt) <= 2 * MINUTE);
+
+const latestFirst = medicine => takenOf(medicine).sort((a, b) => b.at - a.at);
+
+const surplusBefore = (medicine, at) =>
+  latestFirst(medicine).find(
+    one =>
+      surplusOf(one) > 0 && one.openedAt <= at && at - one.openedAt <= 4 * HOUR,
+  );
+
+const isAnyLidDue = (story, at) =>
+  LIDS.some(lid => {
+    const medicine = holderOf(story, lid, at);
+    const dose = medicine && doseInWindow(medicine, at);
+    return dose?.due <= at && !dose.record && !outingFor(medicine, dose);
+  });
+
+const wasWithdrawn = ({stoppedAt, pauses}, {due}, at) =>
+  stoppedAt <= at ||
+  pauses.some(one => one.at <= at && one.from <= due && due < one.until);
+
+function inWindow(story, {lid, at}, medicine, dose, out) {
+  const {record} = dose;
+  if (!record && wasWithdrawn(medicine, dose, at)) return {row: 'withdrawn'};
+  if (!record || (!isTaken(record) && at < record.at)) {
+    const isLastLook =
+      out === null &&
+      at < dose.due &&
+      story.spans.some(
+        ({lid: no, until}) =>
+          no === lid && until <= at && at - until <= 2 * MINUTE,
+      );
+    return isLastLook ? {row: 'asked'} : {row: 'dose', dose};
+  }
+  if (belongsTo(record, at, out)) return {row: 'stands', record};
+  return out > 0 ? {row: 'extra'} : {row: 'asked', tells: 'openedAgain'};
+}
+
+function rowOf(story, opening, medicine, out) {
+  const {lid, at, isTrusted, boxDue, wasForRefill, wasForced} = opening;
+  const span = isTrusted && isHandled(story, lid, at);
+  const surplus = out < 0 && isTrusted && surplusBefore(medicine, at);
+  if (span || wasForRefill) {
+    return {row: 'handling', surplus: span?.purpose === 'surplus' && surplus};
+  }
+  if (!medicine) return {};
+  if (out < 0) return {row: 'pillsIn', surplus};
+  if (out === 0) return {row: 'nothingOut'};
+  const forced = wasForced ? 'lidForced' : undefined;
+  if (!isTrusted) return {row: 'asked', tells: forced};
+  const dose =
+    doseInWindow(medicine, at) ?? (boxDue && doseOnceDueAt(medicine, boxDue));
+  if (dose) return inWindow(story, opening, medicine, dose, out);
+  if (medicine.asNeeded && !(medicine.stoppedAt <= at)) {
+    const record = latestFirst(medicine).find(
+      one => Math.abs(at - one.at) <= 10 * MINUTE && belongsTo(one, at, out),
+    );
+    return record ? {row: 'stands', record} : {row: 'asNeeded'};
+  }
+  if (out > 0) return {row: 'extra'};
+  return {row: 'asked', tells: forced, isWrongLid: isAnyLidDue(story, at)};
+}
+
+function follow(story, id, {id: by, at}, out, {row, dose, record, surplus}) {
+  const report = {by, at, out, openedAt: at, isFromBox: true};
+  if (row === 'dose') recordDose(story, id, dose, report);
+  if (['withdrawn', 'extra', 'asNeeded'].includes(row))
+    recordExtra(story, id, report);
+  if (row === 'stands' && (out || !record.openedAt || isShort(record))) {
+    const opened = {...record, openedAt: record.openedAt ?? at};
+    setOut(story, id, opened, out && out + (record.out ?? 0));
+  }
+  if (surplus) {
+    const left = surplus.out - Math.min(-out, surplusOf(surplus));
+    if (left === 0) forget(story, id, surplus);
+    else setOut(story, id, surplus, left);
+  }
+}
+
+/** Takes back what an opening did. False if a person has since had their say. */
+function takeBack(story, {id, medicineId, row, answer}) {
+  if (answer) return false;
+  if (!['dose', 'withdrawn', 'extra', 'asNeeded'].includes(row)) return true;
+  const record = takenOf(story.medicines[medicineId]).find(({by}) => by === id);
+  if (record) forget(story, medicineId, record);
+  return Boolean(record);
+}
+
+/** Judges an opening, or judges it again now that more is known. */
+export function judgeOpening(story, opening) {
+  const {id, lid, at, isOpen} = opening;
+  const known = story.openings[id];
+  const isOpenToJudge = !known || takeBack(story, known);
+  story.openings = {...story.openings, [id]: {...known, ...opening}};
+  if (!isOpenToJudge) return;
+  const medicine = holderOf(story, lid, at);
+  const out = medicine?.isWhole ? opening.out : null;
+  let verdict = rowOf(story, opening, medicine, out);
+  // Until the lid closes on its count, only a dose is concluded.
+  if (isOpen && verdict.row !== 'dose') verdict = {};
+  const {row, tells, isWrongLid} = verdict;
+  Object.assign(story.openings[id], {
+    row,
+    isWrongLid,
+    medicineId: medicine?.id,
+  });
+  if (row) follow(story, medicine?.id, opening, out, verdict);
+  if (tells && !story.told.includes(`${tells} ${lid} ${at}`))
+    story.told = [...story.told, `${tells} ${lid} ${at}`];
+}
