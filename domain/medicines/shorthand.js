@@ -36,8 +36,21 @@ function firstDayFor({everyDays, everyMonths, endDate, days}, present, today) {
   return kept?.startDate ?? today;
 }
 
+/** A whole reply, sent back with only its pillsPerDose changed, means just that. */
+function withoutEcho(given, present) {
+  const {schedule, schedules, ...rest} = given;
+  const isEcho =
+    present &&
+    given.pillsPerDose &&
+    given.pillsPerDose !== usualAmount(present) &&
+    isSame(schedules, present.schedules) &&
+    (!schedule || isSame(schedule, schedules[0]));
+  return isEcho ? rest : given;
+}
+
 /** Fields with `schedules` and `asNeeded` in full, if they touch either. */
-export function spelledOut(given, present, today) {
+export function spelledOut(sent, present, today) {
+  const given = withoutEcho(sent, present);
   const {schedule, schedules: list, asNeeded, pillsPerDose, ...fields} = given;
   const schedules = schedulesGiven(given, present);
   const isSameKind = asNeeded === undefined || asNeeded === present?.asNeeded;

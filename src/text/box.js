@@ -13,7 +13,7 @@ export default {
     neverHeard: 'Not heard from yet',
     lid: 'Lid',
     lidNo: 'Lid {{no}}',
-    left: '{{amount}} left',
+    left: '{{amount}}\u00a0left',
     tomorrow: 'tomorrow',
     lockedUntil: 'Locked until {{when}}',
     lockAll: 'Lock all',

@@ -23,17 +23,19 @@ test('acceptance 1: a new medicine has a dose tomorrow at 08:00', async () => {
   await rose.sees('Nothing scheduled');
   await rose.addMedicine({time: '08:00', stock: '10', Amount: '2'});
   await rose.tap('Back');
-  await rose.sees(/8:00 · Aspirin/, 'tomorrow');
-  await rose.sees(/Tomorrow at 0?8:00/, 'next-dose');
-  await rose.sees('2 pills', 'next-dose');
+  await rose.sees(/tomorrow at 0?8:00/, 'next-dose');
+  await rose.sees('Aspirin · 2 pills', 'next-dose');
+  await rose.tap(/^Tomorrow from 0?8:00/);
+  await rose.sees('Aspirin · 2 pills', 'tomorrow');
 });
 
 test('acceptance 2: one tap takes a due dose and lowers the stock', async () => {
   const {account, rose} = await seniorWith({stock: 10, pillsPerDose: 2});
   await stage.jumpTo('08:01');
   await rose.sees('Due now', 'doses-now');
-  await rose.tap('Taken');
-  await rose.sees(/today at 0?8:01. Marked by Rose/, 'today');
+  await rose.tap('I took it');
+  await rose.sees('All done for now');
+  await rose.seesInRound('8:00', /today at 0?8:01. Marked by Rose/);
   await eventually(async () => expect(await stockOf(account)).toBe(8));
   expect(await firstDose(account)).toMatchObject({
     state: 'taken',
@@ -49,8 +51,9 @@ test('acceptance 3: a dose at the threshold gives a refill reminder', async () =
     pillsPerDose: 2,
   });
   await stage.jumpTo('08:01');
-  await rose.tap('Taken');
-  await rose.sees('Time to refill Aspirin', 'refill-reminder');
+  await rose.tap('I took it');
+  await rose.sees('Time to refill Aspirin', 'to-do');
+  await rose.openToDos();
   await rose.sees('6 pills left', 'refill-reminder');
   await eventually(async () => expect(await stockOf(account)).toBe(6));
   expect((await account.get('/notices')).body.items).toMatchObject([
@@ -68,14 +71,18 @@ test('acceptance 4: a dose 61 minutes late is missed, and family is told', async
   await rose.sees('Missed', 'today');
   await tom.sees('Rose may have missed a dose');
   await tom.tap('Show me');
+  await tom.sees(/8:00 not recorded/, 'status');
+  await tom.openToDos();
   await tom.sees(/Aspirin, 1 pill, due .*8:00.*nothing recorded/, 'notice');
   const alerts = () => stage.server.mailbox.alertsTo(family.contact);
   await eventually(() =>
     expect(alerts()).toMatchObject([{subject: 'Rose may have missed a dose'}]),
   );
 
-  await rose.tap('Taken');
-  await tom.sees(/Correction/, 'notice');
+  await rose.tap('I took it');
+  await tom.sees('Nothing is waiting');
+  await tom.tap('Back');
+  await tom.sees('All is well', 'status');
   await tom.sees('Taken late', 'today');
 });
 
@@ -100,7 +107,7 @@ test('acceptance 6: an opening of compartment 3 takes its dose, with source box'
   await rose.tap('Back');
   await stage.jumpTo('08:02');
   await rose.takeFromBox(3);
-  await rose.sees(/Box opened today at 0?8:02/, 'today');
+  await rose.seesInRound('8:00', /Box opened today at 0?8:02/);
   await eventually(async () =>
     expect(await firstDose(account)).toMatchObject({
       state: 'taken',
@@ -113,17 +120,16 @@ test('acceptance 7: a lock asked for out of range waits, and is sent once', asyn
   const {rose} = await seniorWith();
   await rose.pairBox();
   await rose.tap('Near the box');
-  await rose.tap('Lock compartment 2');
-  await rose.sees(
-    'Box not connected. Changes will sync when nearby',
-    'compartment-2',
-  );
+  await rose.onLid(2, 'Lock');
+  await rose.sees('Box not connected. Changes will sync when nearby');
+  await rose.tap('Close');
+  await rose.sees('Waiting for the box: lock', 'compartment-2');
   await rose.sees(/^Unlocked$/, 'compartment-2');
   await rose.tap('Near the box');
   await rose.sees(/^Locked$/, 'compartment-2');
   await rose.tap('Near the box');
   await rose.tap('Near the box');
-  await rose.sees(/^Connected$/);
+  await rose.sees(/^Connected/);
   expect((await rose.boxCommands()).filter(line => /ock/.test(line))).toEqual([
     'Lock 2',
   ]);
@@ -138,9 +144,9 @@ test('acceptance 12: at 160% text the next dose is not clipped', async () => {
   await rose.tap('Settings');
   await rose.tap('160%');
   await rose.tap('Today');
-  await rose.sees(name, 'next-dose');
+  const [, ending] = name.split(' extended ');
   const size = await rose
-    .text(name, 'next-dose')
+    .text(ending, 'next-dose')
     .evaluate(text => getComputedStyle(text).fontSize);
   expect(size).toBe('29px');
   expect(await layoutFaults(rose.page)).toEqual([]);
@@ -148,7 +154,7 @@ test('acceptance 12: at 160% text the next dose is not clipped', async () => {
   await stage.jumpTo('08:01');
   await rose.sees('Due now', 'doses-now');
   expect(await layoutFaults(rose.page)).toEqual([]);
-  const button = await rose.control('Taken').boundingBox();
+  const button = await rose.control('I took it').boundingBox();
   const tabs = await rose.page.getByRole('tablist').boundingBox();
   expect(button.y + 56).toBeLessThanOrEqual(tabs.y);
 });

@@ -59,12 +59,12 @@ test('family makes and edits two profiles and switches, and a senior joins one',
   await tom.type('Emergency note', 'Allergic to penicillin');
   await tom.tap('Save profile');
   await tom.tap('Today');
-  await tom.sees('Times here are Sao Paulo time');
+  await tom.sees(/3:00 in Sao Paulo/);
   await tom.addMedicine({name: 'Statin', time: '21'});
   await tom.tap('Back');
   await tom.tap('Mum');
   await tom.sees('Nothing scheduled');
-  await tom.tap('Dad');
+  await tom.tap(/^Dad/);
 
   const dad = await stage.visitor();
   await dad.register('I take medicines', 'Al');

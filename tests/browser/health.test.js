@@ -19,6 +19,7 @@ test('acceptance 8: a pulse of 250 is rejected with its range', async () => {
   const rose = await stage.arrive(account);
   await rose.tap('Health');
   await rose.tap('Add reading');
+  await rose.tap(/: Blood pressure/);
   await rose.tap('Pulse');
   await rose.type('Pulse (bpm)', '250');
   await rose.tap('Save');
@@ -33,6 +34,7 @@ test('a reading is typed offline in °F with a comma, flagged, edited and delete
   await rose.context.setOffline(true);
   await rose.tap('Health');
   await rose.tap('Add reading');
+  await rose.tap(/: Blood pressure/);
   await rose.tap('Temperature');
   await rose.tap('°F');
   await rose.type('Temperature (°F)', '101,3');
@@ -47,6 +49,7 @@ test('a reading is typed offline in °F with a comma, flagged, edited and delete
     ]),
   );
 
+  await rose.tap('Health');
   await rose.tap(/Temperature 101/);
   await rose.type('Temperature (°F)', '98.6');
   await rose.tap('Save');
@@ -68,10 +71,11 @@ test('the chart loads only when shown, and another’s entries cannot be opened'
       value2: 80,
     });
   const rose = await stage.arrive(account);
-  await rose.sees('by Tom', 'latest-reading');
+  await rose.sees('121/80', 'latest-reading');
   const isChartFetched = rose.page.waitForResponse(/canvaskit.*wasm/);
   await rose.tap('Health');
   await isChartFetched;
+  await rose.sees('by Tom', 'readings');
   await rose.part('trend').locator('canvas').waitFor();
   await rose.sees(
     'Lowest 121/80 mmHg, highest 129/80 mmHg, latest 121/80 mmHg',
@@ -108,7 +112,7 @@ test('an appointment shows on Today, reminds at its offset and saves as a calend
     ]),
   );
   await rose.tap('Back');
-  await rose.sees('14:00 · Dr Weber', 'today');
+  await rose.sees('Dr Weber', 'today');
   await rose.sees('Today at 14:00', 'next-appointment');
   await stage.jumpTo('11:00:01');
   await rose.sees('Appointment today at 14:00');

@@ -23,7 +23,7 @@ test('a due dose rings the box, an opening takes it, and it all outlasts a resta
   expect(rose.taps).toBeLessThanOrEqual(6);
   await rose.tap('Back');
   await rose.pairBox();
-  await rose.tap('Lock compartment 3');
+  await rose.tap('Lock all');
   await rose.sees('Open for its dose', 'compartment-3');
   await rose.tap('Back');
   expect(await rose.page.evaluate(() => window.notesPlayed)).toBe(0);
@@ -32,18 +32,18 @@ test('a due dose rings the box, an opening takes it, and it all outlasts a resta
   await rose.sees('Ringing', 'lid-3');
   await rose.page.waitForFunction(() => window.notesPlayed > 0);
   await rose.takeFromBox(3);
-  await rose.sees(/Box opened today at 0?7:05/, 'today');
+  await rose.sees('All done for now');
   await rose.sees('Locked', 'lid-3');
 
   await stage.server.restart();
   await rose.page.reload();
   const elsewhere = await stage.arrive(rose);
   for (const person of [rose, elsewhere]) {
-    await person.sees(/Box opened today at 0?7:05/, 'today');
+    await person.seesInRound('7:05', /Box opened today at 0?7:05/);
     await person.tap('Pill box');
-    await person.sees('27 pills left', 'compartment-3');
-    await person.sees(/^Locked$/, 'compartment-3');
+    await person.sees('27 left', 'compartment-3');
+    await person.sees(/^Locked until tomorrow 0?6:35/, 'compartment-3');
   }
-  await rose.sees(/^Connected$/);
+  await rose.sees(/^Connected/);
   await rose.sees('27 pills', 'lid-3');
 });

@@ -60,7 +60,7 @@ test('bad input is named beside its field, and the form keeps what was typed', a
   await rose.pick('How often', 'Some days of the week');
   await rose.tap('Tuesday');
   await rose.tap('Save medicine');
-  await rose.sees(/20:00 · Digoxin/, 'tomorrow');
+  await rose.sees('2 doses to come', 'tomorrow-row');
   await eventually(async () =>
     expect((await listOf(account, 'medicines'))[0].schedule).toMatchObject({
       times: ['08:30', '20:00'],
@@ -78,11 +78,11 @@ test('a dose is snoozed, skipped and undone from the timeline, and an undone one
   await stage.jumpTo('08:02');
   await rose.sees(/Time for your 0?8:00 medicine/);
   await rose.tap('Show me');
-  await rose.tap(/8:00 · Aspirin/, 'today');
-  await rose.tap('Snooze 10 min');
-  await rose.sees(/Snoozed until 0?8:12/, 'today');
+  await rose.openRound('8:00');
+  await rose.tap('Snooze 10 minutes');
+  await rose.sees(/Snoozed until 0?8:12/);
   await rose.tap('Skip');
-  await rose.sees(/Skipped by Rose/, 'today');
+  await rose.sees('Skipped by Rose');
   await rose.tap('Undo');
   await rose.tap('Close');
   await rose.sees('Due now', 'today');
@@ -116,10 +116,12 @@ test('a medicine is refilled, stopped and started again', async () => {
   const account = await stage.senior();
   await addMedicine(account, {stock: 2, refillAt: 5});
   const rose = await stage.arrive(account);
+  await rose.openToDos();
   await rose.tap('Refill Aspirin');
   await rose.type('How much did you add?', '28');
   await rose.tap('Add to stock');
-  await rose.seesNo('Time to refill');
+  await rose.sees('Nothing is waiting');
+  await rose.tap('Back');
   await rose.tap('Medicines');
   await rose.onMedicine('Aspirin', 'Edit');
   await rose.tap('Stop this medicine');
@@ -137,9 +139,11 @@ test('offline, doses are made and taken; signing out warns; and it all syncs lat
   await rose.sees('Aspirin', 'today');
   await rose.context.setOffline(true);
   await stage.jumpTo('08:05', 20);
-  await rose.tap('Taken');
+  await rose.tap('I took it');
   await rose.sees('1 change is kept on this phone');
+  await rose.tap('History');
   await rose.sees(/^6$/, 'week');
+  await rose.tap('Back');
   await rose.tap('Settings');
   await rose.tap('Sign out');
   await rose.sees('1 change has not been sent yet');
@@ -163,12 +167,12 @@ test('an expired sign-in keeps the queue, and Today leads back in', async () => 
   const rose = await stage.arrive(account);
   await rose.sees('Aspirin', 'today');
   await stage.jumpTo('08:05', 182);
-  await rose.tap('Taken');
+  await rose.tap('I took it');
   await rose.sees('Please sign in again');
   await rose.tap('Send me a code');
   await rose.sees('Enter your code');
   await rose.type('6-digit code', stage.server.codeFor(account.contact));
-  await rose.sees('Marked by Rose', 'today');
+  await rose.seesInRound('8:00', 'Marked by Rose');
   await rose.seesNo('Please sign in again');
 });
 
@@ -179,13 +183,12 @@ test('Travel: a Phoenix dose keeps its instant in Chicago, and the app names the
     timezoneId: 'America/Chicago',
     locale: 'en-US',
   });
-  await rose.sees(
-    /It is 11:00\sPM in Phoenix.*Chicago time, where it is 12:00\sAM/,
-  );
+  await rose.sees(/Sunday, 11:00\sPM in Phoenix/);
   await stage.jumpTo('04:58', 1);
-  await rose.sees(/Coming up · 9:00\sPM/, 'doses-now');
+  await rose.sees(/9:00\sPM in Phoenix/, 'doses-now');
+  await rose.sees('Coming up', 'doses-now');
   await stage.jumpTo('05:00:01', 1);
-  await rose.sees(/Due now · 9:00\sPM/, 'doses-now');
+  await rose.sees('Due now', 'doses-now');
   expect(await rose.text('Aspirin', 'today').count()).toBe(1);
 });
 
@@ -194,7 +197,7 @@ test('a double, a dropped dose and a new zone are each asked about first', async
   await addMedicine(account, {times: ['08:00', '20:00']});
   const rose = await stage.arrive(account);
   await stage.jumpTo('08:02');
-  await rose.tap('Taken');
+  await rose.tap('I took it');
   await rose.tap('Medicines');
   await rose.tap('Add medicine');
   for (const [label, text] of Object.entries({
@@ -240,7 +243,9 @@ test('yesterday’s missed dose can be corrected', async () => {
   await addMedicine(account, {times: ['22:00']});
   const rose = await stage.arrive(account);
   await stage.jumpTo('07:30', 1);
-  await rose.tap(/22:00 · Aspirin/, 'yesterday');
+  await rose.tap('History');
+  await rose.tap(/Missed: Aspirin/, 'days');
+  await rose.tap(/^22:00/, 'history-day');
   await rose.tap('I did take it');
   await rose.tap('On time, yesterday at 22:00');
   await eventually(async () =>

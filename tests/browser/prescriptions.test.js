@@ -4,6 +4,7 @@ import {expect} from 'expect';
 import {dischargeList} from '../../scripts/dischargeList.mjs';
 import {stageForTests} from '../support/browser.js';
 import {addFamily, addMedicine, listOf} from '../support/client.js';
+import {seniorWithDischargeList} from '../support/dischargeList.js';
 import {eventually} from '../support/eventually.js';
 
 const stage = stageForTests();
@@ -53,12 +54,7 @@ const meaningOf = medicine => ({
 });
 
 async function withDischargeList() {
-  const account = await stage.senior();
-  for (const medicine of dischargeList('2027-02-01')) {
-    await account.post(`${account.home}/medicines`, medicine);
-  }
-  const find = async name =>
-    (await listOf(account, 'medicines')).find(one => one.name === name);
+  const {account, find} = await seniorWithDischargeList(stage);
   return {account, find, rose: await stage.arrive(account)};
 }
 
@@ -156,7 +152,7 @@ test('a ringing 9 AM that is corrected to 9 PM asks, and gives tonight’s dose'
   await rose.sees('1 pill at 21:00', 'current');
   await rose.tap('Back');
   await rose.sees('Today at 21:00', 'next-dose');
-  await rose.seesNo(/9:00 · Aspirin/, 'today');
+  await rose.seesNo(/^0?9:00/, 'today');
 });
 
 test('any one time can be removed, and the others keep their amounts', async () => {
@@ -182,7 +178,7 @@ test('a medicine added just after its time offers today’s dose, and one never 
   await rose.tap(/^On time, today at 0?9:00/);
   await rose.sees('29 pills left', 'current');
   await rose.tap('Back');
-  await rose.tap(/9:00 · Aspirin/, 'today');
+  await rose.openRound('9:00');
   await rose.tap('Undo');
   await rose.tap('Medicines');
   await rose.onMedicine('Aspirin', 'Edit');
@@ -198,7 +194,7 @@ test('an as-needed dose past its limit is warned against, recorded, and told to 
   const {account, rose, find} = await withDischargeList();
   const tom = await addFamily(stage.server, account);
   const take = async () => {
-    await rose.tap(/^Paracetamol/, 'as-needed');
+    await rose.tap(/^Paracetamol/);
     await rose.type('Amount', '2');
     await rose.tap('Record it as taken');
   };
@@ -248,8 +244,8 @@ test('a dose from six days ago is marked at its own time, which can be corrected
   const rose = await stage.arrive(account);
   await stage.jumpTo('08:02', 6);
   await rose.tap('History');
-  for (let days = 1; days < 6; days++) await rose.tap('Day before');
-  await rose.tap(/8:00 · Aspirin/, 'history-day');
+  await rose.tap(/^Monday,? 1 February/, 'days');
+  await rose.tap(/^0?8:00/, 'history-day');
   await rose.tap('I did take it');
   await rose.tap(/^On time, Monday,? 1 February/);
   await rose.tap('Correct the time');
@@ -258,7 +254,8 @@ test('a dose from six days ago is marked at its own time, which can be corrected
   await rose.sees('Taken late', 'history-day');
   await rose.tap('Close');
   await rose.tap('Back');
-  await rose.sees(/Last taken Monday,? 1 February at 10:15/, 'doses-now');
+  await rose.tap(/^Aspirin/, 'doses-now');
+  await rose.sees(/Last taken Monday,? 1 February at 10:15/);
 });
 
 test('a finished course is listed apart, and Start again asks for its dates', async () => {
@@ -289,13 +286,14 @@ test('a medicine that two phones each added is asked about on Today', async () =
   await rose.tap('Stop the second');
   await rose.tap('Yes, stop it');
   await rose.seesNo(/is on the list twice/);
-  expect(await rose.text(/digoxin/i, 'today').count()).toBe(1);
+  await rose.sees('Digoxin · 1 pill', 'today');
 });
 
 test('with a spare at home, Today tells filling from ordering', async () => {
   const account = await stage.senior();
   await addMedicine(account, {stock: 2, refillAt: 3, spare: 20});
   const rose = await stage.arrive(account);
+  await rose.openToDos();
   await rose.sees('Top up Aspirin from the spare');
   await rose.tap('Refill Aspirin');
   await rose.type('How much did you add?', '4');

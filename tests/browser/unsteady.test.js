@@ -26,17 +26,23 @@ async function doubleTap(person, first, second) {
 
 test('a second tap does not undo the first', async () => {
   const rose = await roseAtEight();
+  await doubleTap(rose, 'I took it', 'Undo');
+  await rose.sees('All done for now');
+  await rose.openRound('20:00');
   await doubleTap(rose, 'Skip', 'Undo');
-  await rose.sees('Skipped by Rose', 'today');
+  await rose.sees('Skipped by Rose');
+  await rose.tap('Close');
 
   await rose.pairBox();
-  await doubleTap(rose, 'Lock compartment 1', 'Unlock compartment 1');
+  await rose.openLid(1);
+  await doubleTap(rose, 'Lock', 'Unlock');
+  await rose.tap('Close');
   await rose.sees('Locked', 'lid-1');
 });
 
 test('a second tap does not answer the sheet that the first opened', async () => {
   const rose = await roseAtEight();
-  await doubleTap(rose, /^20:00 · Aspirin/, 'I took it early');
+  await doubleTap(rose, /^20:00/, 'I took it early');
   await rose.sees('I took it early');
   await rose.tap('Close');
 
@@ -49,11 +55,13 @@ test('a second tap does not answer the sheet that the first opened', async () =>
 
 test('a control that waits out a second tap keeps the keyboard’s focus', async () => {
   const rose = await roseAtEight();
-  const snooze = rose.control('Snooze 10 min');
+  const snooze = rose.control('Snooze 10 minutes');
   await snooze.click({trial: true});
   await snooze.press('Enter');
   await rose.sees('Snoozed until');
   expect(
-    await rose.control('Snoozed').evaluate(button => button.matches(':focus')),
+    await rose
+      .control(/^Snoozed until/, 'doses-now')
+      .evaluate(button => button.matches(':focus')),
   ).toBe(true);
 });

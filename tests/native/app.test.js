@@ -5,6 +5,8 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {printToFileAsync} from 'expo-print';
+import {shareAsync} from 'expo-sharing';
 import {AppState, Platform} from 'react-native';
 import {Hardware} from '../../src/services/practiceBox/hardware';
 import {Room} from '../../src/services/practiceBox/room';
@@ -19,10 +21,18 @@ jest.mock('../../src/services/api/httpApi', () => {
     createStandInApi,
   } = require('../../src/services/api/memoryApi');
   return {
-    createHttpApi: () =>
-      createStandInApi(createMemoryServer({now: () => Date.now()})),
+    createHttpApi: () => ({
+      ...createStandInApi(createMemoryServer({now: () => Date.now()})),
+      // A new account has nothing from before what the phone keeps.
+      allDoses: async () => ({items: []}),
+    }),
   };
 });
+
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async () => ({uri: 'file:///page.pdf'})),
+}));
+jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
 
 const pass = length => act(() => jest.advanceTimersByTimeAsync(length));
 
@@ -74,7 +84,7 @@ test('the main job runs on the phone’s own modules, from sign-in to an opening
   await tap('Pill box');
   await tap(box.data.serial);
   await type('Box code', box.data.code);
-  await screen.findByText('Connected');
+  await screen.findByText(/^Connected/);
   expect([blePlx.isScanning, Boolean(system.service)]).toEqual([
     false,
     Platform.OS === 'android',
@@ -88,11 +98,23 @@ test('the main job runs on the phone’s own modules, from sign-in to an opening
   // Away and back: the link must come up again by itself.
   await act(async () => room.state.update({isNear: false}));
   box.openLid(3);
+  box.movePills(3, -1);
+  box.closeLid(3);
   await pass(60_000);
   await act(async () => room.state.update({isNear: true}));
   await pass(35_000);
-  await screen.findAllByText(/Box opened today at 8:00/);
+  await screen.findByText('All done for now');
   await waitFor(() => expect(notifications.presented.size).toBe(0));
+
+  await tap('History');
+  await tap('Share with the doctor');
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      'file:///page.pdf',
+      expect.objectContaining({mimeType: 'application/pdf'}),
+    ),
+  );
+  expect(printToFileAsync.mock.calls[0][0].html).toContain('Aspirin');
 
   const [backgroundCheck] = system.tasks.values();
   expect(await act(backgroundCheck)).toBe(1);

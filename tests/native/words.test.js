@@ -10,7 +10,7 @@ const pathsIn = tree =>
 
 test('say gives what i18next gives, for every sentence and its forms', () => {
   const paths = pathsIn(words.getResourceBundle('en', 'translation'));
-  expect(paths).toContain('opening.again.title_taken');
+  expect(paths).toContain('opening.wrong.title_dose');
   for (const [key, context] of paths.map(path => path.split('_'))) {
     for (const count of [{}, {count: 0}, {count: 1}, {count: 2}]) {
       const values = {...count, context, name: '$& <b> {{no}}', senior: 'Rose'};

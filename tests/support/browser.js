@@ -139,6 +139,22 @@ export class Person {
     await this.tap(action);
   }
 
+  /** From Today, opens the round at a time. */
+  openRound(time) {
+    return this.tap(new RegExp(`^0?${time}`), 'today');
+  }
+
+  /** From Today, checks what the sheet of a round says. */
+  async seesInRound(time, text) {
+    await this.openRound(time);
+    await this.sees(text);
+    await this.tap('Close');
+  }
+
+  openToDos() {
+    return this.tap(/things? to do/);
+  }
+
   /** Chooses in a row that opens its choices. */
   async pick(label, choice) {
     await this.tap(new RegExp(`^${label}: `));
@@ -155,14 +171,32 @@ export class Person {
     await this.tap(/Practice box PB-/);
     const code = await this.part('practice-code').first().innerText();
     await this.field('Box code').fill(code);
-    await this.sees(/^Connected$/);
+    await this.sees(/^Connected/);
   }
 
-  async takeFromBox(no, pills = 1) {
+  /** Opens a lid and closes it. The right amount comes out, unless `pills` says otherwise. */
+  async takeFromBox(no, pills) {
     await this.part(`lid-${no}`).click();
-    for (let left = pills; left > 0; left--)
-      await this.control('Take a pill out').click();
+    await this.control('Close the lid').waitFor();
+    const said = await this.part('practice-out').innerText();
+    const out = Number(/\d+/.exec(said));
+    const more = (pills ?? out) - out;
+    for (let left = Math.abs(more); left > 0; left--)
+      await this.control(
+        more > 0 ? 'Take a pill out' : 'Put a pill in',
+      ).click();
     await this.control('Close the lid').click();
+  }
+
+  openLid(no) {
+    this.taps += 1;
+    return this.part(`compartment-${no}`).click();
+  }
+
+  /** From the box screen, does one of the things in a lid's sheet. */
+  async onLid(no, action) {
+    await this.openLid(no);
+    await this.tap(action);
   }
 
   boxCommands() {

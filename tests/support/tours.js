@@ -27,6 +27,9 @@ async function askForCode(person) {
 const typeCode = person =>
   person.type('6-digit code', person.server.codeFor(person.contact));
 
+const openLid = no => person => person.openLid(no);
+const openAndClose = no => person => person.takeFromBox(no, 0);
+
 const chartDrawn = person => person.part('trend').locator('canvas').waitFor();
 
 // prettier-ignore
@@ -41,13 +44,17 @@ export const TOURS = {
   senior: tour([
     'Pill box', {sees: 'Strong signal', look: 'scan'},
     /Practice box PB/, {look: 'boxCode'}, typeBoxCode,
-    'Lock compartment 3', {sees: 'Open for its dose', look: 'box'},
+    'Lock all', {sees: 'Open for its dose', look: 'box'},
     'Show the practice box', {look: 'practice'}, 'Back',
-    'Refill Hydrochlorothiazide', {sees: 'unlocked and lit', look: 'refill'},
-    'Stop without counting', {sees: 'Did you take', look: 'refillQuestion'}, 'No',
-    'Lock compartment 5', 'Unlock compartment 5', {sees: 'It opens for its next dose', look: 'tooEarly'}, 'Keep it locked',
-    'Forget this box', {look: 'forget'}, 'Cancel', 'Back',
-    {look: 'today'}, /^20:00 · Hydro/, {look: 'dose'}, 'Close',
+    'Load the box', {look: 'confirm'}, 'Refill: unlock', {sees: 'unlocked and lit', look: 'load'},
+    'Skip this lid', 'Skip this lid', 'Skip this lid', {sees: 'the last lid', look: 'loaded'}, 'Finish',
+    openLid(5), {look: 'lid'}, 'Unlock', {sees: 'It opens for its next dose', look: 'tooEarly'}, 'Cancel', 'Close',
+    'Forget this box', {look: 'forget'}, 'Cancel',
+    'Show the practice box', openAndClose(3), 'Back', {sees: 'has a question', look: 'banner'}, 'Back',
+    {sees: 'No pill came out', look: 'today'}, /^20:00/, {look: 'dose'}, 'Close',
+    /things? to do/, {look: 'toDo'}, 'Back',
+    /^Tomorrow from/, {look: 'tomorrow'}, 'Back',
+    'Away', 'Until another time', {look: 'away'}, /^Until today at 23:59/, 'Refill: unlock', {sees: 'take 1 pill', look: 'takeAlong'}, 'Back',
     'Medicines', {look: 'medicines'},
     /^Metformin/, {look: 'medicine'}, 'Info', {sees: 'Lowers blood sugar', look: 'info'}, 'Back',
     'Add medicine', /^How often/, {look: 'repeats'}, 'Some days of the week', 'Save medicine', {sees: 'Something above', look: 'editor'},
@@ -61,7 +68,7 @@ export const TOURS = {
     /^Warfarin/, 'Edit', 'Compartment 3', 'Save medicine', {sees: 'Compartment 3 holds', look: 'occupied'}, 'Cancel',
     'Compartment 4', 'Monday', 'Wednesday', 'Save medicine', {sees: 'When should', look: 'start'}, 'Cancel',
     'Stop this medicine', {look: 'stop'}, 'Cancel', 'Back', 'Leave without saving', 'Back',
-    'History', 'Day after', {look: 'history'}, 'Back',
+    'History', /^Monday/, {look: 'history'}, 'Back',
     'Appointments', {look: 'appointments'}, 'Add appointment', {look: 'appointment'}, 'Back', 'Back',
     'Health', chartDrawn, {look: 'readings'}, 'Add reading', {look: 'reading'}, 'Back',
     'Milestones', {look: 'milestones'}, /Walked to the gate/, {look: 'milestone'}, 'Back',
@@ -76,8 +83,8 @@ export const TOURS = {
     /Sydney, Australia/, 'Save profile', {sees: 'Move at once', look: 'move'},
   ]),
   family: tour([
-    'Albert', {sees: 'Chicago time', look: 'emptyToday'},
-    'Rose', {sees: 'may have missed', look: 'today'},
+    /^Albert/, {sees: 'in Chicago', look: 'emptyToday'},
+    /^Rose/, {sees: 'may have missed', look: 'today'},
     'Pill box', {look: 'box'},
   ]),
   caretaker: tour([

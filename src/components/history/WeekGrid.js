@@ -29,11 +29,13 @@ function Cell({outcome}) {
   );
 }
 
-/** Each medicine by day. */
+/** Each medicine by day. Those with a missed dose come first. */
 export default function WeekGrid({days, doses}) {
   const {t} = useTranslation();
   const {isCramped} = useLook();
   const {household, now} = useSenior();
+  const hasMiss = own => outcomeOfAll(own, now) === 'missed';
+  const rows = byMedicine(doses).sort((a, b) => hasMiss(b) - hasMiss(a));
   function outcomeOn(own, day) {
     const medicine = household.medicines[own[0].medicineId];
     const wasPaused =
@@ -61,7 +63,7 @@ export default function WeekGrid({days, doses}) {
           </Text>
         ))}
       </View>
-      {byMedicine(doses).map(own => {
+      {rows.map(own => {
         const outcomes = days.map(day => outcomeOn(own, day));
         const label = days.map(
           (day, index) =>

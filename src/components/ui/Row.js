@@ -16,11 +16,15 @@ export default function Row({
   ...touch
 }) {
   const {colors, isCramped} = useLook();
+  // With no room for an arrow, the title's colour says that it leads on.
+  const isLink = isCramped && touch.onPress;
   const content = (
     <View className="flex-row items-center gap-3 py-1">
       {lead || (icon && <IconCircle name={icon} tone={tone} />)}
       <View className="flex-1">
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" color={isLink ? colors.info.ink : undefined}>
+          {title}
+        </Text>
         {Boolean(detail) && <Text muted>{detail}</Text>}
         {children}
       </View>

@@ -29,8 +29,8 @@ function Week({days, doses}) {
           value: tally[key],
         }))}
       />
-      <DaysCard days={days} doses={doses} />
       <WeekGrid days={days} doses={doses} />
+      <DaysCard days={days} doses={doses} />
     </>
   );
 }

@@ -59,12 +59,13 @@ export function createHttpApi(baseURL) {
     deleteAccount: token => call(token, 'delete', '/me'),
     readings: (token, seniorId, cursor) =>
       get(token, `/seniors/${seniorId}/readings`, {cursor}),
-    async allDoses(token, seniorId, range) {
+    async allDoses(token, seniorId, {from, to}) {
       const items = [];
       let cursor;
       do {
         const page = await get(token, `/seniors/${seniorId}/doses`, {
-          ...range,
+          from,
+          to: new Date(to),
           cursor,
         });
         items.push(...page.items);
