@@ -7,6 +7,7 @@ import {doseToRelease, isAlertStale, isUnlockStale} from './locks.js';
 import {dosesOnBox, markFor} from './marks.js';
 import {isLidOpen} from './openings.js';
 import {dailyTimesFor, planFor} from './plan.js';
+import {isTakenAlong} from './pocket.js';
 
 // The box's queue is the difference between what the household wants in each
 // slot and what the box holds there. So it is stored before it is sent, it
@@ -44,7 +45,9 @@ function ringSlots(household, {no: c}, held, now) {
       ({no, at}) => no === c && at >= dueAt - WINDOW_LEAD && at < dueAt,
     );
   return dosesOnBox(household, c, now)
-    .filter(dose => stateOf(dose, now) === 'due')
+    .filter(
+      dose => stateOf(dose, now) === 'due' && !isTakenAlong(household, dose),
+    )
     .filter(dose =>
       dose.ringsAgainAt
         ? now >= dose.ringsAgainAt

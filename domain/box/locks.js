@@ -30,7 +30,8 @@ const ALERT_LIFE = 2 * MINUTE;
 /** Taken in the app is not enough: people tap first and open after. */
 export const isFinished = dose =>
   isRecorded(dose) &&
-  (!isTaken(dose) || (Boolean(dose.openedAt) && !isShort(dose)));
+  (!isTaken(dose) ||
+    (Boolean(dose.openedAt ?? dose.fromPocket) && !isShort(dose)));
 
 /** The dose that a compartment should be open for at this moment. */
 export function doseToRelease(household, no, at) {

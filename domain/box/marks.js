@@ -1,20 +1,19 @@
 import {WINDOW_LONGEST} from '../doses/schedule.js';
 import {DOSE_HORIZON, isRecorded, medicineDoses} from '../doses/timeline.js';
 import {perRecord} from '../household.js';
-import {toSeconds} from '../time.js';
+import {SECOND, toSeconds} from '../time.js';
 import {medicineIn} from './compartments.js';
 import {isFinished} from './locks.js';
 import {isShort} from './pieces.js';
-import {isTakenAlong} from './pocket.js';
 
 // The box marks a dose spent when its lid opens, and keeps what phones tell it
 // by due time. The app's verdict is the one that counts, so wherever the box
 // may hold a mark, it is told what the dose really is.
 
-/** The doses of a compartment that the box has a say in around now. */
+/** A compartment's doses around now. One taken along is the box's again if the outing ends early. */
 export function dosesOnBox(household, no, now) {
   const medicine = medicineIn(household, no);
-  const doses = medicine
+  return medicine
     ? medicineDoses(
         household,
         medicine,
@@ -22,10 +21,13 @@ export function dosesOnBox(household, no, now) {
         now + DOSE_HORIZON,
       )
     : [];
-  return doses.filter(dose => !isTakenAlong(household, dose));
 }
 
 export const markSlot = (no, due) => `dose${no}@${due}`;
+
+/** A slot that is named by a time means nothing once that dose's window has closed. */
+export const isOver = (slot, at) =>
+  slot.split('@')[1] * SECOND + WINDOW_LONGEST <= at;
 
 const lastOpenings = perRecord(openings => {
   const times = new Map();

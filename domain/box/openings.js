@@ -6,6 +6,8 @@ import {put} from '../household.js';
 import {prescriptionAt} from '../medicines/prescriptions.js';
 import {FAMILY, addNotice} from '../notices.js';
 import {CLOCK_TOLERANCE, DAY, MINUTE, SECOND, toSeconds} from '../time.js';
+import {compartmentOf} from './compartments.js';
+import {isBeingHandled} from './handling.js';
 import {requestAlert} from './locks.js';
 import {isShort, isTakenInPieces, surplusOf} from './pieces.js';
 import {judge} from './verdicts.js';
@@ -188,6 +190,12 @@ export const rejudgeLid = (household, no, medicineId, context) =>
       return before ? store(before, known, context) : next;
     }, household);
 
+/** A basic box tells of an opening as it happens, by a clock that may be a little off. */
+const isHandledOnBasicBox = (household, {c, t}, {at}) =>
+  household.box.basic &&
+  Math.abs(t * SECOND - at) < CLOCK_TOLERANCE &&
+  isBeingHandled(compartmentOf(household, c), at);
+
 export function hearOpening(household, event, context) {
   if (!isNews(household, event, context.at)) return household;
   const id = openingId(event, context.at);
@@ -202,7 +210,8 @@ export function hearOpening(household, event, context) {
     out: event.out ?? null,
     isOpen: Boolean(event.open) && event.out === undefined,
     mark: event.due ? {due: event.due, t: event.t} : null,
-    wasReleasedForHandling: Boolean(event.refill),
+    wasReleasedForHandling:
+      Boolean(event.refill) || isHandledOnBasicBox(household, event, context),
     wasForced: Boolean(event.forced),
   };
   return store(household, heard, context);

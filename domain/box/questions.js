@@ -2,6 +2,7 @@ import {hasOwnAccount} from '../circle.js';
 import {recordExtra} from '../doses/extras.js';
 import {changeDose, recordDose} from '../doses/reports.js';
 import {
+  doseNear,
   isRecorded,
   isTaken,
   lookUpDose,
@@ -107,6 +108,14 @@ export function openQuestions(household, now) {
 
 const IN_DOUBT = ['handling', 'nothingOut', 'again', 'wrong', 'unclear'];
 
+/** A phone that had not heard of a move asked about another medicine than the lid held. */
+function doseMeant(household, medicine, doseId) {
+  const dose = lookUpShownDose(household, doseId);
+  return dose && medicine && dose.medicineId !== medicine.id
+    ? doseNear(household, medicine, dose.dueAt)
+    : dose;
+}
+
 /** `doseId` is the dose that the person was asked about, which the server may have judged apart. */
 export function answerOpening(household, write, context) {
   const {openingId: id, answer, doseId, isAtBox} = write;
@@ -119,8 +128,9 @@ export function answerOpening(household, write, context) {
   if (!['yes', 'extra'].includes(answer) || !IN_DOUBT.includes(verdict))
     return next;
   const report = {id, state: 'taken', at, by: context.actorId, source: 'app'};
+  const medicine = lookUp(next, 'medicines', opening.medicineId);
   const dose =
-    answer === 'yes' && doseId ? lookUpShownDose(next, doseId) : undefined;
+    answer === 'yes' && doseId ? doseMeant(next, medicine, doseId) : undefined;
   // If nothing came out, its pills are still to be had from the lid.
   const opened = verdict === 'nothingOut' ? {} : {openedAt: at};
   if (dose && !isRecorded(dose)) {
@@ -129,7 +139,6 @@ export function answerOpening(household, write, context) {
   if (dose && isTaken(dose) && !dose.openedAt) {
     return changeDose(next, dose, opened, context);
   }
-  const medicine = lookUp(next, 'medicines', opening.medicineId);
   const isOnlyAboutDose = ['handling', 'nothingOut'].includes(verdict);
   return medicine && !isOnlyAboutDose
     ? recordExtra(next, medicine, opened, report, context)

@@ -10,6 +10,7 @@ import {
   reviseSlot,
 } from './compartments.js';
 import {hearCount} from './counts.js';
+import {isOver} from './marks.js';
 import {hearOpening} from './openings.js';
 import {hasEveryOpening, listPhone, noteRead} from './phones.js';
 import {isPlanWaiting} from './plan.js';
@@ -111,14 +112,15 @@ export function greetBox(household, write, context) {
   });
 }
 
-/** A slot that is named by a time means nothing once that dose's window has closed. */
-const isOver = (slot, at) => slot.split('@')[1] * 1000 < at - 5 * HOUR;
-
 /** Stores what the box confirmed. For each slot, the latest sighting wins. */
 export function confirmSlots(household, {serial, held, seenAt}, {now}) {
   const box = requireSameBox(household, serial);
   const at = Math.min(seenAt, now + CLOCK_TOLERANCE);
-  const kept = Object.entries(box.held).filter(([slot]) => !isOver(slot, at));
+  // A phone that was offline may tell of what the box has since forgotten.
+  if (at < box.resetAt) return household;
+  const kept = Object.entries(box.held).filter(
+    ([slot]) => !isOver(slot, at - HOUR),
+  );
   const fresh = Object.entries(held)
     .filter(([slot]) => at >= (box.held[slot]?.at ?? 0))
     .map(([slot, seen]) => [slot, {...seen, at}]);

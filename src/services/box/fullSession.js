@@ -1,5 +1,6 @@
 import {commandsFor, messagesFor} from '../../../domain/box/commands.js';
 import {heldIn} from '../../../domain/box/compartments.js';
+import {isOver} from '../../../domain/box/marks.js';
 import {isNews} from '../../../domain/box/openings.js';
 import {MINUTE, SECOND} from '../../../domain/time.js';
 import {BoxError} from './boxLink.js';
@@ -19,7 +20,7 @@ const readSlots = ({slots}) =>
 /** A connection to a box that can be asked what it holds. */
 export class FullSession extends Session {
   #held = null;
-
+  #boxTime = 0;
   #asked = 0;
   #hasNews = false;
   #unacknowledged = null;
@@ -51,12 +52,13 @@ export class FullSession extends Session {
   }
 
   #commands() {
-    return commandsFor(
+    const commands = commandsFor(
       this.copy.household,
       this.#held,
       this.now(),
       this.number,
     );
+    return commands.filter(({slot}) => !isOver(slot, this.#boxTime));
   }
 
   async #look() {
@@ -66,6 +68,7 @@ export class FullSession extends Session {
       await this.greet(state.memory);
     this.acks = state.acks;
     this.#held = readSlots(state);
+    this.#boxTime = Math.min(state.t * SECOND, this.now() + MINUTE);
     const news = Object.entries(this.#held).filter(([slot, {rev, value}]) => {
       const known = heldIn(this.box.held, slot);
       return known.rev !== rev || known.value !== value;

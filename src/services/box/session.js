@@ -27,6 +27,8 @@ export class Session {
         this.#status = message;
         this.#isStatusFresh = true;
       }
+      // It may have been a newer status.
+      if (message.ev === 'unreadable') this.#status = null;
       this.hear(message);
       onNews();
     };
@@ -110,6 +112,7 @@ export class Session {
     const status = this.#status;
     const counts = box.compartments.map(({pillCount}) => pillCount);
     const isNews =
+      status &&
       this.#isStatusFresh &&
       (status.batt !== box.battery ||
         `${status.counts}` !== `${counts}` ||
