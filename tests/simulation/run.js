@@ -5,12 +5,14 @@ import {Worker} from 'node:worker_threads';
 import {ROWS} from './judge/table.js';
 
 const LEAST_CHECKED = 0.98;
+const MOST_DAYS = 12;
 
 const {values} = parseArgs({
   options: {
     runs: {type: 'string', default: '200'},
     seed: {type: 'string', default: '1'},
     lanes: {type: 'string', default: String(availableParallelism())},
+    days: {type: 'string', default: '4'},
     server: {type: 'boolean', default: false},
     trace: {type: 'boolean', default: false},
   },
@@ -19,10 +21,12 @@ const isCount = text => /^[1-9]\d*$/.test(text);
 if (
   !isCount(values.runs) ||
   !isCount(values.lanes) ||
+  !isCount(values.days) ||
+  values.days > MOST_DAYS ||
   !/^\d+$/.test(values.seed)
 ) {
   console.error(
-    '--runs, --lanes and --seed take whole numbers, the first two at least 1.',
+    `--runs, --lanes and --days take whole numbers from 1, --days up to ${MOST_DAYS}, and --seed from 0.`,
   );
   process.exit(2);
 }
@@ -49,7 +53,7 @@ function report({seed, model, violations, tally, figures}) {
     `Seed ${seed} (${model}): ${[...new Set(violations)].slice(0, 3).join('; ')}`,
   );
   console.log(
-    `  Replay: npm run test:box -- --runs 1 --seed ${seed} --trace${server ? ' --server' : ''}`,
+    `  Replay: npm run test:box -- --runs 1 --seed ${seed} --days ${values.days} --trace${server ? ' --server' : ''}`,
   );
 }
 
@@ -58,6 +62,7 @@ await Promise.all(
     const workerData = {
       server,
       isTraced,
+      days: Number(values.days),
       seeds: seeds.filter((seed, index) => index % lanes === lane),
     };
     const worker = new Worker(new URL('worker.js', import.meta.url), {

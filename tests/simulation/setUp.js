@@ -1,5 +1,5 @@
 import {dischargeList} from '../../scripts/dischargeList.mjs';
-import {dosesOfLabel} from './judge/calendar.js';
+import {DAY, dosesOfLabel} from './judge/calendar.js';
 import {LIDS} from './judge/story.js';
 
 // Enough that no lid runs empty.
@@ -41,7 +41,9 @@ export async function addMedicine(world, handset, label, lid) {
 /** The discharge list, with any six or seven of its pills in the box. */
 async function enterMedicines(world) {
   const {dice, rose, box} = world;
-  const labels = dischargeList(world.days[0].date);
+  // Begun days ago, the taper steps down or ends within the run.
+  const begun = Date.parse(world.days[0].date) - dice.pick([0, 1, 9]) * DAY;
+  const labels = dischargeList(new Date(begun).toISOString().slice(0, 10));
   const loose = labels.filter(({unit}) => !unit);
   const lidOf = new Map(
     LIDS.slice(dice.chance(0.75) ? 1 : 0).map(lid => [

@@ -2,7 +2,7 @@ import {parentPort, workerData} from 'node:worker_threads';
 import {createHttpApi} from '../../src/services/api/httpApi.js';
 import {createMemoryServer} from '../../src/services/api/memoryApi.js';
 import {createClock} from '../support/clock.js';
-import {simulate} from './week.js';
+import {simulate} from './days.js';
 
 function memoryBackend() {
   const clock = createClock(0);

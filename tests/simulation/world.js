@@ -13,14 +13,14 @@ import {NoisyRoom} from './noisyRoom.js';
 const MODELS = {basic: 2, first: 2, full: 2, counts: 4};
 const NAMES = ['rose', 'visitor', 'tom'];
 
-// All but the last have a clock change on the fourth night.
+// All but the last have a clock change on the second night. The last has the weekly renewal of plans.
 const PLACES = [
-  ['Europe/Berlin', '2027-03-25'],
-  ['Europe/London', '2027-10-28'],
-  ['America/New_York', '2027-03-11'],
-  ['America/Los_Angeles', '2027-11-04'],
-  ['Australia/Sydney', '2027-04-01'],
-  ['Asia/Kolkata', '2027-06-03'],
+  ['Europe/Berlin', '2027-03-26'],
+  ['Europe/London', '2027-10-29'],
+  ['America/New_York', '2027-03-12'],
+  ['America/Los_Angeles', '2027-11-05'],
+  ['Australia/Sydney', '2027-04-02'],
+  ['Asia/Kolkata', '2027-06-01'],
 ];
 
 /** One household's box, phones and server, with the judge looking on. */
@@ -49,7 +49,14 @@ export class World {
     clock.set(days[0].at('05:00'));
     const {now} = this;
     this.box = new Hardware({now, random: dice.random, model});
-    this.judge = new Judge({box: this.box, model, days, names: NAMES, now});
+    this.judge = new Judge({
+      box: this.box,
+      model,
+      days,
+      names: NAMES,
+      now,
+      pills: this.pills,
+    });
     this.handsets = NAMES.map(name => this.#createHandset(name));
     [this.rose, this.visitor, this.tom] = this.handsets;
     // A basic box cannot tell one phone what another has set, so it gets just one.
@@ -201,7 +208,6 @@ export class World {
       await this.meetBox(handset);
       if (isCalm || dice.chance(this.syncOdds)) await this.meetServer(handset);
     }
-    this.judge.health.seePills(this.pills);
     judgeBox(this.judge);
   }
 

@@ -78,10 +78,13 @@ export function judgeBasicContact(judge, handset, disturbedAt) {
     if (!dose || dose.record || outingFor(medicine, dose)) continue;
     const from = ringsAt(medicine, dose);
     const {alertedAt, openings} = memory.lids[lid];
-    // An alert is sent at most once, so a fault at that moment can lose it.
+    // An alert is sent at most once, so a fault at that moment can lose it. An opening silences the box.
     const isExcused =
       disturbedAt >= from ||
-      openings.some(({happenedAt}) => happenedAt >= from);
+      openings.some(
+        one =>
+          one.happenedAt >= from || (one.wasLost && one.boxDue === dose.due),
+      );
     if (
       Math.min(now(), box.time * SECOND) < from + MINUTE ||
       now() >= dose.due + HOUR - MINUTE

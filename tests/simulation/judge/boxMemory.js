@@ -118,7 +118,7 @@ export class BoxMemory {
       const isChange = fact =>
         (CHANGES.includes(fact.type) || fact.isRetimed) &&
         !(fact.bit & this.hearsay.refused);
-      if (lacks.some(isChange))
+      if (lacks.some(isChange) && on !== memory.isSet)
         this.fail(`${told.by} put an older ${part} in lid ${lid}`);
     }
     memory[part] = told;

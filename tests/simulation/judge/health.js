@@ -15,7 +15,6 @@ export class Health {
   #contacts = {};
   #known = {at: 0};
   #reachedAt = 0;
-  #short = new Set();
   #losses = new Set();
 
   constructor(judge) {
@@ -42,16 +41,6 @@ export class Health {
       this.#known = this.#contacts[name];
   }
 
-  /** Notes each medicine that some phone could fairly find short of its ledger. */
-  seePills(pills) {
-    for (const story of this.judge.stories()) {
-      for (const medicine of Object.values(story.medicines)) {
-        if (lidOf(medicine) && stockOf(medicine) > pills[medicine.id])
-          this.#short.add(medicine.name);
-      }
-    }
-  }
-
   #hearTrouble({trouble, isMended}) {
     const {now, fail} = this.judge;
     const part = PARTS[trouble] ?? 'contact';
@@ -75,7 +64,7 @@ export class Health {
     if (notice.kind === 'boxTrouble') this.#hearTrouble(notice);
     if (!notice.loss) return;
     const {name} = notice.loss;
-    if (!this.#short.has(name))
+    if (!this.judge.hearsay.foundShort.has(name))
       this.judge.fail(`family was wrongly told that ${name} is missing`);
     this.#losses.add(name);
   }

@@ -1,5 +1,5 @@
 import {MINUTE} from './calendar.js';
-import {EMPTY_STORY, hasHeard} from './story.js';
+import {EMPTY_STORY, hasHeard, stockOf} from './story.js';
 import {isStale, tell} from './telling.js';
 
 // Refusals that two people acting apart can fairly cause.
@@ -21,12 +21,15 @@ export class Hearsay {
   /** Facts that the server refused. */
   refused = 0n;
   repeats = 0;
+  /** Medicines that really were short of the ledger at a count that reached the server. */
+  foundShort = new Set();
+  #counts = new Map();
   #phones = new Map();
   #byWrite = new Map();
   #arrived = new Set();
 
-  constructor({now, fail}) {
-    Object.assign(this, {now, fail});
+  constructor({now, fail, pills}) {
+    Object.assign(this, {now, fail, pills});
   }
 
   newFact(fields) {
@@ -97,6 +100,11 @@ export class Hearsay {
     const {write} = JSON.parse(json);
     const items = this.#itemsIn(phone, write);
     this.#byWrite.set(write.id, items);
+    if (write.events?.some(({ev}) => ev === 'status'))
+      this.#counts.set(write.id, {
+        pills: {...this.pills},
+        factsBefore: this.facts.length,
+      });
     for (const item of items) {
       phone.queue.push({...item, writeId: write.id});
       phone.story = tell(phone.story, item, write.at);
@@ -133,6 +141,31 @@ export class Hearsay {
     else this.server = tell(this.server, item, this.now());
   }
 
+  /** A shortfall proves nothing while an opening or an outing that explains it is on its way. */
+  #compare({pills, factsBefore}) {
+    const {server} = this;
+    const explains = id => fact =>
+      !hasHeard(server, fact) &&
+      (fact.items?.some(({medicineId}) => medicineId === id) ||
+        (fact.medicineId === id && this.#isAwaited(fact)));
+    for (const medicine of Object.values(server.medicines)) {
+      const {id, name} = medicine;
+      if (
+        this.foundShort.has(name) ||
+        !(id in pills && stockOf(medicine) > pills[id])
+      )
+        continue;
+      if (!this.facts.slice(0, factsBefore).some(explains(id)))
+        this.foundShort.add(name);
+    }
+  }
+
+  #isAwaited({opening, bit}) {
+    const noted =
+      opening && this.openings.get(`${opening.lid}-${opening.boxAt / 1000}`);
+    return noted?.whole.bit === bit && !noted.wasLost;
+  }
+
   /** The server has taken a phone's writes. */
   seeExchange(name, writes, results) {
     writes.forEach(({id}, index) => {
@@ -140,6 +173,7 @@ export class Hearsay {
       this.#arrived.add(id);
       for (const item of this.#byWrite.get(id) ?? [])
         this.#arrive(item, results[index].refusal);
+      if (this.#counts.has(id)) this.#compare(this.#counts.get(id));
     });
     this.passTime();
     this.#phone(name).reply = {story: this.server, writes};

@@ -29,10 +29,10 @@ export class Judge {
     ]),
   ];
 
-  constructor({box, model, days, names, now}) {
+  constructor({box, model, days, names, now, pills}) {
     Object.assign(this, {box, model, days, names, now});
     const {fail} = this;
-    this.hearsay = new Hearsay({now, fail});
+    this.hearsay = new Hearsay({now, fail, pills});
     this.memory = new BoxMemory({
       hearsay: this.hearsay,
       isBasic: model === 'basic',

@@ -68,6 +68,8 @@ export function forget(story, id, record) {
 }
 
 export function setOut(story, id, record, out) {
+  if (out === record.out)
+    return void (changing(story, id).records[record.key] = record);
   keep(story, id, {
     ...record,
     out,

@@ -81,7 +81,8 @@ export const surplusOf = ({out, amount, isExtra}) =>
 /** Whether a dose has no more need of its lid. */
 export const isFinished = ({record}) =>
   Boolean(record) &&
-  (!isTaken(record) || (record.openedAt !== null && !isShort(record)));
+  (!isTaken(record) ||
+    (Boolean(record.openedAt ?? record.fromPocket) && !isShort(record)));
 
 export const takenOf = ({records}) => Object.values(records).filter(isTaken);
 

@@ -110,6 +110,15 @@ function follow(story, id, {id: by, at}, out, {row, dose, record, surplus}) {
   }
 }
 
+/** The medicine that a lid once held, if the box still rings it for that. */
+const rungFor = ({medicines}, {lid, boxDue, isTrusted}) =>
+  Object.values(medicines).find(
+    ({places, plan}) =>
+      isTrusted &&
+      places.some(place => place.lid === lid) &&
+      plan.some(({amountsByDue}) => amountsByDue[boxDue]),
+  );
+
 /** Takes back what an opening did. False if a person has since had their say. */
 function takeBack(story, {id, medicineId, row, answer}) {
   if (answer) return false;
@@ -126,7 +135,7 @@ export function judgeOpening(story, opening) {
   const isOpenToJudge = !known || takeBack(story, known);
   story.openings = {...story.openings, [id]: {...known, ...opening}};
   if (!isOpenToJudge) return;
-  const medicine = holderOf(story, lid, at);
+  const medicine = holderOf(story, lid, at) ?? rungFor(story, opening);
   const out = medicine?.isWhole ? opening.out : null;
   let verdict = rowOf(story, opening, medicine, out);
   // Until the lid closes on its count, only a dose is concluded.

@@ -7,7 +7,14 @@ import {
   recordDose,
   recordExtra,
 } from './records.js';
-import {doseInWindow, doseOnceDueAt, isTaken, lidOf, takenOf} from './story.js';
+import {
+  doseInWindow,
+  doseOnceDueAt,
+  isHandled,
+  isTaken,
+  lidOf,
+  takenOf,
+} from './story.js';
 import {judgeOpening} from './table.js';
 
 // What each kind of fact adds to a story. `now` is when it is heard.
@@ -211,6 +218,9 @@ const TELL = {
       ...opening,
       at: known?.at ?? (isTrusted ? opening.boxAt : event.heardAt),
       boxDue: event.due && opening.boxDue,
+      wasForRefill: opening.isLive
+        ? Boolean(isHandled(story, opening.lid, event.heardAt))
+        : opening.wasForRefill,
       ...{isTrusted, out, isOpen: Boolean(event.open)},
     });
   },

@@ -18,6 +18,7 @@ import {lidHolding, openLid} from './hands.js';
 async function phoneAtBox(world, lids) {
   if (!world.near) world.bringNear(world.dice.pick(world.paired));
   const {near} = world;
+  await world.meetBox(near);
   if (!near.app) await near.start();
   const story = world.storyOf(near);
   const isRight = lid =>

@@ -28,6 +28,7 @@ export async function openLid(world, lid, pills, {force, swallowed} = {}) {
       !wasForRefill &&
       memory.plan &&
       medicineIn(memory.plan.story, lid)?.asNeeded,
+    isLive: model === 'basic',
     sensed: model === 'counts' ? pieces : undefined,
   });
   memory.openings.push(opening);

@@ -16,19 +16,18 @@ import {easePain, planHabits} from './people/habits.js';
 import {setUp} from './setUp.js';
 import {World} from './world.js';
 
-const DAYS = 7;
 const REMINDERS_READ = 8;
 
 /** Each is [times a day, what happens]. */
 const DOINGS = {
   edit: [0.8, edit],
-  stop: [0.15, stopOne],
-  pause: [0.2, pause],
+  stop: [0.25, stopOne],
+  pause: [0.25, pause],
   'lock choice': [1, chooseLock],
   'test alert': [0.2, testAlert],
   refill: [0.3, refill],
-  move: [0.3, move],
-  outing: [0.2, goOut],
+  move: [0.4, move],
+  outing: [0.3, goOut],
   'as-needed dose': [1, easePain],
   'look at questions': [1.5, answerQuestions],
 };
@@ -83,7 +82,7 @@ function planLooks(world) {
 function planChances(world) {
   const {dice, now} = world;
   for (const [name, [perDay, act]] of Object.entries({...DOINGS, ...FAULTS})) {
-    for (let hour = 0; hour < DAYS * 24; hour++) {
+    for (let hour = 0; hour < world.length * 24; hour++) {
       if (!dice.chance(perDay / 24)) continue;
       // Half of all things happen while doses are due.
       const time = dice.chance(0.5) && dice.pick(['08:00', '18:00', '21:00']);
@@ -105,7 +104,7 @@ function planChances(world) {
 async function live(world) {
   const {dice, now, agenda, judge, clock} = world;
   Object.assign(world, {
-    endsAt: now() + DAYS * DAY,
+    endsAt: now() + world.length * DAY,
     syncOdds: dice.pick([0.03, 0.08, 0.15]),
     planned: new Set(),
     looked: new Set(),
@@ -161,8 +160,8 @@ function figuresOf({judge: {coverage, hearsay}, endsAt}) {
   return figures;
 }
 
-/** Lives one week of one household. `backend` is {clock, api, codeFor}. */
-export async function simulate(seed, backend, {isTraced} = {}) {
+/** Lives some days of one household. `backend` is {clock, api, codeFor}. */
+export async function simulate(seed, backend, {isTraced, days}) {
   const trace = (...parts) =>
     console.log(
       when(backend.clock.now()),
@@ -170,6 +169,7 @@ export async function simulate(seed, backend, {isTraced} = {}) {
     );
   const world = new World(seed, backend, isTraced ? trace : undefined);
   const {violations} = world.judge;
+  world.length = days;
   await setUp(world, backend);
   await live(world);
   if (violations.length === 0) await calmDown(world);
