@@ -42,7 +42,9 @@ function isComparable(household, no, pillCount, at) {
   );
 }
 
-const wasUnheardSince = ({openings}, countedAt) =>
+// After a reset, the box counts on from what some phone believed.
+const wasUnheardSince = ({box, openings}, countedAt) =>
+  box.resetAt > countedAt ||
   Object.values(openings).some(
     ({cause, at}) => cause === 'away' && at > countedAt,
   );

@@ -53,9 +53,12 @@ export function markFor(household, no, dose, held) {
   const slot = markSlot(no, due);
   const opened = lastOpenings(household.openings).get(slot);
   if (!dose.rev && !opened && !held[slot]) return null;
+  // A mere look into the lid must not outrank a record that only another phone has.
+  const isHandledElsewhere =
+    !isRecorded(dose) && ['quiet', 'done'].includes(held[slot]?.value);
   const rev = Math.max(
     dose.rev ?? 0,
-    opened ? opened + 1 : 0,
+    opened && !isHandledElsewhere ? opened + 1 : 0,
     secondOfArrival(household, no),
   );
   const quiet = isRecorded(dose) ? 'quiet' : 'due';

@@ -68,8 +68,9 @@ function settle(before, after, items, kind, context) {
     after,
   );
   const lids = lidsOf(before, items);
+  // The box holds this revision from the phone, even if an edit has moved the doses since.
   return lids.reduce(
-    (next, no) => notePlanChange(before, next, no, context),
+    (next, no) => notePlanChange(before, next, no, context, true),
     endHandling(moved, {lids}, context),
   );
 }

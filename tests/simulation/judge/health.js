@@ -109,7 +109,12 @@ export class Health {
     // The older boxes cannot show that every opening has been read.
     for (const lid of ['basic', 'first'].includes(model) ? [] : LIDS) {
       const medicine = medicineIn(hearsay.server, lid);
-      if (!medicine?.isWhole) continue;
+      // Nor can any box after a reset, until the lid is counted.
+      if (
+        !medicine?.isWhole ||
+        (this.#resetAt && this.#resetToldAt >= medicine.count.at)
+      )
+        continue;
       const dose = Math.max(
         ...medicine.schedules.map(({amount}) => amount ?? 1),
         1,
