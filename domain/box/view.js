@@ -1,7 +1,7 @@
 import {doseInWindow} from '../doses/timeline.js';
 import {leftoverIn} from '../medicines/occupants.js';
 import {asItStands} from '../medicines/prescriptions.js';
-import {SECOND} from '../time.js';
+import {DAY, SECOND} from '../time.js';
 import {isNewerOnBox, wantedLock} from './commands.js';
 import {heldIn, medicineIn} from './compartments.js';
 import {isCountWaiting} from './counts.js';
@@ -14,13 +14,20 @@ import {hasEveryOpening, hasNoPhone} from './phones.js';
 import {PLAN_LASTS_AT_LEAST, isPlanWaiting, timesOf} from './plan.js';
 import {isTakenAlong} from './pocket.js';
 
+/** The box counts such an opening against its limits, by a clock that the app cannot follow. */
+const hasUndatedOpening = ({openings}, no, now) =>
+  Object.values(openings).some(
+    one => one.no === no && !one.trusted && one.at > now - DAY,
+  );
+
 /** What a box that holds the present plan does with a lock at this moment. */
 function lockUnderPlan(household, no, now) {
   const {held} = household.box;
   const medicine = medicineIn(household, no);
   if (!medicine) return 'locked';
   const limits = limitsFor(household, medicine, no, now);
-  if (limits && areLimitsMet(limits, now)) return 'released';
+  if (limits && areLimitsMet(limits, now))
+    return hasUndatedOpening(household, no, now) ? 'unknown' : 'released';
   const dose = doseInWindow(household, medicine, now);
   if (!dose || isTakenAlong(household, dose)) return 'locked';
   const wanted = markFor(household, no, dose, held);

@@ -102,6 +102,21 @@ export class BoxMemory {
     return {story, at: this.now(), by: handset.name};
   }
 
+  /** Whether a phone lacks a change that a filled lid has heard, and has none of its own. */
+  #isOlder({story, by}, lid, part) {
+    const {hearsay} = this;
+    const held = this.lids[lid][part]?.story;
+    if (!held || ![story, held].some(one => medicineIn(one, lid))) return false;
+    const isChange = ({type, isRetimed, bit}) =>
+      (CHANGES.includes(type) || isRetimed) && !(bit & hearsay.refused);
+    const bears = fact =>
+      BEARS_ON[part](fact, story) && concerns(fact, lid, [story, held]);
+    return (
+      this.#unknownTo(story, by, lid, part).some(isChange) &&
+      !hearsay.missing(story, held).some(bears)
+    );
+  }
+
   /** The box has obeyed a phone. Of the command, only the setting that it is for is read. */
   seeCommand(handset, {op, c: lid, due, on}) {
     const told = this.#tell(handset);
@@ -110,17 +125,12 @@ export class BoxMemory {
     if (op === 'dose') memory.doses.set(due * 1000, told);
     const part = PARTS[op];
     if (!part) return;
-    const lacks = this.#unknownTo(told.story, told.by, lid, part);
-    const brings =
-      memory[part] &&
-      this.#unknownTo(memory[part].story, null, lid, part, told);
-    if (part !== 'refill' && lacks.length > 0 && brings.length === 0) {
-      const isChange = fact =>
-        (CHANGES.includes(fact.type) || fact.isRetimed) &&
-        !(fact.bit & this.hearsay.refused);
-      if (lacks.some(isChange) && on !== memory.isSet)
-        this.fail(`${told.by} put an older ${part} in lid ${lid}`);
-    }
+    if (
+      part !== 'refill' &&
+      on !== memory.isSet &&
+      this.#isOlder(told, lid, part)
+    )
+      this.fail(`${told.by} put an older ${part} in lid ${lid}`);
     memory[part] = told;
     if (part === 'refill') memory.refillUntil = handledUntil(told.story, lid);
     if (part !== 'lock') return;

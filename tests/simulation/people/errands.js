@@ -5,6 +5,7 @@ import {
   LIDS,
   doseInWindow,
   dosesOf,
+  hasHeard,
   holderOf,
   medicineIn,
   outingFor,
@@ -23,7 +24,14 @@ async function phoneAtBox(world, lids) {
   const story = world.storyOf(near);
   const isRight = lid =>
     holderOf(story, lid, world.now())?.id === world.lids[lid];
-  return lids.every(isRight) ? near : undefined;
+  // A lid that another phone has filled and emptied unheard looks right by chance.
+  const isUnheard = fact =>
+    ['add', 'move', 'empty'].includes(fact.type) &&
+    !hasHeard(story, fact) &&
+    fact.lids.some(lid => lids.includes(lid));
+  return lids.every(isRight) && !world.judge.hearsay.facts.some(isUnheard)
+    ? near
+    : undefined;
 }
 
 /** Resolves to whether the screen said to open the lids. */
