@@ -3,14 +3,13 @@ import {phoneRegion} from '../services/device/locale';
 
 export function useSignIn() {
   const runtime = useRuntime();
-  const region = phoneRegion();
   return {
     /** Resolves to what the code screen needs to know. */
     async requestCode(contact) {
       const {codesInTerminal} = await runtime.api.about();
-      await runtime.api.requestCode({contact, region});
+      await runtime.api.requestCode({contact, region: phoneRegion()});
       return {contact, codesInTerminal};
     },
-    signIn: details => runtime.signIn({...details, region}),
+    signIn: details => runtime.signIn({...details, region: phoneRegion()}),
   };
 }

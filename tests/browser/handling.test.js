@@ -26,7 +26,7 @@ const recorded = async account =>
 test('seven lids are loaded and locked in at most 12 taps besides the counts', async t => {
   const {account, find} = await seniorWithDischargeList(stage);
   const rose = await stage.arrive(account);
-  await stage.jumpTo('11:00');
+  await stage.jumpTo('13:00');
   await rose.pairBox();
   rose.taps = 0;
   await rose.tap('Load the box');

@@ -88,7 +88,7 @@ test('the chart loads only when shown, and another’s entries cannot be opened'
 
 test('an appointment shows on Today, reminds at its offset and saves as a calendar file', async () => {
   const rose = await stage.arrive(await stage.senior());
-  await rose.tap('Appointments');
+  await rose.tap(/^Appointments/);
   await rose.tap('Add appointment');
   for (const [label, text] of Object.entries({
     Title: 'Dr Weber; eyes',

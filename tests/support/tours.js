@@ -69,7 +69,7 @@ export const TOURS = {
     'Compartment 4', 'Monday', 'Wednesday', 'Save medicine', {sees: 'When should', look: 'start'}, 'Cancel',
     'Stop this medicine', {look: 'stop'}, 'Cancel', 'Back', 'Leave without saving', 'Back',
     'History', /^Monday/, {look: 'history'}, 'Back',
-    'Appointments', {look: 'appointments'}, 'Add appointment', {look: 'appointment'}, 'Back', 'Back',
+    /^Appointments/, {look: 'appointments'}, 'Add appointment', {look: 'appointment'}, 'Back', 'Back',
     'Health', chartDrawn, {look: 'readings'}, 'Add reading', {look: 'reading'}, 'Back',
     'Milestones', {look: 'milestones'}, /Walked to the gate/, {look: 'milestone'}, 'Back',
     'Care', {look: 'care'},

@@ -62,9 +62,12 @@ export default function GlanceCard() {
       <Row
         testID="next-appointment"
         icon="calendar"
-        aria-label={next ? undefined : t('appointment.list')}
-        title={next?.title ?? t('appointment.list')}
-        detail={next ? when(next.at) : t('appointment.count', {count: 0})}
+        title={t('appointment.list')}
+        detail={
+          next
+            ? `${next.title} · ${when(next.at)}`
+            : t('appointment.count', {count: 0})
+        }
         onPress={() => navigate('Appointments')}
       />
       {reading && (

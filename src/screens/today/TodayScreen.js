@@ -16,15 +16,22 @@ import QuickActions from '../../components/today/QuickActions';
 import ReminderProblem from '../../components/today/ReminderProblem';
 import {RoundFooter} from '../../components/today/RoundButton';
 import SyncCards from '../../components/today/SyncCards';
+import Text from '../../components/ui/Text';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
 import {useIsAtBox} from '../../hooks/useIsAtBox';
 
 function FirstCards() {
   const {isOwn} = useSenior();
+  const {isCramped} = useLook();
   const {isPresent} = useIsAtBox();
   return (
     <>
+      {isCramped && !isOwn && (
+        <Text muted>
+          <TheirDay />
+        </Text>
+      )}
       {isPresent && <NowCards hasFooter />}
       {!isOwn && <FamilyCards />}
     </>
