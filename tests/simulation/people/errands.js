@@ -108,6 +108,33 @@ export async function refill(world, no = world.dice.pick(LIDS)) {
   if (way === 'fills') await fill(world, handset, no, medicine.id);
 }
 
+/** With no phone in range, a person looks into a lid without waiting to be told to. */
+export async function refillUnheard(world, no) {
+  const {rose} = world;
+  if (
+    !no ||
+    !(await phoneAtBox(world, [no])) ||
+    medicineIn(world.storyOf(rose), no)?.id !== world.lids[no]
+  )
+    return;
+  world.bringNear(null);
+  const handling = {lids: [no], purpose: 'fill'};
+  for (let turn = 0; turn < 2; turn++) {
+    if (
+      !(await world.write(rose, 'startHandling', handling, {
+        type: 'handle',
+        ...handling,
+      }))
+    )
+      return;
+    await world.beat(70);
+    await openLid(world, no, 0);
+    await world.beat(70);
+    await callOff(world, rose, [no]);
+  }
+  world.bringNear(rose);
+}
+
 export async function putSurplusBack(world, medicineId) {
   const no = lidHolding(world, medicineId);
   const handset = no && (await phoneAtBox(world, [no]));
@@ -116,10 +143,10 @@ export async function putSurplusBack(world, medicineId) {
   await callOff(world, handset, [no]);
 }
 
-export async function move(world) {
+export async function move(world, chosen) {
   const {dice, lids} = world;
   const to = LIDS.find(lid => !lids[lid]);
-  const from = dice.pick(LIDS.filter(lid => lids[lid]));
+  const from = chosen || dice.pick(LIDS.filter(lid => lids[lid]));
   const handset = to && (await phoneAtBox(world, [from, to]));
   const medicineId = handset && medicineIn(world.storyOf(handset), from)?.id;
   if (!medicineId) return;

@@ -2,7 +2,14 @@ import {dosesBetween} from '../../../domain/doses/timeline.js';
 import {DAY, HOUR, MINUTE, when} from '../judge/calendar.js';
 import {dosesOf, lidOf, outingFor} from '../judge/story.js';
 import {answerQuestions} from './answers.js';
-import {putSurplusBack, refill, replace, stop} from './errands.js';
+import {
+  move,
+  putSurplusBack,
+  refill,
+  refillUnheard,
+  replace,
+  stop,
+} from './errands.js';
 import {lidHolding, openLid} from './hands.js';
 
 /** One dose, and the things that a person can do about it. */
@@ -117,6 +124,14 @@ const peek = turn => turn.open(0);
 const topUp = ({world, medicineId}) =>
   refill(world, lidHolding(world, medicineId));
 
+async function goOffline(world) {
+  const {rose, now} = world;
+  await world.meetServer(rose);
+  world.bringNear(rose);
+  rose.api.faults.fail = 'request';
+  world.plan(now() + HOUR, () => (rose.api.faults.fail = null));
+}
+
 /** Each is [weight, ...[minutes after the due time, what is done]]. */
 const habitsOf = dice => ({
   onTime: [70, [dice.between(2, 12), take]],
@@ -165,6 +180,28 @@ const habitsOf = dice => ({
   refillsFirst: [2, [dice.pick([-20, 2]), topUp], [dice.pick([4, 8]), take]],
   refillsAndLooks: [0.7, [-20, topUp], [-19, peek], [5, take]],
   tapsThenRefills: [0.7, [2, taken], [4, topUp]],
+  refillsUnheard: [
+    1.5,
+    [
+      -25,
+      ({world, medicineId}) =>
+        refillUnheard(world, lidHolding(world, medicineId)),
+    ],
+    [6, take],
+  ],
+  isMovedUnheard: [
+    1.5,
+    [1.5, ({world}) => goOffline(world)],
+    [3, take],
+    [
+      20,
+      async ({world, medicineId}) => {
+        world.bringNear(world.paired.at(-1));
+        await move(world, lidHolding(world, medicineId));
+        await world.meetServer(world.paired.at(-1));
+      },
+    ],
+  ],
   isReplaced: [
     0.3,
     [-25, skip],
