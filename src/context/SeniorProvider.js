@@ -1,4 +1,4 @@
-import {createContext, useContext, useMemo} from 'react';
+import {createContext, useContext, useDeferredValue, useMemo} from 'react';
 import {canManage} from '../../domain/circle';
 import {SENIOR} from '../../domain/notices';
 import {EMPTY_HOUSEHOLD} from '../../domain/household';
@@ -38,5 +38,13 @@ export function SeniorProvider({children}) {
     }),
     [senior, state, beat, now, user?.id],
   );
+  return <Senior value={value}>{children}</Senior>;
+}
+
+/** Draws a change in its children only after the answer to a tap. */
+export function Deferred({children}) {
+  const current = useSenior();
+  const deferred = useDeferredValue(current);
+  const value = deferred.id === current.id ? deferred : current;
   return <Senior value={value}>{children}</Senior>;
 }

@@ -18,7 +18,7 @@ import {RoundFooter} from '../../components/today/RoundButton';
 import SyncCards from '../../components/today/SyncCards';
 import Text from '../../components/ui/Text';
 import {useLook} from '../../context/LookProvider';
-import {useSenior} from '../../context/SeniorProvider';
+import {Deferred, useSenior} from '../../context/SeniorProvider';
 import {useIsAtBox} from '../../hooks/useIsAtBox';
 
 function FirstCards() {
@@ -54,16 +54,18 @@ export default function TodayScreen() {
       footer={<RoundFooter />}>
       <OpeningQuestions />
       <FirstCards />
-      <ReminderProblem />
-      <DoubleQuestions />
-      <PauseCards />
-      <OutingCards onlyRunning />
-      <SyncCards />
-      <ToDoRow />
-      <BookingNotices />
-      <DayCard daysAhead={0} />
-      <PassedDosesCard isBrief />
-      <GlanceCard />
+      <Deferred>
+        <ReminderProblem />
+        <DoubleQuestions />
+        <PauseCards />
+        <OutingCards onlyRunning />
+        <SyncCards />
+        <ToDoRow />
+        <BookingNotices />
+        <DayCard daysAhead={0} />
+        <PassedDosesCard isBrief />
+        <GlanceCard />
+      </Deferred>
     </SeniorScreen>
   );
 }
