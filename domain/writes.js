@@ -212,7 +212,11 @@ const RULES = {
       held: z
         .record(
           messages.slotName,
-          z.object({rev: z.int().min(0), value: messages.slotValue}),
+          z.object({
+            rev: z.int().min(0),
+            value: messages.slotValue,
+            isOwn: z.boolean().optional(),
+          }),
         )
         .refine(held => Object.keys(held).length <= 64),
     },

@@ -68,9 +68,8 @@ function settle(before, after, items, kind, context) {
     after,
   );
   const lids = lidsOf(before, items);
-  // The box holds this revision from the phone, even if an edit has moved the doses since.
   return lids.reduce(
-    (next, no) => notePlanChange(before, next, no, context, true),
+    (next, no) => notePlanChange(before, next, no, context),
     endHandling(moved, {lids}, context),
   );
 }

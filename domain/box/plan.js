@@ -177,14 +177,13 @@ function firstDifference(before, after, no, at) {
 }
 
 /** Revises a plan, and notes from when the box is wrong until it hears. */
-export function notePlanChange(before, after, no, context, isCertain) {
-  const {at, rev, actorId} = context;
+export function notePlanChange(before, after, no, {at, rev, actorId}) {
   if (!after.box || !no) return after;
   const differsAt = firstDifference(before, after, no, at);
   const [old, fresh] = [before, after].map(
     one => `${medicineIn(one, no)?.id} ${planFor(one, no, at).id}`,
   );
-  const isChanged = isCertain || differsAt < Infinity || old !== fresh;
+  const isChanged = differsAt < Infinity || old !== fresh;
   const revised = reviseSlot(
     after,
     no,

@@ -4,6 +4,7 @@ import {CLOCK_TOLERANCE, HOUR} from '../time.js';
 import {
   COMPARTMENTS,
   changeBox,
+  compartmentOf,
   heldIn,
   medicineIn,
   requireBox,
@@ -112,9 +113,23 @@ export function greetBox(household, write, context) {
   });
 }
 
+/**
+ * A phone's sighting of its own plan follows the writes that made it. If the household's
+ * is still older, those were refused or came to nothing, and any phone may replace it.
+ */
+const outrankOwnPlans = (household, held) =>
+  COMPARTMENTS.reduce((next, no) => {
+    const {rev, isOwn} = heldIn(held, `plan${no}`);
+    return isOwn && rev > compartmentOf(next, no).planRev
+      ? reviseSlot(next, no, 'planRev', rev + 1)
+      : next;
+  }, household);
+
 /** Stores what the box confirmed. For each slot, the latest sighting wins. */
-export function confirmSlots(household, {serial, held, seenAt}, {now}) {
-  const box = requireSameBox(household, serial);
+export function confirmSlots(start, {serial, held, seenAt}, {now}) {
+  requireSameBox(start, serial);
+  const household = outrankOwnPlans(start, held);
+  const {box} = household;
   const at = Math.min(seenAt, now + CLOCK_TOLERANCE);
   // A phone that was offline may tell of what the box has since forgotten.
   if (at < box.resetAt) return household;
@@ -123,7 +138,7 @@ export function confirmSlots(household, {serial, held, seenAt}, {now}) {
   );
   const fresh = Object.entries(held)
     .filter(([slot]) => at >= (box.held[slot]?.at ?? 0))
-    .map(([slot, seen]) => [slot, {...seen, at}]);
+    .map(([slot, {rev, value}]) => [slot, {rev, value, at}]);
   const merged = Object.fromEntries([...kept, ...fresh]);
   return changeBox(household, {
     held: merged,

@@ -237,16 +237,19 @@ export function lookUpDose(household, id) {
 }
 
 /** The dose that is meant by a time which no prescription gives, as that of an edit which was refused. */
-export const doseNear = (household, medicine, at) =>
-  nearestTo(
-    at,
-    medicineDoses(
+export function doseNear(household, medicine, at) {
+  const [from, to] = [at - WINDOW_LONGEST, at + WINDOW_LONGEST];
+  const day = localDay(at, latestOf(medicine).zone);
+  return (
+    nearestTo(at, medicineDoses(household, medicine, from, to)) ??
+    formerDose(
       household,
       medicine,
-      at - WINDOW_LONGEST,
-      at + WINDOW_LONGEST,
-    ),
+      day,
+      ({dueAt}) => from <= dueAt && dueAt < to,
+    )
   );
+}
 
 /** As lookUpDose, for a dose that a phone has shown. */
 export function lookUpShownDose(household, id) {

@@ -73,7 +73,11 @@ export class FullSession extends Session {
       const known = heldIn(this.box.held, slot);
       return known.rev !== rev || known.value !== value;
     });
-    if (news.length > 0) await this.confirm(Object.fromEntries(news));
+    const sightings = news.map(([slot, {by, ...seen}]) => [
+      slot,
+      {...seen, isOwn: by === this.number},
+    ]);
+    if (news.length > 0) await this.confirm(Object.fromEntries(sightings));
     await this.checkIn();
   }
 

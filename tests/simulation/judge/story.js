@@ -64,9 +64,11 @@ export function doseOnceDueAt(medicine, due) {
   if (record) return {...dose, due: record.due, amount: record.amount, record};
   if (dose) return {...dose, due, amount: dose.amountsByDue[due]};
   const apart = one => Math.abs(one.due - due);
-  return dosesOf(medicine)
-    .filter(one => apart(one) <= 4 * HOUR)
-    .sort((a, b) => apart(a) - apart(b))[0];
+  const nearest = doses =>
+    doses
+      .filter(one => apart(one) <= 4 * HOUR)
+      .sort((a, b) => apart(a) - apart(b))[0];
+  return nearest(dosesOf(medicine)) ?? nearest(medicine.plan);
 }
 
 export const ringsAt = ({snoozes}, {due}) => snoozes[due] ?? due;

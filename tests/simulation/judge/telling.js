@@ -104,7 +104,7 @@ const TELL = {
     if (isStale(story, fact)) return;
     const medicine = changing(story, medicineId);
     const plan = medicine.plan.map(old => {
-      if (old.due < at) return old;
+      if (old.due < at || medicine.stoppedAt <= at) return old;
       const dose = doses.find(({key}) => key === old.key);
       const next = planned(dose, dose.due === old.due ? old.knownAt : now);
       return {

@@ -198,6 +198,7 @@ const habitsOf = dice => ({
       async ({world, medicineId}) => {
         world.bringNear(world.paired.at(-1));
         await move(world, lidHolding(world, medicineId));
+        await move(world);
         await world.meetServer(world.paired.at(-1));
       },
     ],
