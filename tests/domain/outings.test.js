@@ -78,7 +78,9 @@ test('the lid stays locked for them, and the reminder says where they are', () =
     'a: 2 pills. It was taken along, so do not use the box.',
   );
   expect(home.go('18:05').open(4).verdict).toBe('unclear');
-  expect(home.take(home.doses()[1]).commands()).toEqual([]);
+  expect(home.take(home.doses()[1]).commands()).toMatchObject([
+    {message: {op: 'dose', as: 'done'}},
+  ]);
 });
 
 test('a basic box is not left ringing for them', () => {

@@ -332,6 +332,8 @@ describe('a basic box', () => {
     });
     expect(box.compartment(3).times).toEqual([]);
     await go('10:05');
+    expect(box.isRinging(3)).toBe(false);
+    await go('11:05');
     expect(box.compartment(3).times).toEqual(['10:00']);
   });
 
