@@ -1,7 +1,6 @@
 import {setPillsOut, takeBackDose} from '../doses/corrections.js';
 import {extraDoseId, recordExtra, warnIfTooMuch} from '../doses/extras.js';
-import {changeDose, clearReport, recordDose} from '../doses/reports.js';
-import {isExtra} from '../doses/timeline.js';
+import {changeDose, recordDose} from '../doses/reports.js';
 import {put} from '../household.js';
 import {prescriptionAt} from '../medicines/prescriptions.js';
 import {FAMILY, addNotice} from '../notices.js';
@@ -157,9 +156,7 @@ function without(household, {id, at, verdict, doseId, answer}, context) {
   }
   if (!['dose', 'extra', 'asNeeded'].includes(verdict)) return household;
   if (dose?.report?.id !== id || dose.report.source !== 'box') return null;
-  return isExtra(dose)
-    ? takeBackDose(household, dose, 'undone', context)
-    : clearReport(household, dose, context);
+  return takeBackDose(household, dose, 'undone', context);
 }
 
 /** Judges an opening again, now that its lid has closed. */

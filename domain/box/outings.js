@@ -5,7 +5,7 @@ import {
   isTaken,
 } from '../doses/timeline.js';
 import {lookUp, mustFind, put} from '../household.js';
-import {latestOf} from '../medicines/prescriptions.js';
+import {medicineHeldAt} from '../medicines/occupants.js';
 import {deductDose, moveStock, returnDose} from '../medicines/stock.js';
 import {Refusal} from '../refusal.js';
 import {DAY} from '../time.js';
@@ -49,11 +49,12 @@ export const openOutings = ({outings}, now) =>
     ({until, items}) => until > now || items.some(({left}) => left > 0),
   );
 
-const lidsOf = (household, items) =>
-  items.flatMap(
-    ({medicineId}) =>
-      latestOf(household.medicines[medicineId]).compartment ?? [],
-  );
+/** Also the lid of a medicine that someone has stopped meanwhile. */
+const lidsOf = (household, items, at) =>
+  COMPARTMENTS.filter(no => {
+    const holder = household.box && medicineHeldAt(household, no, at);
+    return items.some(({medicineId}) => medicineId === holder?.id);
+  });
 
 function settle(before, after, items, kind, context) {
   const moved = items.reduce(
@@ -67,7 +68,7 @@ function settle(before, after, items, kind, context) {
         : next,
     after,
   );
-  const lids = lidsOf(before, items);
+  const lids = lidsOf(before, items, context.at);
   return lids.reduce(
     (next, no) => notePlanChange(before, next, no, context),
     endHandling(moved, {lids}, context),

@@ -97,6 +97,8 @@ export function greetBox(household, write, context) {
   const {at, writeId} = context;
   const box = requireSameBox(household, serial);
   const forgot = box.memory !== null && box.memory !== memory;
+  // A greeting from before a factory reset must not make its key count again.
+  if (at < box.resetAt && box.phones[write.phoneId]?.hasLeft) return household;
   if (at < box.lastSyncAt) return listPhone(household, write, false, context);
   const lost = forgot && {held: {}, resetAt: at, isBlank: true};
   const next = changeBox(listPhone(household, write, forgot, context), {

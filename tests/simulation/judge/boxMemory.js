@@ -110,7 +110,9 @@ export class BoxMemory {
     const isChange = ({type, isRetimed, bit}) =>
       (CHANGES.includes(type) || isRetimed) && !(bit & hearsay.refused);
     const bears = fact =>
-      BEARS_ON[part](fact, story) && concerns(fact, lid, [story, held]);
+      BEARS_ON[part](fact, story) &&
+      (concerns(fact, lid, [story, held]) ||
+        story.medicines[fact.medicineId]?.places.at(-1).lid === lid);
     return (
       this.#unknownTo(story, by, lid, part).some(isChange) &&
       !hearsay.missing(story, held).some(bears)

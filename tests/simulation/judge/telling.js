@@ -12,7 +12,6 @@ import {
   doseOnceDueAt,
   isHandled,
   isTaken,
-  lidOf,
   takenOf,
 } from './story.js';
 import {judgeOpening} from './table.js';
@@ -171,7 +170,7 @@ const TELL = {
         .forEach(({key}) => drawFromPocket(story, medicineId, key));
     }
   },
-  comeHome(story, {outingId: id, at}) {
+  comeHome(story, {outingId: id, lids, at}) {
     const medicines = Object.values(story.medicines).filter(
       ({outings}) => outings[id],
     );
@@ -179,7 +178,7 @@ const TELL = {
       .map(medicine => doseInWindow(medicine, at))
       .filter(dose => dose && !dose.record)
       .map(({due}) => due);
-    endHandling(story, {lids: medicines.map(lidOf), at});
+    endHandling(story, {lids, at});
     for (const {id: medicineId, outings} of medicines) {
       const until = Math.min(outings[id].until, at, ...stillOpen);
       moveStock(story, medicineId, outings[id].left, at).outings = {
