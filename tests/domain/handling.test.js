@@ -59,13 +59,11 @@ test('handling covers its own lids, from its first second until it ends or 15 mi
 test('the last ten handlings of a lid are known to openings that come late', () => {
   const home = boxed();
   for (let hour = 23; hour >= 13; hour--) {
-    home
-      .go('23:30')
-      .write('startHandling', {
-        lids: [3],
-        purpose: 'fill',
-        at: home.at(`${hour}:00`),
-      });
+    home.go('23:30').write('startHandling', {
+      lids: [3],
+      purpose: 'fill',
+      at: home.at(`${hour}:00`),
+    });
   }
   expect(
     ['13:01', '14:01', '23:01'].map(
@@ -321,4 +319,26 @@ test('filling a lid asks whether its last pills are out, until it has been empti
     isInUse: false,
   });
   expect(home.write('emptyLid', {no: 3}) && question()).toBeUndefined();
+});
+
+test('a box whose clock is a little behind still finds a medicine that was just added', () => {
+  const home = new Home().withBox().go('07:00').add('a', {compartment: 3});
+  expect(
+    ['06:54:59', '06:55'].map(
+      time => home.open(3, {t: home.t(time)}).medicineId,
+    ),
+  ).toEqual([null, 'a']);
+});
+
+test('with no box too, a lid is asked about only if it has held another medicine', () => {
+  const home = new Home()
+    .add('a', {compartment: 3})
+    .add('b')
+    .add('c', {active: false});
+  expect(
+    [3, 4].map(compartment => home.questions('b', {compartment}).emptied?.name),
+  ).toEqual(['a', undefined]);
+  expect(
+    formerCompartment(home.household, home.household.medicines.c),
+  ).toBeNull();
 });
