@@ -99,8 +99,11 @@ export function historyText({members, profile}, dose, now) {
   const key =
     (report.takenAs && 'takenBefore') ||
     (report.source === 'box' ? 'opened' : report.state);
-  return say(`dose.recorded.${key}`, {
+  const recorded = say(`dose.recorded.${key}`, {
     when: momentText(report.at, profile.timezone, now),
     who: members[report.by]?.displayName ?? say('circle.formerMember'),
   });
+  return dose.out && dose.out !== dose.amount
+    ? `${recorded}. ${say('opening.out', {count: dose.out})}`
+    : recorded;
 }

@@ -103,6 +103,7 @@ test('with counts, an empty opening stays lit, and pills too many are put back',
   await rose.sees(/Lit|Ringing/, 'lid-3');
   await rose.takeFromBox(3, 4);
   await rose.sees('Put 3 pills of Aspirin back', 'question');
+  await rose.seesInRound('8:00', /Box opened .*\. 4 pills came out/);
   await aspirinLeft(account, 26);
   await tom.sees(/Rose.*too much/, 'status');
 

@@ -56,7 +56,10 @@ test('rows tick themselves as lids open', async () => {
   await rose.sees('Box opened today at 18:01', 'doses-now');
   await rose.control('I took these 2').waitFor();
   await rose.takeFromBox(3);
-  await rose.takeFromBox(6);
+  await rose.takeFromBox(6, 1);
+  await rose.sees('1 pill of Warfarin still to take');
+  await rose.seesNo('Next dose');
+  await rose.takeFromBox(6, 1);
   await rose.sees('Next dose today at 21:00');
 });
 

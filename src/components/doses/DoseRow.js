@@ -28,7 +28,11 @@ export default function DoseRow({dose, isAtHand, caution, onPress}) {
     <Row
       lead={showsLid && <LidBadge no={no} tone="lit" />}
       {...(isToTake ? {icon: UNIT_ICONS[dose.unit]} : look)}
-      title={nameText(dose)}
+      title={
+        isCramped && dose.report
+          ? `${label}: ${nameText(dose)}`
+          : nameText(dose)
+      }
       onPress={onPress}>
       <Text muted>
         <Text variant={isToTake ? 'strong' : 'body'} muted={!isToTake}>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {openQuestions} from '../../../domain/box/questions';
 
 import {WINDOW_LEAD, isTaken, stateOf} from '../../../domain/doses/timeline';
 import {dosesAtHand, eventsOfDay, nextDoses} from '../../../domain/doses/today';
@@ -35,7 +36,10 @@ export default function NextDoseCard() {
   const takenEarly = justTaken.filter(
     ({report, dueAt}) => report.at < dueAt - WINDOW_LEAD,
   );
-  if (next.length === 0 && !isDone) return null;
+  const isPartLeft = openQuestions(household, now).some(
+    ({kind}) => kind === 'short',
+  );
+  if (isPartLeft || (next.length === 0 && !isDone)) return null;
   const tone = isDone ? 'good' : 'info';
   const {ink} = colors[tone];
   return (

@@ -26,6 +26,8 @@ export default function RoundCard({round, isPinned, onOpen}) {
   const lids = left
     .filter(dose => !isTakenAlong(household, dose))
     .flatMap(dose => dose.compartment ?? []);
+  // With room for only a row or two, those must be ones to take.
+  const rows = isCramped ? new Set([...left, ...round.doses]) : round.doses;
   const badge = doseBadge(left[0], now);
   const time = timeText(round.dueAt, zone);
   return (
@@ -46,7 +48,7 @@ export default function RoundCard({round, isPinned, onOpen}) {
           })}
         />
       )}
-      {round.doses.map(dose => (
+      {[...rows].map(dose => (
         <DoseRow
           key={dose.id}
           isAtHand
