@@ -16,11 +16,13 @@ function expectWhole(household, now) {
     medicines: {
       Levothyroxine: {stock: 55},
       Metoprolol: {stock: 41.5},
-      Warfarin: {spare: 28},
+      Warfarin: {stock: 58, spare: 28},
       Paracetamol: {stock: 22},
       Insulin: {stock: null, prescriptions: [{unit: 'unit'}]},
     },
-    doses: {'Lisinopril_2027-02-01_0800': {report: {source: 'box'}}},
+    doses: {'Lisinopril_2027-02-01_0800': {report: {source: 'box'}, out: 1}},
+    outings: {o: {items: [{medicineId: 'Warfarin', amount: 2, left: 2}]}},
+    box: {counts: true, announced: {battery: 'lowBattery'}},
     readings: {r: {value1: 37, shownUnit: '°F'}},
     milestones: {m: {title: 'Walked'}},
     appointments: {a: {title: 'Eyes'}},
@@ -37,7 +39,7 @@ function expectWhole(household, now) {
     [1, 1],
   ]);
   expect(Object.values(household.notices).map(({kind}) => kind)).toEqual(
-    expect.arrayContaining(['missed', 'paused', 'tooMuch']),
+    expect.arrayContaining(['missed', 'paused', 'tooMuch', 'boxTrouble']),
   );
   expect(compartmentView(household, 4, now).lock).toBe('locked');
 }
