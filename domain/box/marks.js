@@ -53,6 +53,14 @@ export function markFor(household, no, dose, held) {
   const slot = markSlot(no, due);
   const opened = lastOpenings(household.openings).get(slot);
   if (!dose.rev && !opened && !held[slot]) return null;
+  // Its former lid may hold another medicine by now, so that opening locks nothing here.
+  const cause = household.openings[dose.report?.id];
+  if (
+    cause?.no &&
+    cause.no !== no &&
+    toSeconds(cause.at) > secondOfArrival(household, no)
+  )
+    return null;
   // A mere look into the lid must not outrank a record that only another phone has.
   const isHandledElsewhere =
     !isRecorded(dose) && ['quiet', 'done'].includes(held[slot]?.value);

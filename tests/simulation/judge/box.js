@@ -36,7 +36,10 @@ function scheduled({memory, model}, lid, medicine, t) {
   const marked = story?.medicines[medicine.id];
   const dose =
     marked && medicineIn(story, lid) === marked && doseOnceDueAt(marked, due);
-  const {record} = dose?.due === due ? dose : {};
+  const cause = story?.openings[dose?.record?.by];
+  // An opening of the lid that it has left proves nothing about this one.
+  const isInDoubt = cause?.lid !== lid && cause?.at > marked?.places.at(-1).at;
+  const {record} = dose?.due === due && !isInDoubt ? dose : {};
   const unheard = openings.filter(
     one => one.boxDue === due && !(story && hasHeard(story, one.whole)),
   );
