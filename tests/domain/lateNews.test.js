@@ -228,3 +228,129 @@ test('an as-needed lid is not claimed released for a day after an opening at an 
     'released',
   ]);
 });
+
+test('a phone’s own plan that the household never got is replaced, and another phone’s is not', () => {
+  const revsSent = (isOwn, time) => {
+    const home = boxed()
+      .go('07:00')
+      .reschedule('a', {times: ['09:00']})
+      .obey()
+      .go('08:00');
+    const plan3 = {...home.household.box.held.plan3, rev: home.t(time), isOwn};
+    home.fromBox('confirmSlots', {seenAt: home.now, held: {plan3}});
+    const {household, now} = home;
+    return commandsFor(household, household.box.held, now, 1).map(
+      ({rev}) => rev - home.t(time),
+    );
+  };
+  expect([
+    revsSent(true, '07:30'),
+    revsSent(false, '07:30'),
+    revsSent(true, '07:00'),
+  ]).toEqual([[1], [], []]);
+});
+
+test('a greeting from before a factory reset does not pair its phone again', () => {
+  const greeting = {memory: 'a1', phoneId: 'p1', number: 1};
+  const home = boxed()
+    .fromBox('greetBox', greeting)
+    .go('07:00')
+    .fromBox('noteFactoryReset', {phoneId: 'p1'});
+  home.fromBox('greetBox', {...greeting, at: home.at('06:30')});
+  expect(home.obey().view(3).lock).toBe('unknown');
+});
+
+test('a look into a lid does not outrank another phone’s record of its dose', () => {
+  for (const value of ['quiet', 'done']) {
+    const home = boxed().go('08:10');
+    const due = home.t('08:00');
+    home.open(3, {due, out: 0});
+    const held = {
+      ...home.household.box.held,
+      [`dose3@${due}`]: {rev: home.t('08:05'), by: 2, value},
+    };
+    expect(commandsFor(home.household, held, home.now, 1)).toEqual([]);
+  }
+});
+
+test('after a reset, missing pills are told only once the lid has been counted', () => {
+  const home = boxed()
+    .fromBox('greetBox', {memory: 'a1'})
+    .go('06:10')
+    .fromBox('greetBox', {memory: 'a2'})
+    .obey();
+  const isTold = () => home.status({3: 20}).told().includes('tooMuch');
+  expect(isTold()).toBe(false);
+  home.go('06:20').edit('a', {stock: 25}).obey();
+  expect(isTold()).toBe(true);
+});
+
+test('a basic box is not lit for a handling that it heard of too late', () => {
+  const home = boxed({}, 'basic').go('14:00').handle('fill', 3).go('14:15');
+  expect(home.commands()).toEqual([]);
+});
+
+test('a move that arrives late leaves alone the openings of other lids, earlier ones and its own', () => {
+  const home = boxed()
+    .add('b', {compartment: 4})
+    .add('c', {compartment: 5, times: ['06:30']});
+  home.go('06:30').open(5, {out: 1});
+  home.go('06:40').edit('c', {active: false}).go('08:05').open(4, {out: 3});
+  const {doses} = home.household;
+  move(home, {at: home.at('07:00')});
+  expect([home.household.doses, home.told().includes('corrected')]).toEqual([
+    doses,
+    false,
+  ]);
+});
+
+test('a late count adds only what came out for that dose, since it was last undone', () => {
+  const home = boxed({pillsPerDose: 3})
+    .add('b', {compartment: 4})
+    .obey()
+    .go('08:00');
+  home.open(3, {out: 3});
+  home.go('08:01').undo().go('08:02').open(3, {out: 1});
+  home.go('08:03').open(4, {out: 1});
+  home.go('08:04').open(3, {out: 1});
+  home.go('08:10').open(3);
+  home.open(3, {out: 1});
+  expect([home.stock(), home.doses()[0].out, home.told()]).toEqual([27, 3, []]);
+});
+
+test('a late count of halves infers nothing from an earlier one', () => {
+  const home = boxed({pillsPerDose: 0.5});
+  home.go('08:00').open(3, {out: 2});
+  home.go('08:01').open(3);
+  home.open(3, {out: 0});
+  expect([home.stock(), home.told()]).toEqual([29.5, []]);
+});
+
+test('a late count keeps an as-needed warning, and with nothing out takes the dose back', () => {
+  const after = out => {
+    const home = boxed({asNeeded: {gapHours: 4}});
+    for (const time of ['07:00', '07:30']) home.go(time).open(3);
+    for (const count of [out, 9]) home.open(3, {out: count});
+    return [home.stock(), home.obey().told()];
+  };
+  expect([after(2), after(0)]).toEqual([
+    [27, ['tooMuch']],
+    [29, ['tooMuch', 'corrected']],
+  ]);
+});
+
+test('an opening that has its count is not waited for, and lids never share an id', () => {
+  const home = boxed().go('07:00');
+  expect(home.open(3, {open: true, out: 1})).toMatchObject({
+    id: `3-${home.t('07:00')}`,
+    verdict: 'extra',
+  });
+});
+
+test('a dose that was taken from the box shows its lid locked before the box is told', () => {
+  for (const due of [undefined, new Home().t('08:00')]) {
+    const home = boxed().go('08:05');
+    home.open(3, {due});
+    expect(home.view(3).lock).toBe('locked');
+  }
+});

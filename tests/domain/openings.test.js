@@ -334,3 +334,17 @@ test('a dose may have gone unheard only if the box’s gap reaches its time', ()
     isInDoubt('09:01', '10:00'),
   ]).toEqual([false, true, true, false]);
 });
+
+test('a wrong lid may be its own next dose, or an extra one', () => {
+  const home = boxed().go('08:05');
+  home.open(4);
+  expect(home.asked()).toMatchObject([
+    {dose: {time: '20:00'}, answers: ['yes', 'extra', 'no']},
+  ]);
+});
+
+test('a reminder does not name an opening in which nothing came out', () => {
+  const home = boxed().go('07:45');
+  home.open(3, {out: 0});
+  expect(openingFor(home.household, home.doses()[0])).toBeUndefined();
+});

@@ -203,3 +203,30 @@ test('a medicine deleted before or during an outing is left out of it', () => {
     inPocket(end(home.write('deleteMedicine', {medicineId: 'a'}), true)),
   ).toEqual([]);
 });
+
+test('the box’s plans lose the doses of every lid that was taken from', () => {
+  const home = away();
+  const plans = home.commands().filter(({message}) => message.op === 'plan');
+  const firsts = plans.map(({message: {runs}}) => runs.map(([first]) => first));
+  expect(firsts).toEqual([
+    [home.t('08:00'), home.t('18:00', 1)],
+    [home.t('21:00', 1)],
+  ]);
+});
+
+test('a medicine that was not taken along stays the box’s', () => {
+  const home = boxed().go('12:30');
+  leave(home, ['22:00'], {items: toTake(home, '19:00')}).obey();
+  expect(home.go('21:00').view(4).lock).toBe('released');
+});
+
+test('a second outing draws no dose again, and none that was skipped', () => {
+  const home = away().go('21:00');
+  home.take(home.doses()[1]).skip(home.doses()[2]);
+  const items = [{medicineId: 'b', from: home.at('21:00', 1), amount: 1}];
+  leave(home, ['22:00', 1], {outingId: 'p', items, at: home.at('13:00')});
+  expect([stocks(home), inPocket(home)]).toEqual([
+    [26, 28],
+    [[2, 1], [1]],
+  ]);
+});
