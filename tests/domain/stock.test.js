@@ -144,3 +144,24 @@ test('a recount that arrives late keeps what followed it, in order, unless a new
     move('a', 'recount', 40, '06:29'),
   ]).toEqual([9, 9]);
 });
+
+test('a refill leaves an uncounted spare uncounted, and a delivery starts its count', () => {
+  const home = new Home().add('a');
+  const spareAfter = (kind, amount) =>
+    home.write('moveStock', {medicineId: 'a', kind, amount}).medicine('a')
+      .spare;
+  expect([
+    spareAfter('refill', 10),
+    spareAfter('delivery', 0),
+    spareAfter('delivery', 28),
+  ]).toEqual([null, null, 28]);
+});
+
+test('an edit made before a delivery cannot put the old spare back', () => {
+  const home = new Home().add('a', {spare: 10});
+  const {version} = home.medicine('a');
+  home.write('moveStock', {medicineId: 'a', kind: 'delivery', amount: 28});
+  expect(() => home.edit('a', {spare: 12}, {version})).toThrow(
+    'in the meantime',
+  );
+});
