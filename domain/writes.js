@@ -3,14 +3,15 @@ import * as filling from './box/filling.js';
 import * as handling from './box/handling.js';
 import * as locks from './box/locks.js';
 import * as messages from './box/messages.js';
+import {takeExtraBeforeOpening, undoBeforeOpening} from './box/lateWrites.js';
 import {isPlausible, openingId} from './box/openings.js';
 import {endOuting, takeAlong} from './box/outings.js';
 import {noteFactoryReset, unpairPhone} from './box/phones.js';
 import {answerOpening} from './box/questions.js';
 import * as box from './box/reports.js';
 import {editProfile, removeMember, requireAccess} from './circle.js';
-import {correctTime, undoReport} from './doses/corrections.js';
-import {takeExtraDose} from './doses/extras.js';
+import {correctTime} from './doses/corrections.js';
+
 import {addPause, movePauseEnd} from './doses/pauses.js';
 import {reportDose} from './doses/reports.js';
 import {readDoseId} from './doses/schedule.js';
@@ -102,10 +103,10 @@ const RULES = {
     },
   ],
   snoozeDose: [snoozeDose, {doseId}],
-  undoReport: [undoReport, {doseId, reportId: recordId}],
+  undoReport: [undoBeforeOpening, {doseId, reportId: recordId}],
   correctTime: [correctTime, {doseId, reportId: recordId, takenAt: instant}],
   takeExtraDose: [
-    takeExtraDose,
+    takeExtraBeforeOpening,
     {medicineId, amount: amount.optional(), takenAt: instant.optional()},
   ],
   addPause: [

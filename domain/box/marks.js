@@ -1,5 +1,10 @@
 import {WINDOW_LONGEST} from '../doses/schedule.js';
-import {DOSE_HORIZON, isRecorded, medicineDoses} from '../doses/timeline.js';
+import {
+  DOSE_HORIZON,
+  WINDOW_LEAD,
+  isRecorded,
+  medicineDoses,
+} from '../doses/timeline.js';
 import {perRecord} from '../household.js';
 import {SECOND, toSeconds} from '../time.js';
 import {medicineIn} from './compartments.js';
@@ -52,14 +57,12 @@ export function markFor(household, no, dose, held) {
   const due = toSeconds(dose.dueAt);
   const slot = markSlot(no, due);
   const opened = lastOpenings(household.openings).get(slot);
-  if (!dose.rev && !opened && !held[slot]) return null;
+  const arrival = secondOfArrival(household, no);
+  const cameLate = arrival * SECOND >= dose.dueAt - WINDOW_LEAD;
+  if (!dose.rev && !opened && !held[slot] && !cameLate) return null;
   // Its former lid may hold another medicine by now, so that opening locks nothing here.
   const cause = household.openings[dose.report?.id];
-  if (
-    cause?.no &&
-    cause.no !== no &&
-    toSeconds(cause.at) > secondOfArrival(household, no)
-  )
+  if (cause?.no && cause.no !== no && toSeconds(cause.at) > arrival)
     return null;
   // A mere look into the lid must not outrank a record that only another phone has.
   const isHandledElsewhere =
@@ -67,13 +70,17 @@ export function markFor(household, no, dose, held) {
   const rev = Math.max(
     dose.rev ?? 0,
     opened && !isHandledElsewhere ? opened + 1 : 0,
-    secondOfArrival(household, no),
+    arrival,
   );
   const quiet = isRecorded(dose) ? 'quiet' : 'due';
   const as = isFinished(dose) ? 'done' : quiet;
   const message = {op: 'dose', c: no, rev, due, as};
   if (dose.ringsAgainAt) message.ringAt = toSeconds(dose.ringsAgainAt);
-  const undone = Math.max(opened ?? 0, toSeconds(dose.undoneAt ?? 0));
+  const undone = Math.max(
+    opened ?? 0,
+    toSeconds(dose.undoneAt ?? 0),
+    cameLate ? arrival : 0,
+  );
   if (undone && as !== 'done') message.undone = undone;
   if (isShort(dose)) message.left = dose.amount - dose.out;
   return {slot, rev, value: as, message, wasOpened: Boolean(opened)};

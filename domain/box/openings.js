@@ -176,16 +176,22 @@ function settle(household, known, out, context) {
     : put(household, 'openings', closed);
 }
 
+export const openingsAfter = (household, moment) =>
+  Object.values(household.openings)
+    .filter(({no, at}) => no && at > moment)
+    .sort((a, b) => a.at - b.at);
+
+/** Judges an opening as if `first` had come before it. Null if a person has had their say. */
+export function rejudge(household, opening, context, first = same => same) {
+  const before = without(household, opening, context);
+  return before && store(first(before), opening, context);
+}
+
 /** Openings that were heard before it was known whose pills had come into a lid. */
 export const rejudgeLid = (household, no, medicineId, context) =>
-  Object.values(household.openings)
-    .filter(one => one.no === no && one.at >= context.at)
-    .filter(one => one.medicineId !== medicineId)
-    .sort((a, b) => a.at - b.at)
-    .reduce((next, known) => {
-      const before = without(next, known, context);
-      return before ? store(before, known, context) : next;
-    }, household);
+  openingsAfter(household, context.at - 1)
+    .filter(one => one.no === no && one.medicineId !== medicineId)
+    .reduce((next, known) => rejudge(next, known, context) ?? next, household);
 
 /** A basic box tells of an opening as it happens, by a clock that may be a little off. */
 const isHandledOnBasicBox = (household, {c, t}, {at}) =>

@@ -27,7 +27,7 @@ import {isTakenAlong} from './pocket.js';
 // The table of openings in docs/pill-box.md. The first row that fits applies.
 
 const SAME_OPENING = 2 * MINUTE;
-const TAP_THEN_OPEN = 10 * MINUTE;
+export const TAP_THEN_OPEN = 10 * MINUTE;
 const JUST_TAKEN = 4 * HOUR;
 const QUESTION_REACH = 12 * HOUR;
 

@@ -5,7 +5,10 @@ import {hasEnded, prescriptionAt} from './prescriptions.js';
 function stoppedIn({prescriptions}, no, at) {
   const past = prescriptions.filter(({fromAt}) => fromAt <= at);
   const last = past.findLastIndex(({active}) => active);
-  return past[last]?.compartment === no ? (past[last + 1]?.fromAt ?? 0) : 0;
+  const [held, stop] = [past[last], past[last + 1]];
+  if (held?.compartment !== no || !stop) return 0;
+  // Pills that were moved after their stop came in just after that lid was emptied for them.
+  return Math.max(stop.fromAt, held.fromAt + 1);
 }
 
 /** Whose pills lay in a compartment at a moment. A stopped medicine's stay until it is emptied. */

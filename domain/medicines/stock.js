@@ -115,6 +115,8 @@ export function moveStock(household, {medicineId, kind, amount}, context) {
     kind === 'refill'
       ? withSpareAdded(counted, medicineId, -amount, context)
       : counted;
+  // The box has sensed these itself, and this phone's ledger may be behind.
+  if (kind === 'takeAlong' || kind === 'putBack') return moved;
   return reviseSlot(moved, compartment, 'countRev', rev);
 }
 

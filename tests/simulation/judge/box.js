@@ -40,9 +40,18 @@ function scheduled({memory, model}, lid, medicine, t) {
   // An opening of the lid that it has left proves nothing about this one.
   const isInDoubt = cause?.lid !== lid && cause?.at > marked?.places.at(-1).at;
   const {record} = dose?.due === due && !isInDoubt ? dose : {};
-  const unheard = openings.filter(
-    one => one.boxDue === due && !(story && hasHeard(story, one.whole)),
-  );
+  const own = openings.filter(one => one.boxDue === due);
+  const isHeard = one => !isInDoubt && story && hasHeard(story, one.whole);
+  const arrival = marked?.places.findLast(place => place.lid === lid)?.at ?? 0;
+  // A phone speaks for the openings up to the last that it knows, its undo, or the pills' arrival.
+  const spokenUpTo = doses.has(due)
+    ? Math.max(
+        arrival,
+        marked?.undoneAt?.[due] ?? 0,
+        ...own.filter(isHeard).map(({boxAt}) => boxAt),
+      )
+    : arrival;
+  const unheard = own.filter(one => !isHeard(one) && one.boxAt > spokenUpTo);
   const amount =
     record && isShort(record) ? record.amount - record.out : planned.amount;
   const counts = model === 'counts' && medicine.isWhole;

@@ -147,7 +147,17 @@ export class BoxMemory {
       const memory = this.lids[lid];
       const knowsAll = (part, held) =>
         this.#unknownTo(story, by, lid, part, held).length === 0;
-      if (knowsAll('plan')) memory.plan = told;
+      // A dose that was taken at its former time stays in the plan at that time.
+      const knowsLess =
+        !knowsAll('marks', memory.plan) &&
+        !this.hearsay
+          .missing(story, memory.plan.story)
+          .some(
+            fact =>
+              BEARS_ON.plan(fact, story) &&
+              concerns(fact, lid, [story, memory.plan.story]),
+          );
+      if (knowsAll('plan') && !knowsLess) memory.plan = told;
       const until = handledUntil(story, lid);
       if (
         !this.isBasic &&

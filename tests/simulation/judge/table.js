@@ -1,5 +1,5 @@
 import {HOUR, MINUTE} from './calendar.js';
-import {forget, recordDose, recordExtra, setOut} from './records.js';
+import {changing, forget, recordDose, recordExtra, setOut} from './records.js';
 import {
   LIDS,
   doseInWindow,
@@ -82,7 +82,8 @@ function rowOf(story, opening, medicine, out) {
   const forced = wasForced ? 'lidForced' : undefined;
   if (!isTrusted) return {row: 'asked', tells: forced};
   const dose =
-    doseInWindow(medicine, at) ?? (boxDue && doseOnceDueAt(medicine, boxDue));
+    (holderOf(story, lid, at) && doseInWindow(medicine, at)) ??
+    (boxDue && doseOnceDueAt(medicine, boxDue));
   if (dose) return inWindow(story, opening, medicine, dose, out);
   if (medicine.asNeeded && !(medicine.stoppedAt <= at)) {
     const record = latestFirst(medicine).find(
@@ -115,9 +116,23 @@ const rungFor = ({medicines}, {lid, boxDue, isTrusted}) =>
   Object.values(medicines).find(
     ({places, plan}) =>
       isTrusted &&
-      places.some(place => place.lid === lid) &&
+      places.some(
+        place =>
+          place.lid === lid &&
+          // A time that it had given up before it came there was never rung there.
+          !place.planBefore.some(
+            one => one.amountsByDue[boxDue] && one.due !== boxDue,
+          ),
+      ) &&
       plan.some(({amountsByDue}) => amountsByDue[boxDue]),
   );
+
+/** A lid that its medicine has left asks for the amount that it last knew. */
+function asRungIn(lid, {places}, dose) {
+  const leaving = places[places.findLastIndex(one => one.lid === lid) + 1];
+  const known = leaving?.planBefore.find(({key}) => key === dose.key);
+  return {...dose, amount: known?.amountsByDue[dose.due] ?? dose.amount};
+}
 
 /** Takes back what an opening did. False if a person has since had their say. */
 function takeBack(story, {id, medicineId, row, answer}) {
@@ -128,16 +143,68 @@ function takeBack(story, {id, medicineId, row, answer}) {
   return Boolean(record);
 }
 
+const extraFrom = (story, {id, medicineId, row, out}) =>
+  out === null &&
+  ['withdrawn', 'extra', 'asNeeded'].includes(row) &&
+  takenOf(story.medicines[medicineId]).find(({by}) => by === id);
+
+/** A tap that is heard after the opening that followed it is still one dose with it. */
+export function tapBeforeOpening(story, {id: by, medicineId, at}) {
+  const next = Object.values(story.openings)
+    .filter(one => one.medicineId === medicineId && one.row === 'asNeeded')
+    .filter(one => one.at > at && one.at - at <= 10 * MINUTE)
+    .sort((a, b) => a.at - b.at)[0];
+  const isTakenBack = next && takeBack(story, next);
+  recordExtra(story, medicineId, {by, at});
+  if (!isTakenBack) return;
+  story.openings = {...story.openings, [next.id]: {...next, row: undefined}};
+  judgeOpening(story, next);
+}
+
+/** An undo that is heard after the opening that followed it leaves that opening as the dose. */
+export function undoBeforeOpening(story, {medicineId, by, at}) {
+  const record = Object.values(story.medicines[medicineId].records).find(
+    one => one.by === by,
+  );
+  if (!record) return;
+  forget(story, medicineId, record);
+  const medicine = changing(story, medicineId);
+  medicine.undoneAt = {...medicine.undoneAt, [record.due]: at};
+  const next = Object.values(story.openings)
+    .filter(one => one.medicineId === medicineId && one.at > at && !one.answer)
+    .filter(({row}) => ['asked', 'extra', 'stands'].includes(row))
+    .sort((a, b) => a.at - b.at)
+    .find(
+      one =>
+        rowOf(story, one, medicine, medicine.isWhole ? one.out : null).dose
+          ?.key === record.key,
+    );
+  if (next) judgeOpening(story, next);
+}
+
 /** Judges an opening, or judges it again now that more is known. */
 export function judgeOpening(story, opening) {
   const {id, lid, at, isOpen} = opening;
   const known = story.openings[id];
+  const extra = known && opening.out !== null && extraFrom(story, known);
+  if (
+    extra &&
+    (opening.out > 0 || !story.medicines[known.medicineId].isWhole)
+  ) {
+    // It stands with its warning, and only its amount is news.
+    story.openings = {...story.openings, [id]: {...known, ...opening}};
+    if (story.medicines[known.medicineId].isWhole)
+      setOut(story, known.medicineId, extra, opening.out);
+    return;
+  }
   const isOpenToJudge = !known || takeBack(story, known);
   story.openings = {...story.openings, [id]: {...known, ...opening}};
   if (!isOpenToJudge) return;
   const medicine = holderOf(story, lid, at) ?? rungFor(story, opening);
   const out = medicine?.isWhole ? opening.out : null;
   let verdict = rowOf(story, opening, medicine, out);
+  if (verdict.dose && !holderOf(story, lid, at))
+    verdict.dose = asRungIn(lid, medicine, verdict.dose);
   // Until the lid closes on its count, only a dose is concluded.
   if (isOpen && verdict.row !== 'dose') verdict = {};
   const {row, tells, isWrongLid} = verdict;

@@ -2,7 +2,6 @@ import {HOUR, MINUTE, SECOND} from './calendar.js';
 import {
   changing,
   drawFromPocket,
-  forget,
   keep,
   recordDose,
   recordExtra,
@@ -14,7 +13,7 @@ import {
   isTaken,
   takenOf,
 } from './story.js';
-import {judgeOpening} from './table.js';
+import {judgeOpening, tapBeforeOpening, undoBeforeOpening} from './table.js';
 
 // What each kind of fact adds to a story. `now` is when it is heard.
 
@@ -34,7 +33,10 @@ function endHandling(story, {lids, at}) {
 /** Openings that were heard before the pills were known to be there are theirs. */
 function place(story, id, lid, at) {
   const medicine = changing(story, id);
-  medicine.places = [...medicine.places, {lid, at}].sort((a, b) => a.at - b.at);
+  medicine.places = [
+    ...medicine.places,
+    {lid, at, planBefore: medicine.plan},
+  ].sort((a, b) => a.at - b.at);
   Object.values(story.openings)
     .filter(one => one.lid === lid && one.at >= at && one.medicineId !== id)
     .sort((a, b) => a.at - b.at)
@@ -200,13 +202,8 @@ const TELL = {
     const dose = doseOnceDueAt(medicine, due);
     medicine.releases = {...medicine.releases, [dose?.due]: true};
   },
-  undo(story, {medicineId, key, by}) {
-    const record = story.medicines[medicineId].records[key];
-    if (record?.by === by) forget(story, medicineId, record);
-  },
-  takeExtra(story, {id: by, medicineId, at}) {
-    recordExtra(story, medicineId, {by, at});
-  },
+  undo: undoBeforeOpening,
+  takeExtra: tapBeforeOpening,
   answer,
   lift(story, {opening}, now, event) {
     const known = story.openings[opening.id];
