@@ -47,6 +47,12 @@ const STANDS = {
   tooMuch: (dose, id) => dose?.warningId === id,
 };
 
+/** News of a trouble with the box that has since been put right. */
+export const isPastTrouble = ({box}, {kind, trouble, isMended}) =>
+  kind === 'boxTrouble' &&
+  !isMended &&
+  !Object.values(box?.announced ?? {}).includes(trouble);
+
 /** An alert all of whose doses have since been accounted for, or taken back. */
 export const isCorrected = (household, {id, kind, doses}) =>
   kind in STANDS &&

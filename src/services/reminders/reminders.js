@@ -2,7 +2,7 @@ import {Mutex} from 'async-mutex';
 import {snoozeRefusal} from '../../../domain/doses/snoozing.js';
 import {dosesToTake} from '../../../domain/doses/today.js';
 import {planAppointments} from '../../../domain/health/appointmentReminders.js';
-import {SENIOR, noticesFor} from '../../../domain/notices.js';
+import {SENIOR, isPastTrouble, noticesFor} from '../../../domain/notices.js';
 import {
   catchUpReminder,
   planReminders,
@@ -164,7 +164,9 @@ export class Reminders {
     const {user, bookingNotices} = account.state.get();
     for (const {id: seniorId, copy, storage} of this.#seniors) {
       const {profile} = copy.household;
-      const notices = noticesFor(copy.household, user.id);
+      const notices = noticesFor(copy.household, user.id).filter(
+        notice => !isPastTrouble(copy.household, notice),
+      );
       await this.#announce(storage, notices, notice => ({
         seniorId,
         ...noticeText(notice, profile),

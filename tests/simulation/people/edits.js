@@ -59,7 +59,7 @@ export async function edit(world, chosenId) {
       old.due >= now() && doses.find(({key}) => key === old.key).due < now(),
   );
   const isSame = JSON.stringify(schedules) === JSON.stringify(before);
-  if (dropsDose || isSame || medicine.stoppedAt) return;
+  if (dropsDose || isSame || medicine.stoppedAt || !handset.household) return;
   const {version} = handset.household.medicines[medicineId];
   await world.write(
     handset,
