@@ -96,12 +96,10 @@ test('a box that lost its memory is told of once, and again when all of it is se
     'unknown',
     [['reset', home.at('06:00'), home.now]],
   ]);
-  home
-    .go('07:01')
-    .fromBox('confirmSlots', {
-      seenAt: home.now,
-      held: {plan3: {rev: 0, value: 1}},
-    });
+  home.go('07:01').fromBox('confirmSlots', {
+    seenAt: home.now,
+    held: {plan3: {rev: 0, value: 1}},
+  });
   expect(troubles(home)).toEqual(['reset']);
   expect(troubles(home.go('07:02').obey())).toEqual(['reset', 'reset mended']);
   expect(troubles(home.go('07:03'))).toHaveLength(2);

@@ -32,13 +32,11 @@ for (const [model, event] of [
       const home = boxed(model).go('08:01')[first]();
       const [{id: doseId, report}] = home.doses();
       home.go('08:10').open(1, event);
-      home
-        .go('08:30')
-        .write('undoReport', {
-          doseId,
-          reportId: report.id,
-          at: home.at('08:03'),
-        });
+      home.go('08:30').write('undoReport', {
+        doseId,
+        reportId: report.id,
+        at: home.at('08:03'),
+      });
       expect(home.doses()[0].report).toMatchObject({
         state: 'taken',
         source: 'box',

@@ -259,24 +259,20 @@ test('other writes that cannot be done say why, and where', () => {
     ],
     [
       home =>
-        home
-          .take(undefined, {id: 'r', state: 'skipped'})
-          .write('correctTime', {
-            doseId: home.doses()[0].id,
-            reportId: 'r',
-            takenAt: home.now,
-          }),
+        home.take(undefined, {id: 'r', state: 'skipped'}).write('correctTime', {
+          doseId: home.doses()[0].id,
+          reportId: 'r',
+          takenAt: home.now,
+        }),
       refused('recordChanged'),
     ],
     [
       home =>
-        home
-          .take()
-          .write('correctTime', {
-            doseId: home.doses()[0].id,
-            reportId: 'r',
-            takenAt: home.now,
-          }),
+        home.take().write('correctTime', {
+          doseId: home.doses()[0].id,
+          reportId: 'r',
+          takenAt: home.now,
+        }),
       refused('recordChanged'),
     ],
     [

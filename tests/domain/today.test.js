@@ -177,13 +177,11 @@ test('a dose is not missed while the server took it to be paused', () => {
     '08:00',
     '12:00',
   );
-  home
-    .go('14:00')
-    .write('movePauseEnd', {
-      pauseId: 'p',
-      until: home.at('07:30'),
-      at: home.at('07:30'),
-    });
+  home.go('14:00').write('movePauseEnd', {
+    pauseId: 'p',
+    until: home.at('07:30'),
+    at: home.at('07:30'),
+  });
   const missed = home
     .notices()
     .flatMap(({doses = []}) => doses.map(({dueAt}) => dueAt));
