@@ -20,6 +20,7 @@ export const MODELS = {
   counts: {isBasic: false, extras: ['limits', 'counts']},
 };
 
+const MOST_SECONDS_AHEAD = 3;
 const LOG_SIZE = 500;
 const FLAT_BATTERY = 5;
 
@@ -30,6 +31,8 @@ const FLAT_BATTERY = 5;
 export class Hardware {
   /** Told of each event that the box would announce to a phone. */
   onEvent = () => {};
+
+  #lastOpened = {};
 
   constructor({now, random, model = 'full', data}) {
     Object.assign(this, {now, random, data});
@@ -109,7 +112,8 @@ export class Hardware {
   openLid(c, {force = false} = {}) {
     const wasLocked = this.isLocked(c);
     if (this.isOpen(c) || (wasLocked && !force)) return false;
-    const {data, time: t, features} = this;
+    const {data, features} = this;
+    const t = this.#secondOfOpening(c);
     const compartment = this.compartment(c);
     const refill = this.isRefilling(c) || undefined;
     const due = refill ? undefined : this.dueNow(c);
@@ -131,6 +135,13 @@ export class Hardware {
     }
     this.onEvent({ev: 'opened', c, t});
     return true;
+  }
+
+  /** A lid and a second name an opening, so no two may share both. */
+  #secondOfOpening(c) {
+    const last = this.#lastOpened[c];
+    const isTaken = last >= this.time && last - this.time < MOST_SECONDS_AHEAD;
+    return (this.#lastOpened[c] = isTaken ? last + 1 : this.time);
   }
 
   #store(opening) {
