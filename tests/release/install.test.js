@@ -57,7 +57,7 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
     await rose.tap('Back');
     await rose.pairBox();
     await rose.takeFromBox(3);
-    await rose.sees('29 pills left', 'compartment-3');
+    await rose.sees('29 left', 'compartment-3');
     expect(rose.problems).toEqual([]);
   });
 }
