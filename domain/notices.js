@@ -42,6 +42,10 @@ export const doseForNotice = (dose, outcome) => ({
   outcome,
 });
 
+/** A notice that too many pills, or the wrong ones, may have been taken. */
+export const isDanger = ({kind}) =>
+  ['tooMuch', 'openedAgain', 'wrongCompartment', 'lidForced'].includes(kind);
+
 const STANDS = {
   missed: dose => dose?.alertedIds,
   tooMuch: (dose, id) => dose?.warningId === id,

@@ -8,7 +8,7 @@ import {
   stateOf,
 } from './doses/timeline.js';
 import {dosesToTake} from './doses/today.js';
-import {isCorrected} from './notices.js';
+import {isCorrected, isDanger} from './notices.js';
 import {DAY} from './time.js';
 
 // People take medicines in rounds: the doses that are due at one moment.
@@ -63,12 +63,10 @@ export function roundsAtHand(household, now) {
 
 export const leftOf = ({doses}) => doses.filter(dose => !isRecorded(dose));
 
-const DANGERS = ['tooMuch', 'openedAgain', 'wrongCompartment', 'lidForced'];
-
 /** What family should look at first, of the last 24 hours; null if all is well. */
 export function worryAbout(household, now) {
   const notice = Object.values(household.notices)
-    .filter(one => DANGERS.includes(one.kind) && one.at > now - DAY)
+    .filter(one => isDanger(one) && one.at > now - DAY)
     .sort((a, b) => b.at - a.at)
     .find(one => !isCorrected(household, one));
   if (notice) return {kind: 'notice', notice};

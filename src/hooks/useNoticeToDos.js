@@ -1,14 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {openQuestions} from '../../domain/box/questions';
-import {isCorrected, noticesFor} from '../../domain/notices';
+import {isCorrected, isDanger, noticesFor} from '../../domain/notices';
 import {noticeText} from '../../domain/wording/notices';
 import {useSenior} from '../context/SeniorProvider';
 import {questionText} from '../utils/openingText';
 import {useAccount} from './useAccount';
 import {useIsAtBox} from './useIsAtBox';
-
-// Any other has a card of its own for as long as its cause lasts, or only ends one.
-const ALERTS = ['tooMuch', 'openedAgain', 'wrongCompartment', 'lidForced'];
 
 /** Alerts that have not been read on this phone. All the missed doses are one. */
 export function useNoticeToDos() {
@@ -54,8 +51,9 @@ export function useNoticeToDos() {
       !['extra', 'surplus', 'pastLimit', 'again'].includes(kind),
   );
   return [
+    // Any other has a card of its own for as long as its cause lasts, or only ends one.
     ...unread
-      .filter(({kind}) => ALERTS.includes(kind))
+      .filter(isDanger)
       .map(notice => item([notice.id], noticeText(notice, profile))),
     ...(doses.length > 0
       ? [

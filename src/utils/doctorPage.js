@@ -1,5 +1,5 @@
 import escape from 'escape-html';
-import {isTaken, stateOf} from '../../domain/doses/timeline';
+import {isExtra, isTaken, stateOf} from '../../domain/doses/timeline';
 import {
   asItStands,
   currentMedicines,
@@ -33,9 +33,7 @@ const MOST_DATES = 6;
 function recordRow(doses, now) {
   const {taken, late, skipped, missed, extra} = tallyOf(doses, now);
   const last = doses.at(-1);
-  const extras = doses.filter(
-    dose => dose.scheduleId === null && isTaken(dose),
-  );
+  const extras = doses.filter(dose => isExtra(dose) && isTaken(dose));
   const total = extras.reduce((sum, {amount}) => sum + amount, 0);
   const dates = [
     ...new Set(
