@@ -1,5 +1,3 @@
-import prescriptions from './enPrescriptions.js';
-
 export default {
   clock: {
     yesterday: 'yesterday at {{time}}',
@@ -9,7 +7,6 @@ export default {
     elsewhere: '{{time}} in {{place}}',
     span: '{{start}} to {{end}}',
   },
-  ...prescriptions,
   input: {
     required: 'Please fill this in.',
     choose: 'Please choose one.',
@@ -169,54 +166,6 @@ export default {
     pauses: 'pauses',
     members: 'people in a care circle',
     seniors: 'care circles',
-  },
-  reading: {
-    bp: 'Blood pressure',
-    systolic: 'The upper number',
-    diastolic: 'The lower number',
-    pulse: 'Pulse',
-    glucose: 'Blood sugar',
-    temp: 'Temperature',
-    weight: 'Weight',
-    spo2: 'Oxygen',
-  },
-  service: {
-    companionship: 'Companionship',
-    dailyLiving: 'Daily living',
-    personalCare: 'Personal care',
-    recovery: 'Recovery',
-  },
-  bookingNotice: {
-    requested: 'You have a new booking request',
-    accepted: 'Your booking was accepted',
-    declined: 'Your booking request was declined',
-    cancelled: 'A booking was cancelled',
-    expired: 'Your booking request was not answered in time',
-    body: 'It is for {{span}}, {{place}} time.',
-  },
-  reminder: {
-    appointment: 'Appointment {{when}}',
-    appointmentFor: '{{senior}} has an appointment {{when}}',
-    title: 'Time for your {{time}} medicine',
-    titleFor: 'Time for {{senior}}’s {{time}} medicine',
-    loose: '{{name}}: {{amount}}.',
-    boxed: '{{name}}: {{amount}} from compartment {{no}}.',
-    mayBeOpened: 'If it was already opened, do not take more.',
-    opened:
-      'Its compartment was opened at {{time}}. If the dose was taken then, do not take more.',
-    takenAlong: 'It was taken along, so do not use the box.',
-    extra: 'An extra dose of {{amount}} was taken {{when}}.',
-    double: 'It is on the list twice. Check before taking both.',
-    lastTitle: 'Medicine is due. Please open the app',
-    last: 'This is the last reminder until the app is opened.',
-  },
-  update: {
-    title: 'Please update Senior Medicine Reminder',
-    body: 'The app on one of your phones is too old for the server. Until it is updated, it gets no changes to medicines and sends no doses. Nothing on it is lost.',
-  },
-  signIn: {
-    title: 'Your sign-in code',
-    body: 'Your Senior Medicine Reminder code is {{code}}. It works once, for {{minutes}} minutes. Do not share it.',
   },
   notice: {
     missed: {

@@ -8,6 +8,8 @@ import editor from './editor';
 import health from './health';
 import medicines from './medicines';
 import practice from './practice';
+import reminders from './reminders';
+import sync from './sync';
 
 for (const part of [
   account,
@@ -18,6 +20,8 @@ for (const part of [
   health,
   medicines,
   practice,
+  reminders,
+  sync,
 ]) {
   words.addResourceBundle('en', 'translation', part, true);
 }

@@ -1,0 +1,18 @@
+export default {
+  reminder: {
+    appointment: 'Appointment {{when}}',
+    appointmentFor: '{{senior}} has an appointment {{when}}',
+    title: 'Time for your {{time}} medicine',
+    titleFor: 'Time for {{senior}}’s {{time}} medicine',
+    loose: '{{name}}: {{amount}}.',
+    boxed: '{{name}}: {{amount}} from compartment {{no}}.',
+    mayBeOpened: 'If it was already opened, do not take more.',
+    opened:
+      'Its compartment was opened at {{time}}. If the dose was taken then, do not take more.',
+    takenAlong: 'It was taken along, so do not use the box.',
+    extra: 'An extra dose of {{amount}} was taken {{when}}.',
+    double: 'It is on the list twice. Check before taking both.',
+    lastTitle: 'Medicine is due. Please open the app',
+    last: 'This is the last reminder until the app is opened.',
+  },
+};
