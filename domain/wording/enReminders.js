@@ -15,4 +15,12 @@ export default {
     lastTitle: 'Medicine is due. Please open the app',
     last: 'This is the last reminder until the app is opened.',
   },
+  notice: {
+    remindersEnding: {
+      title: '{{senior}}’s medicine reminders are about to stop',
+      title_mended: '{{senior}}’s medicine reminders are in order again',
+      body: 'The app has not run on {{name}}’s phone for some time, and its last reminder is on {{until}}. Open the app on that phone, and the reminders go on.',
+      body_mended: 'No dose is left without a reminder on {{name}}’s phone.',
+    },
+  },
 };
