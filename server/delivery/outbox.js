@@ -3,6 +3,7 @@ import {messageRecipients} from '../../domain/notices.js';
 import {DAY, MINUTE, SECOND} from '../../domain/time.js';
 import {noticeText} from '../../domain/wording/notices.js';
 import {batched} from '../database/batching.js';
+import {runSql} from '../database/runSql.js';
 
 const BATCH = 20;
 const LEASE = 2 * MINUTE;
@@ -24,6 +25,13 @@ export const insertMessagesFrom = (source, now) => `
   select recipient, title, body, ${now}, ${now}
   from ${source}, jsonb_to_recordset(messages) as message (recipient text, title text, body text)
   where (select preferences -> 'alertsByMessage' from users where id = recipient) = 'true'`;
+
+/** Queues each {recipient, title, body}, for those who want messages. */
+export const queueMessages = (db, messages, now) =>
+  runSql(db, insertMessagesFrom('(select $1::jsonb as messages) given', '$2'), [
+    JSON.stringify(messages),
+    now,
+  ]);
 
 // Only a person's oldest message is taken, so a correction never comes first.
 const claim = (db, now) =>

@@ -3,6 +3,7 @@ import {startServer} from '../../server/start.js';
 import {createClock} from './clock.js';
 import {createStorage} from './database.js';
 import {eventually} from './eventually.js';
+import {openGateway} from './gateway.js';
 import {openMailbox} from './mailbox.js';
 
 /** 07:00 in Berlin, on a Monday. */
@@ -19,10 +20,12 @@ export const lastCodeTo = (contact, lines) =>
   );
 
 /** The real server in this process, on its own storage and clock. */
-export async function startTestServer({env, withMail, isRunning} = {}) {
+export async function startTestServer(options = {}) {
+  const {env, withMail, withTexts, isRunning} = options;
   const clock = createClock(MONDAY_MORNING, {isRunning});
   const storage = await createStorage();
-  const mailbox = withMail && (await openMailbox());
+  const mailbox = withMail ? await openMailbox() : undefined;
+  const gateway = withTexts ? await openGateway() : undefined;
   const printed = [];
   const start = (port = 0) =>
     startServer(
@@ -32,6 +35,7 @@ export async function startTestServer({env, withMail, isRunning} = {}) {
         LOG_LEVEL: 'error',
         STAFF_EMAILS: 'Staff@example.com, chief@example.com',
         ...(mailbox && {SMTP_URL: mailbox.url}),
+        ...(gateway && {SMS_WEBHOOK_URL: gateway.url}),
         ...env,
       }),
       {now: clock.now, print: line => printed.push(line)},
@@ -42,6 +46,7 @@ export async function startTestServer({env, withMail, isRunning} = {}) {
     url,
     clock,
     mailbox,
+    gateway,
     printed,
     storage,
     get db() {
@@ -50,12 +55,12 @@ export async function startTestServer({env, withMail, isRunning} = {}) {
     /** Another server on the same storage. */
     startAnother: start,
     codeFor: contact =>
-      lastCodeTo(
-        contact,
-        mailbox
-          ? mailbox.mails.map(({to, text}) => `To ${to}: ${text}`)
-          : printed,
-      ),
+      lastCodeTo(contact, [
+        ...printed,
+        ...[...(mailbox?.mails ?? []), ...(gateway?.texts ?? [])].map(
+          ({to, text}) => `To ${to}: ${text}`,
+        ),
+      ]),
     /** The code that `ask` makes the server print, which may take it a moment. */
     async nextCodeFor(contact, ask) {
       const before = printed.length;
@@ -72,7 +77,8 @@ export async function startTestServer({env, withMail, isRunning} = {}) {
     },
     async stop() {
       await running.stop();
-      if (mailbox) await mailbox.close();
+      await mailbox?.close();
+      await gateway?.close();
       await storage.drop();
     },
   };
