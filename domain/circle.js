@@ -3,7 +3,7 @@ import {saveMedicine} from './medicines/editing.js';
 import {latestOf} from './medicines/prescriptions.js';
 import {startChoices} from './medicines/questions.js';
 import {revised} from './medicines/revising.js';
-import {SENIOR_AND_FAMILY, SENIOR, membersWho} from './notices.js';
+import {FAMILY, SENIOR_AND_FAMILY, SENIOR, membersWho} from './notices.js';
 import {Refusal, refuseBeyond} from './refusal.js';
 import {DAY} from './time.js';
 import {editOfFields, requireUnchanged, withEdits} from './versions.js';
@@ -44,6 +44,16 @@ export function withCaretaker(household, {id, displayName}, access, now) {
 
 export const hasOwnAccount = household =>
   membersWho(household, SENIOR).length > 0;
+
+/** The family who kept a profile before its senior joined it by invitation. */
+export function hostsOf(household) {
+  const senior = Object.values(household.members).find(SENIOR);
+  if (!senior || senior.id === household.profile.ownerUserId) return [];
+  return membersWho(
+    household,
+    member => FAMILY(member) && member.addedAt <= senior.addedAt,
+  );
+}
 
 export function requireOpenPlace(household, role) {
   refuseBeyond(MOST_MEMBERS, Object.keys(household.members), 'members');
