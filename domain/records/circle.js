@@ -22,10 +22,20 @@ export const profile = z.strictObject({
 
 export const member = z.strictObject({
   id, // The user's id
-  displayName: z.string(), // Their name when they joined
+  displayName: z.string(), // Their account's name
   role: z.enum(['self', 'family', 'caretaker']), // "self" is the senior
   addedAt: instant, // When they joined
+  reminders: z
+    .strictObject({
+      at: instant, // When their phone last said how far its reminders reach
+      until: instant.nullable(), // The last of them; null if no dose lacks one
+      isWarned: z.boolean(), // Whether their end has been told
+    })
+    .optional(),
   access: z.record(id, instant).optional(), // A caretaker's bookings, each with the end of its access
   accessEndsAt: instant.optional(), // The latest of those ends
+  visits: z
+    .record(id, z.strictObject({start: instant, end: instant}))
+    .optional(), // The hours of each of those bookings
   bookingId: id.optional(), // The booking that has it
 });
