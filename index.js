@@ -1,4 +1,4 @@
-// The engine comes first: the rules use Intl and zod as they load.
+// The engine comes first: the rules use time zones and zod as they load.
 import './src/services/device/engine';
 import './src/text';
 import {registerRootComponent} from 'expo';

@@ -9,7 +9,6 @@ const project = platform => {
     'd3-',
     'internmap',
     'its-fine',
-    '@formatjs',
     'nativewind',
     '@hookform',
     'temporal-',

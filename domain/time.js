@@ -12,11 +12,33 @@ export const CLOCK_TOLERANCE = 5 * MINUTE;
 
 export const toSeconds = at => Math.floor(at / SECOND);
 
-// Asking Intl for an offset is the slowest step in making a dose.
+let zoneRules = {
+  offsetOf: (zone, at) => tzOffset(zone, new Date(at)) * MINUTE,
+  nameOf: timeZone =>
+    new Intl.DateTimeFormat('en-US', {timeZone}).resolvedOptions().timeZone,
+};
+
+/** For an engine whose Intl does not know the zones. */
+export function setZoneRules(rules) {
+  zoneRules = rules;
+}
+
+/** A zone's name in its proper case; undefined if there is no such zone. */
+export function zoneNamed(name) {
+  try {
+    const known = zoneRules.nameOf(name);
+    // Intl swaps some current names for old ones, such as Kyiv for Kiev.
+    return known.toLowerCase() === name.toLowerCase() ? known : name;
+  } catch {
+    return undefined;
+  }
+}
+
+// Asking for an offset is the slowest step in making a dose.
 const MOST_DAYS_KEPT = 1000;
 const midnightOffsets = new Map();
 
-const askOffset = (zone, at) => tzOffset(zone, new Date(at)) * MINUTE;
+const askOffset = (zone, at) => zoneRules.offsetOf(zone, at);
 
 function midnightOffset(zone, day) {
   let offsets = midnightOffsets.get(zone);

@@ -1,7 +1,7 @@
 import {isValid, parse} from 'date-fns';
 import deburr from 'lodash.deburr';
 import * as z from 'zod';
-import {dayOfDate, instantOf} from '../time.js';
+import {dayOfDate, instantOf, zoneNamed} from '../time.js';
 import {say} from '../wording/say.js';
 
 // Each field takes what a person types, and also its own clean result.
@@ -131,16 +131,7 @@ export const instant = z
 export const timeZone = typed((value, refuse) => {
   const name = plain(value).replaceAll(' ', '_');
   if (!/^[a-z][\w+/-]{1,60}$/i.test(name)) return refuse('zone');
-  try {
-    const known = new Intl.DateTimeFormat('en-US', {
-      timeZone: name,
-      timeZoneName: 'longOffset',
-    }).resolvedOptions().timeZone;
-    // Intl swaps some current names for old ones, such as Kyiv for Kiev.
-    return known.toLowerCase() === name.toLowerCase() ? known : name;
-  } catch {
-    return refuse('zone');
-  }
+  return zoneNamed(name) ?? refuse('zone');
 }).meta({type: 'string', examples: ['Europe/Berlin']});
 
 const code = (pattern, message) =>

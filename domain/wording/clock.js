@@ -20,10 +20,12 @@ let written;
 
 /** Chooses how times and dates are written for the reader. */
 export function setReaderLocale(locale, hour12) {
+  // Given `hour12: false` itself, Hermes writes 00:30 as 24:30.
+  const hourCycle = hour12 === false ? 'h23' : undefined;
   formats = Object.fromEntries(
     Object.entries(STYLES).map(([name, style]) => [
       name,
-      new Intl.DateTimeFormat(locale, {...style, hour12, timeZone: 'UTC'}),
+      new Intl.DateTimeFormat(locale, {...style, hourCycle, timeZone: 'UTC'}),
     ]),
   );
   written = Object.fromEntries(

@@ -1,28 +1,15 @@
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
-import '@formatjs/intl-locale/polyfill.js';
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import {HOUR, offsetAt} from '../../../domain/time.js';
+import {tz} from 'moment-timezone';
+import {MINUTE, setZoneRules} from '../../../domain/time.js';
 
-// Hermes cannot name a zone's offset, and rejects some zones. FormatJS answers
-// those questions; Hermes still writes dates, since it knows every language.
-const HermesFormat = Intl.DateTimeFormat;
-require('@formatjs/intl-datetimeformat/polyfill-force.js');
-require('@formatjs/intl-datetimeformat/locale-data/en.js');
-require('@formatjs/intl-datetimeformat/add-all-tz.js');
-const ZoneFormat = Intl.DateTimeFormat;
-
-function DateTimeFormat(locale, options) {
-  return new (options?.timeZoneName ? ZoneFormat : HermesFormat)(
-    locale,
-    options,
-  );
+function zoneOf(name) {
+  const zone = tz.zone(name);
+  if (!zone) throw new RangeError(`Unknown time zone: ${name}`);
+  return zone;
 }
-Intl.DateTimeFormat = Object.assign(DateTimeFormat, {
-  supportedLocalesOf: HermesFormat.supportedLocalesOf,
+
+// Hermes cannot name a zone's offset, and rejects some zones. Moment's table
+// answers both, and unpacks only the zones that are asked for.
+setZoneRules({
+  nameOf: name => zoneOf(name).name,
+  offsetOf: (name, at) => -zoneOf(name).utcOffset(at) * MINUTE,
 });
-
-// A wrong offset would move every dose, so the app must not start with one.
-if (offsetAt(Date.UTC(2027, 6, 1), 'America/New_York') !== -4 * HOUR) {
-  throw new Error('Time zones do not work on this phone.');
-}
