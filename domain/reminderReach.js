@@ -1,7 +1,7 @@
+import {hasOwnAccount} from './circle.js';
 import {nextDose} from './doses/timeline.js';
 import {put} from './household.js';
-import {SENIOR_AND_FAMILY, addNotice} from './notices.js';
-import {remindsByDefault} from './reminders.js';
+import {SENIOR, SENIOR_AND_FAMILY, addNotice} from './notices.js';
 import {DAY, HOUR} from './time.js';
 
 // A phone holds only so many reminders, and plans more only while the app runs.
@@ -41,7 +41,7 @@ function announce(household, userId, now) {
   const isWarned = areEnding(household, reminders, now);
   if (isWarned === reminders.isWarned) return household;
   // A relative's own copy of the reminders is nobody else's worry.
-  const isReliedOn = remindsByDefault(household, userId);
+  const isReliedOn = SENIOR(member) || !hasOwnAccount(household);
   const hears = one =>
     one.id === userId ? isWarned : isReliedOn && SENIOR_AND_FAMILY(one);
   return addNotice(

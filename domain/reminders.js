@@ -7,7 +7,7 @@ import {dosesToTake} from './doses/today.js';
 import {namesakesOf} from './medicines/namesakes.js';
 import {latestOf} from './medicines/prescriptions.js';
 import {SENIOR} from './notices.js';
-import {canManage, hasOwnAccount} from './circle.js';
+import {canManage, hasOwnAccount, hostsOf} from './circle.js';
 import {DAY, MINUTE} from './time.js';
 import {amountText, nameText, sentenceText} from './wording/amounts.js';
 import {momentText, timeText} from './wording/clock.js';
@@ -18,9 +18,10 @@ const MOST_REMINDERS = 60;
 const FEWEST_REPEATS = 3;
 const REPEATS = [20 * MINUTE, 40 * MINUTE];
 
-/** Reminders ring for the senior, or for family if the senior has no phone. */
+/** Reminders ring for the senior, and for family who were there before the senior had a phone. */
 export const remindsByDefault = (household, userId) =>
   SENIOR(household.members[userId] ?? {}) ||
+  hostsOf(household).includes(userId) ||
   (canManage(household, userId) && !hasOwnAccount(household));
 
 function doseLine(household, dose, at) {

@@ -4,36 +4,41 @@ import {remindsByDefault} from '../../../domain/reminders';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useAccount} from '../../hooks/useAccount';
+import {useSignal} from '../../hooks/useSignal';
 import ReminderProblem from '../today/ReminderProblem';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import SwitchRow from '../ui/SwitchRow';
 import Text from '../ui/Text';
 
+function RingSwitch({copy}) {
+  const {t} = useTranslation();
+  const {user, reminds, remember} = useAccount();
+  const {household} = useSignal(copy.state);
+  if (!household.profile) return null;
+  const {id, name} = household.profile;
+  return (
+    <SwitchRow
+      icon="bell"
+      title={t('settings.reminds', {name})}
+      value={reminds[id] ?? remindsByDefault(household, user?.id)}
+      onChange={on => remember({reminds: {...reminds, [id]: on}})}
+    />
+  );
+}
+
 export default function RemindersCard() {
   const {t} = useTranslation();
   const {reminders, choosePreferences} = useRuntime();
-  const {user, seniors, reminds, remember} = useAccount();
+  const {user, seniors} = useAccount();
   const showProblem = useShowProblem();
   const [isTesting, setTesting] = useState(false);
-  const households = seniors
-    .map(({copy}) => copy.household)
-    .filter(({profile}) => profile);
   return (
     <Card title={t('settings.notifications')}>
       <ReminderProblem />
-      {households.map(household => {
-        const {id, name} = household.profile;
-        return (
-          <SwitchRow
-            key={id}
-            icon="bell"
-            title={t('settings.reminds', {name})}
-            value={reminds[id] ?? remindsByDefault(household, user?.id)}
-            onChange={on => remember({reminds: {...reminds, [id]: on}})}
-          />
-        );
-      })}
+      {seniors.map(({id, copy}) => (
+        <RingSwitch key={id} copy={copy} />
+      ))}
       <SwitchRow
         icon="email"
         title={t(user?.email ? 'settings.byEmail' : 'settings.byText')}

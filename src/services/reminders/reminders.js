@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {canManage} from '../../../domain/circle.js';
 import {snoozeRefusal} from '../../../domain/doses/snoozing.js';
 import {dosesToTake} from '../../../domain/doses/today.js';
 import {planAppointments} from '../../../domain/health/appointmentReminders.js';
@@ -38,15 +39,21 @@ export class Reminders {
     return this.phone.seniors.filter(({copy}) => copy.household.profile);
   }
 
-  get #cared() {
+  /** The households whose doses ring on this phone, and those whose appointments do. */
+  get #ringing() {
     const {user, reminds} = this.phone.account.state.get();
-    return this.#seniors
-      .map(({copy: {household}}) => household)
-      .filter(one => reminds[one.profile.id] ?? remindsByDefault(one, user.id))
-      .map(household => ({
-        household,
-        isOwn: SENIOR(household.members[user.id] ?? {}),
-      }));
+    const all = this.#seniors.map(({copy: {household}}) => ({
+      household,
+      isOwn: SENIOR(household.members[user.id] ?? {}),
+    }));
+    const ringsDoses = ({household}) =>
+      reminds[household.profile.id] ?? remindsByDefault(household, user.id);
+    return {
+      cared: all.filter(ringsDoses),
+      attended: all.filter(
+        one => ringsDoses(one) || canManage(one.household, user.id),
+      ),
+    };
   }
 
   /** With `afresh` it trusts no earlier work: Android can drop alarms unseen. */
@@ -125,10 +132,10 @@ export class Reminders {
 
   async #schedule() {
     const now = this.now();
-    const cared = this.#cared;
+    const {cared, attended} = this.#ringing;
     const {storage} = this.phone.account;
     const known = (await storage.read('appointments')) ?? [];
-    const appointments = planAppointments(cared, known, now);
+    const appointments = planAppointments(attended, known, now);
     const wanted = [
       ...cared.flatMap(one => catchUpReminder(one, this.#reminded, now)),
       ...planReminders(cared, now),
