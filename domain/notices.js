@@ -16,13 +16,22 @@ export function addNotice(household, audience, notice) {
   return put(household, 'notices', {...notice, to});
 }
 
+/** For a cause that can come again, even in the same moment. */
+export const freeNoticeId = (household, id) =>
+  household.notices[id] ? freeNoticeId(household, `${id}-again`) : id;
+
 export const noticesFor = (household, userId) =>
   Object.values(household.notices)
     .filter(({to}) => to.includes(userId))
     .sort((a, b) => b.at - a.at);
 
 // The senior sees the others on Today, where they can do something about them.
-const ALSO_TO_SENIOR = ['boxBehind', 'boxTrouble', 'tooMuch'];
+const ALSO_TO_SENIOR = [
+  'remindersEnding',
+  'boxBehind',
+  'boxTrouble',
+  'tooMuch',
+];
 
 /** Who also gets a notice by e-mail or text. */
 export const messageRecipients = (household, {kind, to}) =>

@@ -36,6 +36,7 @@ import {
 import {keepBoth} from './medicines/namesakes.js';
 import {moveStock} from './medicines/stock.js';
 import {Refusal, accept} from './refusal.js';
+import {noteReminders} from './reminderReach.js';
 import {CLOCK_TOLERANCE, DAY, SECOND, toSeconds} from './time.js';
 
 // Every change to a household is one of these writes. The phone applies it at
@@ -65,6 +66,7 @@ const RULES = {
     {changes: profileChanges, version, waits: z.boolean().optional()},
   ],
   removeMember: [removeMember, {userId: recordId}],
+  noteReminders: [noteReminders, {until: instant.nullable()}],
   addMedicine: [
     addMedicine,
     {medicineId, medicine: medicine.newMedicine, emptied, keptWith},
@@ -225,6 +227,7 @@ const RULES = {
 };
 
 const OPEN_TO_CARETAKERS = [
+  'noteReminders',
   'reportDose',
   'snoozeDose',
   'undoReport',

@@ -72,6 +72,12 @@ export const notice = z.discriminatedUnion('kind', [
     isMended: z.boolean(), // Whether that is now over
     battery: z.int().nullable(), // Percent, as last heard
   }),
+  ofKind('remindersEnding', {
+    userId: id, // The member whose phone it is
+    name: z.string(), // What they are called
+    until: instant.nullable(), // That phone's last reminder
+    isMended: z.boolean(), // Whether it has since planned more
+  }),
   ofKind('refill', {
     medicineId: id, // What runs low
     name: label.name, // As it was then

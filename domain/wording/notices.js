@@ -63,7 +63,7 @@ function bodyLines(notice, zone) {
     : [
         say(`notice.${kind}.body`, {
           ...notice,
-          context: name ? 'named' : undefined,
+          context: notice.isMended ? 'mended' : name ? 'named' : undefined,
           when: moment(happenedAt),
           from: moment(from),
           until: moment(until),

@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
+import {DELIVERY_TABLES} from './deliveryTables.js';
 import {toFormat2} from './toFormat2.js';
 
 const statements = text => ({
   async up(db) {
-    for (const statement of text.split(';').filter(part => part.trim())) {
+    for (const statement of text.split(/;$/m).filter(part => part.trim())) {
       await sql.raw(statement).execute(db);
     }
   },
@@ -153,4 +154,27 @@ export const migrations = {
     create index on bookings (expires_at) where state = 'requested';
   `),
   '002-prescriptions': {up: toFormat2},
+  '003-safeguards': statements(`
+    ${DELIVERY_TABLES};
+
+    -- Tells what was deleted from what a restore has lost.
+    create table deleted_ids (id text primary key);
+    create function note_deleted() returns trigger language plpgsql as $$ begin insert into deleted_ids values (old.id) on conflict do nothing; return null; end $$;
+    create trigger note_deleted after delete on users
+      for each row execute function note_deleted();
+    create trigger note_deleted after delete on seniors
+      for each row execute function note_deleted();
+
+    alter table seniors
+      add column size integer not null default 0,
+      add column postponed jsonb;
+    update seniors set size = least(2e9, (
+      select coalesce(sum(octet_length(data::text)), 0) from records
+      where senior_id = seniors.id and (at is null or at >= review_at - 345600000)
+    ));
+    create index on seniors (review_at) where size > 131072;
+
+    create table uptime (alive_at bigint not null);
+    insert into uptime select coalesce(max(seen_at), 0) from sessions;
+  `),
 };
