@@ -10,6 +10,7 @@ const FURTHEST = 366 * DAY;
 const ANSWER_WITHIN = DAY;
 const CANCEL_BEFORE = 2 * HOUR;
 const ACCESS_AFTER = DAY;
+const CONTACT_AFTER = 30 * DAY;
 
 export const BOOKING_STATES = [
   'active',
@@ -79,6 +80,13 @@ export function stateOfBooking({state, start, end, expiresAt}, now) {
 }
 
 export const accessEndOf = ({end}) => end + ACCESS_AFTER;
+
+/** Each side can reach the other from acceptance until there was time to pay. */
+export const showsContact = ({state, end}, now) =>
+  state === 'accepted' && now <= end + CONTACT_AFTER;
+
+export const isOpen = ({state}) =>
+  ['requested', 'accepted', 'active'].includes(state);
 
 function refusalOf(action, booking, side, now) {
   const state = stateOfBooking(booking, now);

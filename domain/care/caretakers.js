@@ -1,4 +1,5 @@
 import {instantOf, localDay, weekdayOf} from '../time.js';
+import {isSame} from '../versions.js';
 
 /** Whether weekly hours cover a span. A `to` that is not after `from` is next day. */
 export function isAvailable(
@@ -15,6 +16,12 @@ export function isAvailable(
   }
   return true;
 }
+
+const VETTED = ['bio', 'qualifications', 'languages', 'services'];
+
+/** Whether a profile now claims anything that staff have not read. */
+export const needsReview = (before, after) =>
+  VETTED.some(field => !isSame(before[field], after[field]));
 
 /** A change to what staff vetted sends an approved profile back to review. */
 export const statusAfterChange = status =>

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {CURRENCIES} from '../care/currencies.js';
 import {MOST_KM} from '../care/distance.js';
 import {say} from '../wording/say.js';
 import {
@@ -38,7 +39,7 @@ const hourlyRate = decimal.refine(
 
 const currency = typed((value, refuse) => {
   const code = plain(value).toUpperCase();
-  return /^[A-Z]{3}$/.test(code) ? code : refuse('currency');
+  return CURRENCIES.has(code) ? code : refuse('currency');
 }).meta({type: 'string', examples: ['EUR']});
 
 export const caretakerProfile = z.object({

@@ -21,6 +21,27 @@ export default {
     declined: 'Your booking request was declined',
     cancelled: 'A booking was cancelled',
     expired: 'Your booking request was not answered in time',
+    caretaker: {
+      requested: 'You have a new booking request',
+      cancelled: 'Your booking for {{senior}} was cancelled',
+      cancelled_by: '{{by}} cancelled your booking for {{senior}}',
+      withdrawn: 'A booking request was cancelled',
+    },
+    circle: {
+      accepted: '{{caretaker}} accepted the booking for {{senior}}',
+      declined: '{{caretaker}} declined the booking for {{senior}}',
+      cancelled: 'The booking with {{caretaker}} for {{senior}} was cancelled',
+      cancelled_by:
+        '{{by}} cancelled the booking with {{caretaker}} for {{senior}}',
+      cancelled_caretaker: '{{caretaker}} cancelled the booking for {{senior}}',
+      expired:
+        '{{caretaker}} did not answer the request for {{senior}} in time',
+    },
     body: 'It is for {{span}}, {{place}} time.',
+    body_elsewhere: 'It is for {{span}}.',
+  },
+  refusal: {
+    suspendedMeanwhile:
+      'This profile was suspended or changed while you were reading it. Please read it again.',
   },
 };

@@ -1,17 +1,19 @@
 import {
   STATE_AFTER,
   accessEndOf,
+  isOpen,
   newBooking,
   requireAction,
   stateOfBooking,
 } from '../../domain/care/bookings.js';
-import {withCaretaker} from '../../domain/circle.js';
+import {withBooking} from '../../domain/care/visits.js';
 import {SENIOR_AND_FAMILY, membersWho} from '../../domain/notices.js';
 import {Refusal} from '../../domain/refusal.js';
 import {changeHousehold} from '../households/changing.js';
+import {townOf} from '../reference/places.js';
 import {acceptedDuring, bookingsOf, sideOf, toBooking} from './bookings.js';
 import {lockCaretaker} from './caretakers.js';
-import {tellOfBooking} from './news.js';
+import {bumpNews, tellOfBooking} from './news.js';
 
 // Locks are always taken in this order: caretaker, booking, household.
 
@@ -29,48 +31,37 @@ const lockBooking = (trx, id) =>
 const isBusy = (trx, caretakerId, span) =>
   acceptedDuring(trx, caretakerId, span).executeTakeFirst();
 
-/** Gives or ends the caretaker's access, and tells each side in `sidesToTell`. */
-async function announce(trx, booking, caretaker, sidesToTell, now) {
+const sidesOf = (household, {caretakerId}) => ({
+  circle: membersWho(household, SENIOR_AND_FAMILY),
+  caretaker: [caretakerId],
+});
+
+/** Gives or ends the caretaker's access, and tells those concerned. */
+async function announce(trx, booking, change, now) {
   const {household} = await changeHousehold(
     trx,
     booking.seniorId,
     now,
-    before => {
-      const {[booking.id]: had, ...access} =
-        before.members[caretaker.userId]?.access ?? {};
-      if (booking.state === 'accepted')
-        access[booking.id] = accessEndOf(booking);
-      else if (!had) return before;
-      return withCaretaker(
-        before,
-        {...caretaker, id: caretaker.userId},
-        access,
-        now,
-      );
-    },
+    before => withBooking(before, booking, change.caretaker, now),
   );
-  const sides = {
-    circle: membersWho(household, SENIOR_AND_FAMILY),
-    caretaker: [caretaker.userId],
-  };
   await tellOfBooking(
     trx,
     booking,
-    {
-      concerned: Object.values(sides).flat(),
-      recipients: sidesToTell.flatMap(side => sides[side]),
-    },
+    {...change, senior: household.profile},
+    sidesOf(household, booking),
     now,
   );
 }
 
-async function moveTo(trx, booking, state, caretaker, sidesToTell, now) {
+/** `by` is the user who does it, if anyone. */
+async function moveTo(trx, booking, state, {caretaker, by}, now) {
   await trx
     .updateTable('bookings')
     .set({state})
     .where('id', '=', booking.id)
     .execute();
-  await announce(trx, {...booking, state}, caretaker, sidesToTell, now);
+  const change = {was: booking.state, caretaker, by};
+  await announce(trx, {...booking, state}, change, now);
 }
 
 export const requestBooking = ({db, now}, {id, requesterId, senior, request}) =>
@@ -98,13 +89,13 @@ export const requestBooking = ({db, now}, {id, requesterId, senior, request}) =>
       start,
       end,
       expiresAt,
-      terms,
+      terms: {...terms, town: townOf(senior.area)},
     };
     await trx.insertInto('bookings').values(row).execute();
-    await announce(trx, toBooking(row), caretaker, ['caretaker'], now());
+    await announce(trx, toBooking(row), {caretaker}, now());
   });
 
-async function rate(trx, booking, {rating, review}) {
+async function rate(trx, booking, {rating, review}, now) {
   await trx
     .updateTable('bookings')
     .set({rating, review})
@@ -118,6 +109,13 @@ async function rate(trx, booking, {rating, review}) {
     }))
     .where('userId', '=', booking.caretakerId)
     .execute();
+  const {household} = await changeHousehold(
+    trx,
+    booking.seniorId,
+    now,
+    same => same,
+  );
+  await bumpNews(trx, Object.values(sidesOf(household, booking)).flat());
 }
 
 export const actOnBooking = ({db, now}, {id, user, action, rating}) =>
@@ -128,30 +126,21 @@ export const actOnBooking = ({db, now}, {id, user, action, rating}) =>
     if (!visible) throw new Refusal('notFound');
     const caretaker = await lockCaretaker(trx, visible.caretakerId);
     const booking = await lockBooking(trx, id);
-    const side = sideOf(user);
-    requireAction(action, booking, side, now());
-    if (action === 'rate') return rate(trx, booking, rating);
+    requireAction(action, booking, sideOf(user), now());
+    if (action === 'rate') return rate(trx, booking, rating, now());
     if (action === 'accept') {
       if (caretaker.status !== 'approved') throw new Refusal('notApproved');
       if (await isBusy(trx, user.id, booking)) throw new Refusal('overlap');
     }
-    const otherSide = side === 'circle' ? 'caretaker' : 'circle';
-    return moveTo(
-      trx,
-      booking,
-      STATE_AFTER[action],
-      caretaker,
-      [otherSide],
-      now(),
-    );
+    const state = STATE_AFTER[action];
+    return moveTo(trx, booking, state, {caretaker, by: user}, now());
   });
 
-/** For a suspension or a deleted account: cancels what is open, and ends access. */
-export async function endOpenBookings(trx, column, id, now) {
+async function endBookings(trx, columns, by, now) {
   const rows = await trx
     .selectFrom('bookings')
     .selectAll()
-    .where(column, '=', id)
+    .where(({and}) => and(columns))
     .where('state', 'in', ['requested', 'accepted'])
     .where('caretakerId', 'is not', null)
     .execute();
@@ -159,20 +148,20 @@ export async function endOpenBookings(trx, column, id, now) {
     const caretaker = await lockCaretaker(trx, row.caretakerId);
     const booking = await lockBooking(trx, row.id);
     const state = stateOfBooking(booking, now);
-    if (state === 'completed') {
-      await announce(trx, {...booking, state}, caretaker, [], now);
-    } else if (['requested', 'accepted', 'active'].includes(state)) {
-      await moveTo(
-        trx,
-        booking,
-        'cancelled',
-        caretaker,
-        ['circle', 'caretaker'],
-        now,
-      );
-    }
+    if (state === 'completed')
+      await announce(trx, {...booking, state}, {caretaker}, now);
+    else if (isOpen({state}))
+      await moveTo(trx, booking, 'cancelled', {caretaker, by}, now);
   }
 }
+
+/** For a suspension or a deleted account: cancels what is open, and ends access. */
+export const endOpenBookings = (trx, column, id, now) =>
+  endBookings(trx, {[column]: id}, undefined, now);
+
+/** The same, when the user `by` takes a caretaker out of one circle. */
+export const endBookingsWith = (trx, {seniorId, caretakerId, by}, now) =>
+  endBookings(trx, {seniorId, caretakerId}, by, now);
 
 /** Tells the family of each request that went unanswered. */
 export async function expireRequests({db, now}) {
@@ -189,7 +178,7 @@ export async function expireRequests({db, now}) {
       const caretaker = await lockCaretaker(trx, caretakerId);
       const booking = await lockBooking(trx, id);
       if (booking.state === 'requested')
-        await moveTo(trx, booking, 'expired', caretaker, ['circle'], now());
+        await moveTo(trx, booking, 'expired', {caretaker}, now());
     });
   }
   return {more: rows.length === EXPIRY_BATCH};

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {
   LONGEST_BOOKING,
   actionsFor,
+  showsContact,
   stateOfBooking,
 } from '../../domain/care/bookings.js';
 import {memberships} from '../households/records.js';
@@ -21,6 +22,17 @@ export const acceptedDuring = (db, caretakerId, {start, end}) =>
 export const sideOf = user =>
   user.role === 'caretaker' ? 'caretaker' : 'circle';
 
+// Whoever asked, while they are in the circle. Then the senior, then the family.
+const circleContact = sql`(
+  select json_build_object('name', display_name, 'address', coalesce(email, phone))
+  from records member join users on users.id = member.id
+  where member.senior_id = bookings.senior_id and member.kind = 'members'
+    and member.at is null and member.data ->> 'role' in ('self', 'family')
+  order by member.id is not distinct from bookings.requester_id desc,
+    member.data ->> 'role' = 'self' desc, member.data -> 'addedAt', member.id
+  limit 1
+)`;
+
 /** A caretaker's own bookings, or those of a person's circles. */
 export function bookingsOf(db, user, now) {
   const circles = memberships(db, [user.id], now).select('member.seniorId');
@@ -32,13 +44,12 @@ export function bookingsOf(db, user, now) {
         .on('senior.kind', '=', 'profile'),
     )
     .leftJoin('users as caretaker', 'caretaker.id', 'caretakerId')
-    .leftJoin('users as requester', 'requester.id', 'requesterId')
     .selectAll('bookings')
     .select([
       'caretaker.displayName as caretakerName',
       sql`senior.data ->> 'name'`.as('seniorName'),
       sql`coalesce(caretaker.email, caretaker.phone)`.as('caretakerContact'),
-      sql`coalesce(requester.email, requester.phone)`.as('requesterContact'),
+      circleContact.as('circleContact'),
     ])
     .where(({eb}) =>
       sideOf(user) === 'caretaker'
@@ -53,18 +64,25 @@ export function bookingResource(row, user, now) {
     seniorId,
     seniorName,
     requesterId,
+    town,
     caretakerContact,
-    requesterContact,
+    circleContact: inCircle,
     ...booking
   } = toBooking(row);
   const side = sideOf(user);
   const state = stateOfBooking(booking, now);
   const knowsPeople = side === 'circle' || booking.state === 'accepted';
-  const contact = side === 'circle' ? caretakerContact : requesterContact;
+  const other =
+    side === 'circle'
+      ? {name: booking.caretakerName, address: caretakerContact}
+      : inCircle;
   return {
     ...booking,
-    ...(knowsPeople && {seniorId, seniorName, requesterId}),
-    ...(['accepted', 'active'].includes(state) && {contact}),
+    ...(knowsPeople && {seniorId, seniorName, requesterId, town}),
+    ...(showsContact(booking, now) && {
+      contact: other.address,
+      contactName: other.name,
+    }),
     state,
     actions: actionsFor(booking, side, now),
   };

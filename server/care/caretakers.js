@@ -1,7 +1,7 @@
-import {sql} from 'kysely';
-import {statusAfterChange} from '../../domain/care/caretakers.js';
+import {needsReview, statusAfterChange} from '../../domain/care/caretakers.js';
 import {centreOf} from '../../domain/care/distance.js';
 import {Refusal} from '../../domain/refusal.js';
+import {bumpNews} from './news.js';
 
 export const caretakerRows = db =>
   db
@@ -44,19 +44,23 @@ export const ownCaretaker = row => ({
   ...centreOf(row.geohash),
 });
 
-const update = (trx, {userId, status}, changes, {needsReview, now}) =>
+const update = (trx, userId, changes) =>
   trx
     .updateTable('caretakers')
-    .set({
-      ...changes,
-      ...(needsReview && {
-        status: statusAfterChange(status),
-        revision: sql`revision + 1`,
-        changedAt: now,
-      }),
-    })
+    .set(changes)
     .where('userId', '=', userId)
     .execute();
+
+/** After a change to anything that staff vetted, the account's name included. */
+export async function reviewAgain(trx, userId, now) {
+  const caretaker = await lockCaretaker(trx, userId);
+  if (!caretaker) return;
+  await update(trx, userId, {
+    status: statusAfterChange(caretaker.status),
+    revision: caretaker.revision + 1,
+    changedAt: now,
+  });
+}
 
 export const saveCaretaker = ({db, now}, userId, profile) =>
   db.transaction().execute(async trx => {
@@ -73,9 +77,10 @@ export const saveCaretaker = ({db, now}, userId, profile) =>
       .onConflict(conflict => conflict.doNothing())
       .execute();
     const before = await lockCaretaker(trx, userId);
-    const needsReview =
-      before.profile.qualifications !== profile.qualifications;
-    await update(trx, before, fields, {needsReview, now: now()});
+    await update(trx, userId, fields);
+    if (needsReview(before.profile, profile))
+      await reviewAgain(trx, userId, now());
+    await bumpNews(trx, [userId]);
     return findCaretaker(trx, userId);
   });
 
@@ -83,11 +88,8 @@ export const savePhoto = ({db, now}, userId, photo) =>
   db.transaction().execute(async trx => {
     const before = await lockCaretaker(trx, userId);
     if (!before) throw new Refusal('notFound');
-    await update(
-      trx,
-      before,
-      {photo},
-      {needsReview: before.photo !== photo, now: now()},
-    );
+    await update(trx, userId, {photo});
+    if (before.photo !== photo) await reviewAgain(trx, userId, now());
+    await bumpNews(trx, [userId]);
     return findCaretaker(trx, userId);
   });

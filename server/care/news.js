@@ -1,5 +1,8 @@
 import {sql} from 'kysely';
-import {bookingNoticeText} from '../../domain/wording/notices.js';
+import {
+  bookingNoticeText,
+  bookingTitle,
+} from '../../domain/wording/bookings.js';
 import {insertMessagesFrom} from '../delivery/outbox.js';
 import {runSql} from '../database/runSql.js';
 
@@ -10,12 +13,38 @@ export const bumpNews = (trx, userIds) =>
     where id in (select id from users where id = any(${userIds}) order by id for no key update)
   `.execute(trx);
 
-export async function tellOfBooking(trx, booking, {concerned, recipients}, at) {
-  await bumpNews(trx, concerned);
-  if (recipients.length === 0) return;
+const noticeId = (bookingId, state) => `booking-${bookingId}-${state}`;
+
+/** Whom each new state is news to, leaving aside whoever brought it about. */
+const SIDES_TOLD = {
+  requested: ['caretaker'],
+  accepted: ['circle'],
+  declined: ['circle'],
+  expired: ['circle'],
+  cancelled: ['circle', 'caretaker'],
+};
+
+/** `change` is {was, by, caretaker, senior}, and `sides` has each side's user ids. */
+export async function tellOfBooking(trx, booking, change, sides, at) {
   const {id: bookingId, state, start, end, timezone} = booking;
-  const text = bookingNoticeText(booking);
-  const id = `booking-${bookingId}-${state}`;
+  const {by} = change;
+  await bumpNews(trx, Object.values(sides).flat());
+  // Whoever cancels gets no notice to replace the one that said it was accepted.
+  if (by && state === 'cancelled')
+    await trx
+      .deleteFrom('userNotices')
+      .where('userId', '=', by.id)
+      .where('id', '=', noticeId(bookingId, 'accepted'))
+      .execute();
+  const told = (SIDES_TOLD[state] ?? []).flatMap(side => {
+    const title = bookingTitle(side, {...change, state});
+    const text = bookingNoticeText({...booking, title});
+    return sides[side]
+      .filter(userId => userId !== by?.id)
+      .map(userId => ({userId, text}));
+  });
+  if (told.length === 0) return;
+  const id = noticeId(bookingId, state);
   const data = {
     id,
     kind: 'booking',
@@ -25,14 +54,20 @@ export async function tellOfBooking(trx, booking, {concerned, recipients}, at) {
     start,
     end,
     timezone,
-    ...text,
   };
   await trx
     .insertInto('userNotices')
-    .values(recipients.map(userId => ({userId, id, at, data})))
+    .values(
+      told.map(({userId, text}) => ({
+        userId,
+        id,
+        at,
+        data: {...data, ...text},
+      })),
+    )
     .execute();
   const messages = JSON.stringify(
-    recipients.map(recipient => ({recipient, ...text})),
+    told.map(({userId: recipient, text}) => ({recipient, ...text})),
   );
   await runSql(
     trx,

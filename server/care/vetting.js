@@ -23,16 +23,23 @@ export const caretakersToVet = (db, {status, name, page}) =>
     .limit(VETTING_PAGE + 1)
     .execute();
 
-/** `revision` is the one that the member of staff read. */
+/** `revision` is the one that the member of staff read. A suspension starts a new one. */
 export const vet = ({db, now}, {caretakerId, revision, status, staffEmail}) =>
   db.transaction().execute(async trx => {
     const caretaker = await lockCaretaker(trx, caretakerId);
     if (!caretaker) throw new Refusal('notFound');
     if (status === 'approved' && caretaker.revision !== revision)
-      throw new Refusal('profileChanged');
+      throw new Refusal(
+        caretaker.status === 'suspended'
+          ? 'suspendedMeanwhile'
+          : 'profileChanged',
+      );
     await trx
       .updateTable('caretakers')
-      .set({status})
+      .set({
+        status,
+        revision: caretaker.revision + Number(status === 'suspended'),
+      })
       .where('userId', '=', caretakerId)
       .execute();
     await trx

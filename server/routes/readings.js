@@ -21,28 +21,32 @@ const readingResource = (seniorId, reading) => ({
   flag: flagOf(reading),
 });
 
-export const readingRoutes = [
-  {
-    method: 'get',
-    path: '/seniors/:id/readings',
-    summary: 'List readings, newest first',
-    query: paging,
-    async answer(call, services) {
-      const {profile} = await householdOfCall(call, services);
-      const readings = services.db
-        .selectFrom('records')
-        .select('data')
-        .where('seniorId', '=', profile.id)
-        .where('kind', '=', sql.lit('readings'))
-        .where('at', 'is not', null);
-      const rows = await newestRows(readings, call, PAGE);
-      return pageOf(
-        rows.map(({data}) => readingResource(profile.id, data)),
-        PAGE,
-        ({at}) => at,
-      );
-    },
+/** A route that lists a senior's whole log of one kind. */
+const listOf = (kind, toResource) => ({
+  method: 'get',
+  path: `/seniors/:id/${kind}`,
+  summary: `List ${kind}, newest first`,
+  query: paging,
+  async answer(call, services) {
+    const {profile} = await householdOfCall(call, services);
+    const entries = services.db
+      .selectFrom('records')
+      .select('data')
+      .where('seniorId', '=', profile.id)
+      .where('kind', '=', sql.lit(kind))
+      .where('at', 'is not', null);
+    const rows = await newestRows(entries, call, PAGE);
+    return pageOf(
+      rows.map(({data}) => toResource(profile.id, data)),
+      PAGE,
+      ({at}) => at,
+    );
   },
+});
+
+export const readingRoutes = [
+  listOf('readings', readingResource),
+  listOf('milestones', (seniorId, milestone) => ({...milestone, seniorId})),
   {
     method: 'post',
     path: '/seniors/:id/readings',

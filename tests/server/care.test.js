@@ -2,7 +2,7 @@ import {after, before, beforeEach, test} from 'node:test';
 import {expect} from 'expect';
 import sharp from 'sharp';
 import {cellOf} from '../../domain/care/distance.js';
-import {HOUR} from '../../domain/time.js';
+import {DAY, HOUR} from '../../domain/time.js';
 import {
   PROFILE,
   STAFF,
@@ -149,11 +149,17 @@ test('a booking goes from request to rating, and the other side is told', async 
     await act(rose, 'rate', {rating: 4}),
   ]).toEqual(['active', 'notCompleted']);
   server.clock.advance(4 * HOUR);
+  const news = async () =>
+    Promise.all(
+      [rose, carla].map(async one => (await one.get('/me')).body.newsVersion),
+    );
+  const newsBefore = await news();
   const ratings = await Promise.all([
     act(rose, 'rate', {rating: 4}),
     act(rose, 'rate', {rating: 4}),
   ]);
   expect(ratings.sort()).toEqual(['alreadyRated', undefined]);
+  expect(await news()).toEqual(newsBefore.map(version => version + 1));
   expect((await carla.get('/caretakers/me')).body).toMatchObject({
     ratingAvg: 4,
     ratingCount: 1,
@@ -192,6 +198,63 @@ test('access lasts while any booking holds it, to the 24th hour after', async ()
   expect(await sees()).toBe(true);
   server.clock.advance(1);
   expect(await sees()).toBe(false);
+});
+
+test('a change to anything that staff read goes back to review', async () => {
+  for (const change of [
+    {bio: 'Surgeon'},
+    {services: ['personalCare']},
+    {languages: 'Call me'},
+  ]) {
+    const carla = await addCaretaker(server, staff);
+    const {body} = await carla.put('/caretakers/me', {...PROFILE, ...change});
+    expect([change, body.status]).toEqual([change, 'pending']);
+  }
+});
+
+test('Approve on a page from before a suspension is refused', async () => {
+  const carla = await addCaretaker(server, null);
+  const status = async () => (await carla.get('/caretakers/me')).body.status;
+  await staff.decide(carla, 'suspended');
+  expect(await (await staff.decide(carla, 'approved')).text()).toContain(
+    'was suspended',
+  );
+  expect(await status()).toBe('suspended');
+  await staff.decide(carla, 'approved', {revision: 1});
+  expect(await status()).toBe('approved');
+});
+
+test('an accepted booking gives the town and a named member, until there was time to pay', async () => {
+  const rose = await seniorAt(server, {geohash: 'u33dc', name: ''});
+  const [tom, carla] = [
+    await addFamily(server, rose),
+    await addCaretaker(server, staff),
+  ];
+  const {id} = (await book(server, tom, carla)).body;
+  const seenBy = async person => {
+    const {town, contactName, contact} = (await person.get(`/bookings/${id}`))
+      .body;
+    return {town, contactName, contact};
+  };
+  expect(await seenBy(carla)).toEqual({});
+  await carla.post(`/bookings/${id}/accept`);
+  const town = 'Berlin, State of Berlin, Germany';
+  expect(await seenBy(carla)).toEqual({
+    town,
+    contactName: 'Tom',
+    contact: tom.contact,
+  });
+  await sendWrites(rose, server.clock.now(), {
+    type: 'removeMember',
+    userId: tom.user.id,
+  });
+  server.clock.advance(8 * HOUR + 30 * DAY);
+  expect([await seenBy(carla), await seenBy(rose)]).toEqual([
+    {town, contactName: 'Rose', contact: rose.contact},
+    {town, contactName: 'Carla', contact: carla.contact},
+  ]);
+  server.clock.advance(1);
+  expect(await seenBy(carla)).toEqual({town});
 });
 
 test('changed qualifications go back to review, where only what was read can be approved', async () => {
