@@ -89,8 +89,13 @@ export class Phone {
     return this.account.call('invite', seniorId, role);
   }
 
-  async join(code) {
-    const {seniorId} = await this.account.call('acceptInvitation', code);
+  /** `keep` is left out unless the senior had to choose between two profiles. */
+  async join(code, ...keep) {
+    const {seniorId} = await this.account.call(
+      'acceptInvitation',
+      code,
+      ...keep,
+    );
     await this.#turnTo(seniorId);
   }
 
@@ -153,7 +158,11 @@ export class Phone {
     this.state.update({seniors});
     const left = gone
       .map(({copy}) => copy.household)
-      .find(({members}) => !SENIOR(members[this.account.user.id] ?? {}));
+      .find(
+        ({members, profile}) =>
+          !SENIOR(members[profile?.ownerUserId] ?? {}) ||
+          profile.ownerUserId !== this.account.user.id,
+      );
     await this.account.save({
       seniorIds: seniors.map(({id}) => id),
       leftCircleOf: left?.profile?.name ?? null,

@@ -19,7 +19,7 @@ jest.mock('../../src/services/api/httpApi', () => {
   const {
     createMemoryServer,
     createStandInApi,
-  } = require('../../src/services/api/memoryApi');
+  } = require('../support/memoryApi');
   return {
     createHttpApi: () => ({
       ...createStandInApi(createMemoryServer({now: () => Date.now()})),

@@ -7,7 +7,7 @@ import {noticesFor} from '../../domain/notices.js';
 import {planReminders} from '../../domain/reminders.js';
 import {DAY, SECOND, dayOfDate, instantOf} from '../../domain/time.js';
 import {noticeText} from '../../domain/wording/notices.js';
-import {createMemoryServer} from '../../src/services/api/memoryApi.js';
+import {createMemoryServer} from './memoryApi.js';
 import {Hardware} from '../../src/services/practiceBox/hardware.js';
 import {Room} from '../../src/services/practiceBox/room.js';
 import {createClock} from './clock.js';

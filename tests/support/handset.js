@@ -1,4 +1,4 @@
-import {createStandInApi} from '../../src/services/api/memoryApi.js';
+import {createStandInApi} from './memoryApi.js';
 import {Phone} from '../../src/services/phone.js';
 import {createPracticeLink} from '../../src/services/practiceBox/practiceLink.js';
 import {upgradeStorage} from '../../src/services/upgradeStorage.js';

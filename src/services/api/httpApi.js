@@ -54,11 +54,19 @@ export function createHttpApi(baseURL) {
       postOnce(token, '/seniors', profile, key),
     invite: (token, seniorId, role) =>
       call(token, 'post', `/seniors/${seniorId}/invites`, {role}),
-    acceptInvitation: (token, code) =>
-      call(token, 'post', '/invites/accept', {code}),
+    previewInvitation: (token, code) =>
+      call(token, 'post', '/invites/preview', {code}),
+    acceptInvitation: (token, code, keep) =>
+      call(token, 'post', '/invites/accept', {code, keep}),
+    removeMember: (token, seniorId, userId) =>
+      call(token, 'delete', `/seniors/${seniorId}/members/${userId}`),
+    removeSenior: (token, seniorId) =>
+      call(token, 'delete', `/seniors/${seniorId}`),
     deleteAccount: token => call(token, 'delete', '/me'),
     readings: (token, seniorId, cursor) =>
       get(token, `/seniors/${seniorId}/readings`, {cursor}),
+    milestones: (token, seniorId, cursor) =>
+      get(token, `/seniors/${seniorId}/milestones`, {cursor}),
     async allDoses(token, seniorId, {from, to}) {
       const items = [];
       let cursor;

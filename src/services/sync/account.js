@@ -86,14 +86,16 @@ export class Account {
     if (this.state.get().unsent === unsent) await this.save({unsent: null});
   }
 
-  /** Fetches the notices about bookings, if there may be new ones. */
+  /** Fetches the notices about bookings, and settings made on another phone, if there may be new ones. */
   async followNews(newsVersion, since) {
     const {user, newsVersion: known} = this.state.get();
     if (newsVersion === known) return;
     const {items} = await this.call('bookingNotices');
+    const {user: latest} = await this.call('me');
     if (this.user?.id !== user.id) return;
     await this.save({
       newsVersion,
+      user: {...latest, ...this.state.get().unsent},
       bookingNotices: items.filter(({at}) => at >= since),
     });
   }
