@@ -11,10 +11,8 @@ import {
   ringingDoses,
 } from '../../../domain/reminders.js';
 import {SECOND} from '../../../domain/time.js';
-import {
-  bookingNoticeText,
-  noticeText,
-} from '../../../domain/wording/notices.js';
+import {bookingNoticeText} from '../../../domain/wording/bookings.js';
+import {noticeText} from '../../../domain/wording/notices.js';
 import {say} from '../../../domain/wording/say.js';
 import {createSignal} from '../signal.js';
 
