@@ -1,11 +1,12 @@
 import {WINDOW_LEAD, stateOf} from '../doses/timeline.js';
-import {CLOCK_TOLERANCE, toSeconds} from '../time.js';
+import {toSeconds} from '../time.js';
 import {COMPARTMENTS, heldIn} from './compartments.js';
 import {expectedCount} from './counts.js';
 import {isBeingHandled, lastHandling} from './handling.js';
 import {doseToRelease, isAlertStale, isUnlockStale} from './locks.js';
 import {dosesOnBox, markFor} from './marks.js';
 import {isLidOpen} from './openings.js';
+import {isOtherMedicinesPlan, isUnheard} from './otherPhones.js';
 import {dailyTimesFor, planFor} from './plan.js';
 import {isTakenAlong} from './pocket.js';
 
@@ -26,15 +27,26 @@ function dailyPlanSlot(household, {no: c, planRev: rev}, held, now) {
   return {slot: `plan${c}`, rev, value: times.join(), message};
 }
 
+const hasUnheardPlan = (household, {no, planRev: rev}, ...rest) =>
+  isUnheard(household, {slot: `plan${no}`, rev}, ...rest);
+
 /** Under a plan that this phone has not heard of, a mark could lock up another medicine's dose. */
-function doseSlots(household, {no, planRev}, held, now, phone) {
-  const plan = heldIn(held, `plan${no}`);
-  return isLidOpen(household, no, now) ||
-    isAnothers(household.box, plan, planRev, now, phone)
-    ? []
-    : dosesOnBox(household, no, now).flatMap(
-        dose => markFor(household, no, dose, held) ?? [],
-      );
+function doseSlots(household, compartment, held, now, phone) {
+  const {no} = compartment;
+  if (
+    isLidOpen(household, no, now) ||
+    hasUnheardPlan(household, compartment, held, now, phone)
+  )
+    return [];
+  // Marks that were made under another medicine's plan go with that plan.
+  const overrules = isOtherMedicinesPlan(
+    household,
+    no,
+    heldIn(held, `plan${no}`),
+  );
+  return dosesOnBox(household, no, now)
+    .flatMap(dose => markFor(household, no, dose, held) ?? [])
+    .map(mark => ({...mark, overrules}));
 }
 
 /** The phone rings a basic box for what `setSchedule` could not say, or an early look has silenced. */
@@ -96,14 +108,21 @@ function refillLightSlot(household, compartment, held, now) {
   return {slot: `refill${c}`, rev: handling.rev, message: {op: 'alert', c}};
 }
 
-const countSlot = (household, {no: c, countRev: rev}, held, now) =>
-  rev > heldIn(held, `count${c}`).rev && !isLidOpen(household, c, now)
-    ? {
-        slot: `count${c}`,
-        rev,
-        message: {op: 'setCount', c, n: expectedCount(household, c, now)},
-      }
-    : [];
+function countSlot(household, compartment, held, now, phone) {
+  const {no: c, countRev: rev} = compartment;
+  const slot = `count${c}`;
+  if (
+    rev <= heldIn(held, slot).rev ||
+    isLidOpen(household, c, now) ||
+    hasUnheardPlan(household, compartment, held, now, phone)
+  )
+    return [];
+  return {
+    slot,
+    rev,
+    message: {op: 'setCount', c, n: expectedCount(household, c, now)},
+  };
+}
 
 function alertSlot(household, compartment, held, now) {
   const {no: c, alert} = compartment;
@@ -129,24 +148,14 @@ const BASIC_BOX = [
   alertSlot,
 ];
 
-/** Whether the box holds a change from a phone that this one has not heard. */
-export const isNewerOnBox = (box, held, wantedRev, now) =>
-  held.rev > Math.max(wantedRev, box.pairedRev) &&
-  held.rev <= toSeconds(now + CLOCK_TOLERANCE);
-
-const isAnothers = (box, held, wantedRev, now, phone) =>
-  held.by !== phone && isNewerOnBox(box, held, wantedRev, now);
-
-/**
- * What to send to a box that holds `held`, oldest change first. `phone` is the
- * number by which the box knows this phone: it may take back its own changes.
- */
+/** What the phone numbered `phone` sends to a box that holds `held`, oldest change first. */
 export function commandsFor(household, held, now, phone) {
   const {box} = household;
-  const isWaiting = ({slot, rev, value}) => {
+  const isWaiting = ({slot, rev, value, overrules}) => {
     const has = heldIn(held, slot);
     if (value === undefined) return rev > has.rev;
-    if (isAnothers(box, has, rev, now, phone)) return false;
+    if (!overrules && isUnheard(household, {slot, rev}, held, now, phone))
+      return false;
     return has.rev !== rev || has.value !== value;
   };
   const commands = box.compartments

@@ -48,8 +48,9 @@ function moveLeftover(household, medicine, {from, to}, context) {
     'planRev',
     rev,
   );
+  const {on} = compartmentOf(household, from).lock;
   return rejudgeLid(
-    chooseLock(told, from, false, context),
+    on ? chooseLock(told, from, false, context) : told,
     to,
     medicine.id,
     context,

@@ -1,5 +1,5 @@
 import {dosesBetween} from '../doses/timeline.js';
-import {SENIOR_AND_FAMILY, addNotice} from '../notices.js';
+import {SENIOR_AND_FAMILY, addNotice, freeNoticeId} from '../notices.js';
 import {DAY} from '../time.js';
 import {changeBox} from './compartments.js';
 import {hasNoPhone} from './phones.js';
@@ -64,7 +64,10 @@ function announceTroubles(household, now) {
   return news.reduce(
     (next, {trouble, isMended}) =>
       addNotice(next, SENIOR_AND_FAMILY, {
-        id: `${trouble}-${isMended ? 'mended' : 'found'}-${now}`,
+        id: freeNoticeId(
+          next,
+          `${trouble}-${isMended ? 'mended' : 'found'}-${now}`,
+        ),
         kind: 'boxTrouble',
         at: now,
         ...{trouble, isMended, battery},

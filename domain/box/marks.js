@@ -9,6 +9,7 @@ import {perRecord} from '../household.js';
 import {SECOND, toSeconds} from '../time.js';
 import {medicineIn} from './compartments.js';
 import {isFinished} from './locks.js';
+import {isVouchedFor, secondOfArrival} from './otherPhones.js';
 import {isShort} from './pieces.js';
 
 // The box marks a dose spent when its lid opens, and keeps what phones tell it
@@ -34,29 +35,28 @@ export const markSlot = (no, due) => `dose${no}@${due}`;
 export const isOver = (slot, at) =>
   slot.split('@')[1] * SECOND + WINDOW_LONGEST <= at;
 
+/** When each dose's lid last opened. One that was only ever forced had been spent before. */
 const lastOpenings = perRecord(openings => {
   const times = new Map();
-  for (const {no, mark} of Object.values(openings)) {
-    const slot = mark && markSlot(no, mark.due);
-    if (slot) times.set(slot, Math.max(mark.t, times.get(slot) ?? 0));
+  for (const {no, mark, wasForced} of Object.values(openings)) {
+    if (!mark) continue;
+    const slot = markSlot(no, mark.due);
+    const {t = 0, onlyForced = true} = times.get(slot) ?? {};
+    times.set(slot, {
+      t: Math.max(mark.t, t),
+      onlyForced: onlyForced && wasForced,
+    });
   }
   return times;
 });
-
-/** Any mark from before a medicine came into its lid was another medicine's. */
-function secondOfArrival(household, no) {
-  const {prescriptions} = medicineIn(household, no);
-  const before = prescriptions.findLastIndex(
-    ({compartment}) => compartment !== no,
-  );
-  return toSeconds(prescriptions[before + 1].fromAt);
-}
 
 /** What the box should hold for a dose, as a slot; null if it needs telling nothing. */
 export function markFor(household, no, dose, held) {
   const due = toSeconds(dose.dueAt);
   const slot = markSlot(no, due);
-  const opened = lastOpenings(household.openings).get(slot);
+  const {t, onlyForced} = lastOpenings(household.openings).get(slot) ?? {};
+  const opened = onlyForced && !dose.rev ? undefined : t;
+  // Any mark from before a medicine came into its lid was another medicine's.
   const arrival = secondOfArrival(household, no);
   const cameLate = arrival * SECOND >= dose.dueAt - WINDOW_LEAD;
   if (!dose.rev && !opened && !held[slot] && !cameLate) return null;
@@ -66,7 +66,9 @@ export function markFor(household, no, dose, held) {
     return null;
   // A mere look into the lid must not outrank a record that only another phone has.
   const isHandledElsewhere =
-    !isRecorded(dose) && ['quiet', 'done'].includes(held[slot]?.value);
+    !isRecorded(dose) &&
+    ['quiet', 'done'].includes(held[slot]?.value) &&
+    !isVouchedFor(household.box, slot, held[slot]);
   const rev = Math.max(
     dose.rev ?? 0,
     opened && !isHandledElsewhere ? opened + 1 : 0,

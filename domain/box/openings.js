@@ -135,25 +135,30 @@ function store(household, heard, context) {
   return EFFECTS[verdict]?.(lit, opening, judged, context) ?? lit;
 }
 
-/** What had come out for a dose before an opening with no count was taken to complete it. */
-const countedFor = ({openings}, {id, openedAt}) =>
-  Object.values(openings)
-    .filter(({doseId, at, out}) => doseId === id && at >= openedAt && out > 0)
-    .filter(({verdict}) => ['dose', 'confirms'].includes(verdict))
-    .reduce((sum, {out}) => sum + out, 0);
+/** A dose as its other openings leave it. */
+function withoutConfirming(household, {id, at}, dose, context) {
+  const others = openingsAfter(household, dose.openedAt - 1).filter(
+    one =>
+      one.id !== id &&
+      one.doseId === dose.id &&
+      ['dose', 'confirms'].includes(one.verdict),
+  );
+  const openedAt =
+    dose.openedAt === at ? (others[0]?.at ?? null) : dose.openedAt;
+  const counted =
+    isTakenInPieces(household.medicines[dose.medicineId], at) &&
+    others.reduce((sum, {out}) => sum + out, 0);
+  const next = changeDose(household, dose, {openedAt}, context);
+  return setPillsOut(next, dose.id, counted || null, context);
+}
 
 /** The household without what an opening did; null if a person has since had their say. */
-function without(household, {id, at, verdict, doseId, answer}, context) {
+function without(household, opening, context) {
+  const {id, verdict, doseId, answer} = opening;
   const dose = household.doses[doseId];
   if (answer) return null;
-  if (verdict === 'confirms' && dose?.openedAt === at) {
-    return changeDose(household, dose, {openedAt: null}, context);
-  }
-  if (verdict === 'confirms' && dose?.openedAt && dose.out === null) {
-    const medicine = household.medicines[dose.medicineId];
-    const out = isTakenInPieces(medicine, at) && countedFor(household, dose);
-    return out ? setPillsOut(household, doseId, out, context) : household;
-  }
+  if (verdict === 'confirms' && dose?.openedAt)
+    return withoutConfirming(household, opening, dose, context);
   if (!['dose', 'extra', 'asNeeded'].includes(verdict)) return household;
   if (dose?.report?.id !== id || dose.report.source !== 'box') return null;
   return takeBackDose(household, dose, 'undone', context);

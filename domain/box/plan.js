@@ -28,6 +28,7 @@ import {
   reviseSlot,
 } from './compartments.js';
 import {limitsFor} from './limits.js';
+import {planId} from './otherPhones.js';
 import {isTakenInPieces} from './pieces.js';
 import {isTakenAlong} from './pocket.js';
 
@@ -96,7 +97,7 @@ export function planFor(household, no, now) {
     const plan = {until: toSeconds(endsAt), runs, ...(limits && {limits})};
     last.key = key;
     last.plan = {
-      id: crc32.str(JSON.stringify(Object.values(plan))) >>> 0,
+      id: planId(medicine, crc32.str(JSON.stringify(Object.values(plan)))),
       ...plan,
     };
   }

@@ -127,6 +127,18 @@ const outrankOwnPlans = (household, held) =>
       : next;
   }, household);
 
+function latestSighting(known, {rev, value, isOwn}, at) {
+  const isSame = known?.rev === rev && known.value === value;
+  if (!isSame && at < known?.at) return known;
+  const isVouched = isOwn || (isSame && known.isVouched);
+  return {
+    rev,
+    value,
+    at: Math.max(at, known?.at ?? 0),
+    ...(isVouched && {isVouched}),
+  };
+}
+
 /** Stores what the box confirmed. For each slot, the latest sighting wins. */
 export function confirmSlots(start, {serial, held, seenAt}, {now}) {
   requireSameBox(start, serial);
@@ -138,9 +150,10 @@ export function confirmSlots(start, {serial, held, seenAt}, {now}) {
   const kept = Object.entries(box.held).filter(
     ([slot]) => !isOver(slot, at - HOUR),
   );
-  const fresh = Object.entries(held)
-    .filter(([slot]) => at >= (box.held[slot]?.at ?? 0))
-    .map(([slot, {rev, value}]) => [slot, {rev, value, at}]);
+  const fresh = Object.entries(held).map(([slot, seen]) => [
+    slot,
+    latestSighting(box.held[slot], seen, at),
+  ]);
   const merged = Object.fromEntries([...kept, ...fresh]);
   return changeBox(household, {
     held: merged,

@@ -2,7 +2,7 @@ import {doseInWindow} from '../doses/timeline.js';
 import {leftoverIn} from '../medicines/occupants.js';
 import {asItStands} from '../medicines/prescriptions.js';
 import {DAY, SECOND} from '../time.js';
-import {isNewerOnBox, wantedLock} from './commands.js';
+import {wantedLock} from './commands.js';
 import {heldIn, medicineIn} from './compartments.js';
 import {isCountWaiting} from './counts.js';
 import {isBeingHandled, isHandlingConfirmed} from './handling.js';
@@ -10,6 +10,7 @@ import {hasFlatBattery} from './health.js';
 import {areLimitsMet, limitsFor} from './limits.js';
 import {isAlertStale, isFinished, isUnlockStale} from './locks.js';
 import {markFor} from './marks.js';
+import {isUnheard} from './otherPhones.js';
 import {hasEveryOpening, hasNoPhone} from './phones.js';
 import {PLAN_LASTS_AT_LEAST, isPlanWaiting, timesOf} from './plan.js';
 import {isTakenAlong} from './pocket.js';
@@ -100,14 +101,10 @@ export function compartmentView(household, no, now) {
       unlock: isUnlockStale(compartment, box.held, now),
       alert: testAsked && alertIsStale,
     }),
-    newerOnBox:
-      isNewerOnBox(box, heldLock, wanted.rev, now) ||
-      isNewerOnBox(
-        box,
-        heldIn(box.held, `plan${no}`),
-        compartment.planRev,
-        now,
-      ),
+    newerOnBox: [
+      {slot: `lock${no}`, rev: wanted.rev},
+      {slot: `plan${no}`, rev: compartment.planRev},
+    ].some(slot => isUnheard(household, slot, box.held, now, null)),
   };
 }
 

@@ -40,7 +40,7 @@ export function undoReport(household, {doseId, reportId}, context) {
 export function setPillsOut(household, doseId, out, context) {
   const dose = household.doses[doseId];
   if (out === (dose.out ?? null)) return household;
-  const changes = isExtra(dose) ? {out, amount: out} : {out};
+  const changes = isExtra(dose) ? {out, amount: out ?? dose.amount} : {out};
   const changed = changeDose(
     returnDose(household, dose),
     dose,

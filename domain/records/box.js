@@ -55,6 +55,7 @@ const sighting = z.strictObject({
   rev, // The revision that the box held
   value: slotValue, // What it held
   at: instant, // When a phone saw that
+  isVouched: z.literal(true).optional(), // The phone that wrote it saw it, so its writes up to then are in
 });
 
 const phone = z.strictObject({

@@ -69,15 +69,20 @@ export class FullSession extends Session {
     this.acks = state.acks;
     this.#held = readSlots(state);
     this.#boxTime = Math.min(state.t * SECOND, this.now() + MINUTE);
-    const news = Object.entries(this.#held).filter(([slot, {rev, value}]) => {
-      const known = heldIn(this.box.held, slot);
-      return known.rev !== rev || known.value !== value;
-    });
-    const sightings = news.map(([slot, {by, ...seen}]) => [
-      slot,
-      {...seen, isOwn: by === this.number},
-    ]);
-    if (news.length > 0) await this.confirm(Object.fromEntries(sightings));
+    const news = Object.entries(this.#held)
+      .map(([slot, {by, ...seen}]) => [
+        slot,
+        {...seen, isOwn: by === this.number},
+      ])
+      .filter(([slot, {rev, value, isOwn}]) => {
+        const known = heldIn(this.box.held, slot);
+        return (
+          known.rev !== rev ||
+          known.value !== value ||
+          (isOwn && !known.isVouched)
+        );
+      });
+    if (news.length > 0) await this.confirm(Object.fromEntries(news));
     await this.checkIn();
   }
 

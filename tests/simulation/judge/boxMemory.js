@@ -107,8 +107,13 @@ export class BoxMemory {
     const {hearsay} = this;
     const held = this.lids[lid][part]?.story;
     if (!held || ![story, held].some(one => medicineIn(one, lid))) return false;
-    const isChange = ({type, isRetimed, bit}) =>
-      (CHANGES.includes(type) || isRetimed) && !(bit & hearsay.refused);
+    const pausesNothing = ({type, from, until}) =>
+      type === 'pause' &&
+      !medicineIn(held, lid)?.plan.some(({due}) => from <= due && due < until);
+    const isChange = fact =>
+      (CHANGES.includes(fact.type) || fact.isRetimed) &&
+      !(fact.bit & hearsay.refused) &&
+      !pausesNothing(fact);
     const bears = fact =>
       BEARS_ON[part](fact, story) &&
       (concerns(fact, lid, [story, held]) ||
@@ -116,6 +121,23 @@ export class BoxMemory {
     return (
       this.#unknownTo(story, by, lid, part).some(isChange) &&
       !hearsay.missing(story, held).some(bears)
+    );
+  }
+
+  /** Whether a lid rings for pills that came into it unknown to a phone. */
+  #displaces({story, by}, lid) {
+    const held = this.lids[lid].plan;
+    const medicine = held && medicineIn(held.story, lid);
+    return (
+      medicine &&
+      held.by !== by &&
+      medicineIn(story, lid)?.id !== medicine.id &&
+      this.#unknownTo(story, by, lid, 'plan').some(
+        ({type, medicineId, bit}) =>
+          ['add', 'move'].includes(type) &&
+          medicineId === medicine.id &&
+          !(bit & this.hearsay.refused),
+      )
     );
   }
 
@@ -133,6 +155,10 @@ export class BoxMemory {
       this.#isOlder(told, lid, part)
     )
       this.fail(`${told.by} put an older ${part} in lid ${lid}`);
+    if (part === 'plan' && this.#displaces(told, lid))
+      this.fail(
+        `${told.by} took lid ${lid} from a medicine that it had not heard of`,
+      );
     memory[part] = told;
     if (part === 'refill') memory.refillUntil = handledUntil(told.story, lid);
     if (part !== 'lock') return;

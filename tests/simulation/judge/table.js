@@ -134,9 +134,25 @@ function asRungIn(lid, {places}, dose) {
   return {...dose, amount: known?.amountsByDue[dose.due] ?? dose.amount};
 }
 
+/** A dose keeps only what its other openings showed. */
+function forgetPartOf(story, {id, medicineId, key, at}) {
+  const {records, isWhole} = story.medicines[medicineId];
+  const record = records[key];
+  if (!record?.openedAt) return;
+  const rest = Object.values(story.openings)
+    .filter(one => one.medicineId === medicineId && one.key === key)
+    .filter(one => one.id !== id && one.at >= record.openedAt);
+  const first = rest.length > 0 ? Math.min(...rest.map(one => one.at)) : null;
+  const openedAt = record.openedAt === at ? first : record.openedAt;
+  const out = isWhole && rest.reduce((sum, one) => sum + one.out, 0);
+  setOut(story, medicineId, {...record, openedAt}, out || null);
+}
+
 /** Takes back what an opening did. False if a person has since had their say. */
-function takeBack(story, {id, medicineId, row, answer}) {
+function takeBack(story, opening) {
+  const {id, medicineId, row, answer} = opening;
   if (answer) return false;
+  if (row === 'stands') forgetPartOf(story, opening);
   if (!['dose', 'withdrawn', 'extra', 'asNeeded'].includes(row)) return true;
   const record = takenOf(story.medicines[medicineId]).find(({by}) => by === id);
   if (record) forget(story, medicineId, record);
@@ -212,6 +228,7 @@ export function judgeOpening(story, opening) {
     row,
     isWrongLid,
     medicineId: medicine?.id,
+    key: (verdict.dose ?? verdict.record)?.key,
   });
   if (row) follow(story, medicine?.id, opening, out, verdict);
   if (tells && !story.told.includes(`${tells} ${lid} ${at}`))
