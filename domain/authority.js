@@ -1,5 +1,5 @@
 import {Refusal} from './refusal.js';
-import {DAY} from './time.js';
+import {CLOCK_TOLERANCE, DAY} from './time.js';
 import {FORMAT, applyWrite, scopeOf, readWrite} from './writes.js';
 
 // How a server takes a phone's queue. The real server and the in-memory
@@ -12,6 +12,15 @@ export const CONTEXT_NEEDED = 2 * DAY;
 export function requireFormat(format = 1) {
   if (format === FORMAT) return;
   throw new Refusal(format < FORMAT ? 'updateApp' : 'updateServer');
+}
+
+/** Whether the time by which a phone sent a request is wrong. An older app gives none. */
+export const isWrongClock = (sentAt, now) =>
+  Math.abs(sentAt - now) > CLOCK_TOLERANCE;
+
+/** The phone must learn the time and mend its queue first. */
+export function requireRightClock(sentAt, now) {
+  if (isWrongClock(sentAt, now)) throw new Refusal('wrongClock');
 }
 
 function attempt(work) {

@@ -1,17 +1,27 @@
 import * as z from 'zod';
-import {requireFormat} from '../../domain/authority.js';
-import {recordId} from '../../domain/input/fields.js';
+import {
+  isWrongClock,
+  requireFormat,
+  requireRightClock,
+} from '../../domain/authority.js';
+import {instant, recordId} from '../../domain/input/fields.js';
 import {FORMAT, MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
 import {askToUpdate} from '../accounts/oldApps.js';
 import {applyWrites} from '../households/changing.js';
 import {changesSince} from '../households/records.js';
 import {hasIssued} from '../households/store.js';
 import {versionsOf} from '../households/watching.js';
+import {queryInstant} from '../http/calls.js';
+import {sealOfRecord, sealOfUser, sealOfVersion} from '../seals.js';
+import {puttingBackRoutes} from './puttingBack.js';
 
 const syncRequest = z.object({
   format: z.int().min(1).default(1),
   // Not "version", so that a server of format 1 refuses what it would misread.
   knownVersion: z.int().min(0).default(0),
+  sentAt: instant.optional(),
+  putsBack: z.boolean().optional(),
+  hasMore: z.boolean().optional(),
   writes: z.array(z.looseObject({id: recordId})).max(MOST_WRITES_AT_ONCE),
 });
 
@@ -21,12 +31,22 @@ export const syncRoutes = [
     path: '/me',
     summary:
       'The user and their versions; with `unless`, waits up to 25 s for those to change',
-    query: z.object({unless: z.string().optional()}),
-    async answer({user, query, response}, {db, now, watcher}) {
-      if (query.unless !== undefined) {
+    query: z.object({
+      unless: z.string().optional(),
+      sentAt: queryInstant.optional(),
+    }),
+    async answer({user, query, response}, {db, now, secret, watcher}) {
+      // A phone with a wrong clock is told the time at once.
+      if (query.unless !== undefined && !isWrongClock(query.sentAt, now())) {
         await watcher.wait(user.id, query.unless, response);
       }
-      return {user, ...(await versionsOf(db, [user.id], now())).get(user.id)};
+      const versions = (await versionsOf(db, [user.id], now())).get(user.id);
+      return {
+        user,
+        seal: sealOfUser(secret, user),
+        ...versions,
+        serverAt: now(),
+      };
     },
   },
   {
@@ -37,11 +57,13 @@ export const syncRoutes = [
     body: syncRequest,
     isBulky: true,
     async answer({user, params: {id: seniorId}, body}, services) {
-      const {db, now} = services;
-      const {format, knownVersion: known, writes} = body;
+      const {db, now, secret} = services;
+      const {format, knownVersion: known, writes, hasMore, putsBack} = body;
       if (format < FORMAT) await askToUpdate(services, user);
       requireFormat(format);
-      const request = {seniorId, actorId: user.id, writes, now: now()};
+      requireRightClock(body.sentAt, now());
+      const sync = {knownVersion: known, hasMore, putsBack};
+      const request = {seniorId, actorId: user.id, writes, now: now(), sync};
       const {version, skippedVersions, results} = await applyWrites(
         services,
         request,
@@ -53,7 +75,17 @@ export const syncRoutes = [
         (most, one) => Math.max(most, one.version),
         version,
       );
-      return {version: latest, results, changes, isWhole: from === 0};
+      return {
+        version: latest,
+        seal: sealOfVersion(secret, seniorId, user.id, latest),
+        results,
+        changes: changes.map(change => ({
+          ...change,
+          seal: sealOfRecord(secret, seniorId, change),
+        })),
+        isWhole: from === 0,
+      };
     },
   },
+  ...puttingBackRoutes,
 ];

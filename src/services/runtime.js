@@ -7,15 +7,17 @@ import {createBleLink} from './box/bleLink';
 import {createCalendar} from './device/calendar';
 import {checkInBackground, serverUrl, whenAlone} from './device/host';
 import {keptPhoto} from './device/keptPhoto';
+import {followClock} from './device/locale';
 import {secrets} from './device/secrets';
 import {Phone} from './phone.js';
 import {createPracticeBox} from './practiceBox/practiceBox.js';
 import {createPracticeLink} from './practiceBox/practiceLink.js';
 import {createNotifier} from './reminders/notifier';
 import {Reminders} from './reminders/reminders.js';
-import {openStorage} from './storage.js';
+import {ignoreFull, openStorage} from './storage.js';
 import {createSignal} from './signal.js';
 import {keepInSync} from './sync/keepInSync.js';
+import {TrueClock} from './sync/trueClock.js';
 import {createUnhurried} from './unhurried.js';
 import {upgradeStorage} from './upgradeStorage.js';
 
@@ -32,9 +34,16 @@ const newId = () =>
 /** Puts the real parts together and keeps them running. */
 export function createRuntime() {
   const api = createHttpApi(serverUrl);
+  const clock = new TrueClock({
+    asyncStorage: AsyncStorage,
+    phoneNow: () => Date.now(),
+  });
+  followClock(clock);
   const parts = {
     asyncStorage: AsyncStorage,
-    now: () => Date.now(),
+    clock,
+    now: clock.now,
+    toPhoneTime: clock.toPhoneTime,
     log: console.warn,
   };
   const {log} = parts;
@@ -92,7 +101,10 @@ export function createRuntime() {
     keepRadioAlive();
   }
 
+  const keepTime = () => phone.keepTime().catch(log);
+
   function onForeground() {
+    keepTime();
     syncing.hurry();
     retryBoxes();
     keepRadioAlive();
@@ -111,6 +123,16 @@ export function createRuntime() {
     watchSeniors();
     phone.state.subscribe(watchSeniors);
     phone.account.state.subscribe(replanSoon);
+    let hadUser = Boolean(phone.account.user);
+    phone.account.state.subscribe(({user}) => {
+      if (hadUser && !user) keptPhoto.drop().catch(log);
+      hadUser = Boolean(user);
+    });
+    clock.state.subscribe(() => {
+      retryBoxes();
+      reminders.update({afresh: true}).catch(log);
+    });
+    setInterval(keepTime, BOX_TICK);
     Object.values(links).forEach(link => link.onReadiness(retryBoxes));
     setInterval(() => boxes().forEach(box => box.run()), BOX_TICK);
     AppState.addEventListener(
@@ -129,7 +151,12 @@ export function createRuntime() {
   checkInBackground(async () => {
     await started;
     if (!phone.account.user) return;
-    await phone.refresh().finally(() => reminders.update({afresh: true}));
+    await keepTime();
+    await reminders.update({afresh: true});
+    await phone.refresh().finally(() => {
+      retryBoxes();
+      return reminders.update();
+    });
   }).catch(log);
 
   return {
@@ -145,7 +172,7 @@ export function createRuntime() {
     started,
     chooseDark(isDark) {
       device.update({isDark});
-      return deviceStorage.save('look', {isDark});
+      return deviceStorage.save('look', {isDark}).catch(ignoreFull);
     },
     async signIn(details) {
       await phone.signIn(details);
@@ -155,7 +182,6 @@ export function createRuntime() {
     },
     async signOut() {
       await phone.signOut();
-      await keptPhoto.drop();
       syncing.hurry();
     },
     async choosePreferences(changes) {

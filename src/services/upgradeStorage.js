@@ -26,14 +26,24 @@ function valueFromFormat1(key, value) {
   return {place, write: writeFromFormat1(write), isHeartbeat: passing};
 }
 
+/** A damaged value moves as it is, for its reader to deal with. */
+function jsonFromFormat1(key, json) {
+  try {
+    return JSON.stringify(valueFromFormat1(key, JSON.parse(json)));
+  } catch (error) {
+    if (error instanceof SyntaxError) return json;
+    throw error;
+  }
+}
+
 /** Moves what an earlier release stored to the present format. A kill loses nothing. */
 export async function upgradeStorage(asyncStorage) {
   const keys = await asyncStorage.getAllKeys();
   for (const key of keys.filter(one => one.startsWith('v1/'))) {
-    const value = JSON.parse(await asyncStorage.getItem(key));
+    const json = await asyncStorage.getItem(key);
     await asyncStorage.setItem(
       key.replace('v1/', 'v2/'),
-      JSON.stringify(valueFromFormat1(key, value)),
+      jsonFromFormat1(key, json),
     );
     await asyncStorage.multiRemove([key]);
   }

@@ -18,6 +18,8 @@ export default {
     noCamera: 'The camera did not start.',
     offline:
       'The server could not be reached. Check your connection and try again.',
+    storageFull:
+      'This was not saved, because the phone’s storage is full. Remove some photos or apps, and try again.',
     failed:
       'This could not be saved. Check that the phone has free space, and try again.',
   },
@@ -31,6 +33,19 @@ export default {
       'Reminders still work. 1 change is kept on this phone and will be sent.',
     waiting_other:
       'Reminders still work. {{count}} changes are kept on this phone and will be sent.',
+    full: 'This phone’s storage is full',
+    fullText:
+      'Doses and changes cannot be recorded on it. Remove some photos or apps to make room.',
+    lost: 'This phone’s copy could not be read',
+    lostText:
+      'It will be fetched again once there is a connection. Until then, reminders that were already set still ring.',
+    clock: {
+      title: 'This phone’s clock is wrong',
+      known:
+        'It is really {{when}}, and doses and reminders follow that. Turn on automatic date and time in the phone’s settings, then open this app again.',
+      unknown:
+        'Doses and reminders may be wrong too. Turn on automatic date and time in the phone’s settings, then open this app again.',
+    },
     refused_one: 'A change could not be saved',
     refused_other: '{{count}} changes could not be saved',
   },

@@ -127,7 +127,7 @@ test('a refused write is shown and dropped, and the rest go on', async () => {
 test('a write that cannot be stored fails aloud, and leaves the screen', async () => {
   const {rose, add} = await createFamily();
   rose.storage.setItem = () => Promise.reject(new Error('disk full'));
-  await expect(add('a')).rejects.toThrow('disk full');
+  await expect(add('a')).rejects.toThrow('storageFull');
   expect(rose.household.medicines).toEqual({});
 });
 

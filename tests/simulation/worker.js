@@ -1,6 +1,6 @@
 import {parentPort, workerData} from 'node:worker_threads';
 import {createHttpApi} from '../../src/services/api/httpApi.js';
-import {createMemoryServer} from '../../src/services/api/memoryApi.js';
+import {createMemoryServer} from '../support/memoryApi.js';
 import {createClock} from '../support/clock.js';
 import {simulate} from './days.js';
 

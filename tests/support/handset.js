@@ -1,6 +1,7 @@
 import {createStandInApi} from './memoryApi.js';
 import {Phone} from '../../src/services/phone.js';
 import {createPracticeLink} from '../../src/services/practiceBox/practiceLink.js';
+import {TrueClock} from '../../src/services/sync/trueClock.js';
 import {upgradeStorage} from '../../src/services/upgradeStorage.js';
 import {createSecretsFake, createStorageFake} from './storage.js';
 
@@ -15,6 +16,8 @@ export class Handset {
   storage = createStorageFake();
   secrets = createSecretsFake();
   logged = [];
+  /** How far the phone's own clock is ahead. */
+  clockError = 0;
   app = null;
   #life = null;
   #ids = 0;
@@ -31,6 +34,12 @@ export class Handset {
     return this.senior?.copy.household;
   }
 
+  /** The warnings on its screen, each as one text. */
+  get warnings() {
+    const {warnings} = this.app.account.state.get();
+    return warnings.map(({title, text}) => `${title}\n${text}`);
+  }
+
   async start() {
     const life = {stepsLeft: Infinity, isOver: false};
     life.ended = new Promise(resolve => (life.end = resolve));
@@ -39,12 +48,14 @@ export class Handset {
     const link = this.room && createPracticeLink(this.room, {log});
     const connect = async (...parts) =>
       this.#mortal(life, await link.connect(...parts));
+    const phoneNow = () => this.now() + this.clockError;
     const app = new Phone({
       asyncStorage: this.#mortal(life, this.storage),
       secrets: this.#mortal(life, this.secrets),
       api: this.#mortal(life, this.api),
       links: {practice: this.#mortal(life, {connect})},
-      now: this.now,
+      // Nothing depends on when the clock is saved, so that is not a step.
+      clock: new TrueClock({asyncStorage: this.storage, phoneNow}),
       newId: () => `${this.name}-${++this.#ids}`,
       replyWithin: 1,
       log,

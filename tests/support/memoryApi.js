@@ -1,6 +1,7 @@
 import {
   readBatch,
   requireFormat,
+  requireRightClock,
   settleBatch,
   signatureOf,
 } from '../../domain/authority.js';
@@ -93,10 +94,11 @@ export function createMemoryServer({now, code = '123456'}) {
         });
       // The real server holds this call until there is news.
       if (unless === signatureOf({circles, newsVersion: 0})) await pause(50);
-      return {user, circles, newsVersion: 0};
+      return {user, circles, newsVersion: 0, serverAt: now()};
     },
-    sync(token, id, {format, knownVersion: version = 0, writes}) {
+    sync(token, id, {format, knownVersion: version = 0, sentAt, writes}) {
       requireFormat(format);
+      requireRightClock(sentAt, now());
       const senior = seniorFor(token, id);
       const batch = readBatch(writes, now());
       const context = {

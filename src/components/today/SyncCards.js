@@ -6,12 +6,14 @@ import {useAccount} from '../../hooks/useAccount';
 import {useSignIn} from '../../hooks/useSignIn';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
+import PhoneTroubleCards from './PhoneTroubleCards';
+import WarningCards from './WarningCards';
 
 export default function SyncCards() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {link, user} = useAccount();
-  const {copy, waiting, refusals} = useSenior();
+  const {copy, waiting, refusals, isLost} = useSenior();
   const {requestCode} = useSignIn();
   const showProblem = useShowProblem();
   const kept = t('sync.waiting', {count: waiting});
@@ -22,6 +24,8 @@ export default function SyncCards() {
     );
   return (
     <>
+      <PhoneTroubleCards />
+      <WarningCards />
       {refusals.length > 0 && (
         <Callout
           tone="bad"
@@ -36,7 +40,7 @@ export default function SyncCards() {
           />
         </Callout>
       )}
-      {link === 'offline' && (
+      {link === 'offline' && !isLost && (
         <Callout
           tone="plain"
           icon="cloud-off-outline"

@@ -41,15 +41,18 @@ export function createHttpApi(baseURL) {
     requestCode: body => call(null, 'post', '/auth/code', body),
     verify: body => call(null, 'post', '/auth/verify', body),
     signOut: token => call(token, 'post', '/auth/sign-out', {}),
-    me: (token, {unless, signal} = {}) =>
+    putBackAccount: body => call(null, 'post', '/auth/put-back', body),
+    me: (token, {unless, sentAt, signal} = {}) =>
       call(token, 'get', '/me', undefined, {
-        params: {unless},
+        params: {unless, sentAt: toWire('sentAt', sentAt)},
         signal,
         timeout: unless === undefined ? TIMEOUT : WAITING_TIMEOUT,
       }),
     savePreferences: (token, changes) => call(token, 'patch', '/me', changes),
     sync: (token, seniorId, body) =>
       call(token, 'post', `/seniors/${seniorId}/sync`, body),
+    putBack: (token, seniorId, body) =>
+      call(token, 'post', `/seniors/${seniorId}/put-back`, body),
     addSenior: (token, profile, key) =>
       postOnce(token, '/seniors', profile, key),
     invite: (token, seniorId, role) =>

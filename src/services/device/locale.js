@@ -10,6 +10,11 @@ export const phoneRegion = () => getLocales()[0].regionCode ?? undefined;
 export const phoneLanguage = () => getLocales()[0].languageTag;
 export const phoneCurrency = () => getLocales()[0].currencyCode ?? '';
 
+let clock = Date;
+
+/** Words such as "today" then follow this clock. */
+export const followClock = trueClock => void (clock = trueClock);
+
 export function followPhoneLocale() {
   const [{uses24hourClock}] = getCalendars();
   const hour12 = uses24hourClock === true ? false : undefined;
@@ -17,5 +22,5 @@ export function followPhoneLocale() {
   // Asking the phone is slow, and its zone changes only between journeys.
   let zone = phoneZone();
   AppState.addEventListener('change', () => (zone = phoneZone()));
-  setReaderPlace({zone: () => zone, now: () => Date.now()});
+  setReaderPlace({zone: () => zone, now: () => clock.now()});
 }

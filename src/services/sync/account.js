@@ -1,6 +1,6 @@
 import {Refusal} from '../../../domain/refusal.js';
 import {FORMAT} from '../../../domain/writes.js';
-import {openStorage} from '../storage.js';
+import {ignoreFull, openStorage} from '../storage.js';
 import {createSignal} from '../signal.js';
 
 const SIGNED_OUT = {
@@ -15,7 +15,10 @@ const SIGNED_OUT = {
   bookingNotices: [],
   leftCircleOf: null,
   practiceBox: false,
+  warnings: [], // See warnings.js
+  sealedUser: null, // The user with the server's seal, in case the server loses them
 };
+const MOST_WARNINGS = 20;
 
 /**
  * Who is signed in. The stored account decides that, not the token: a keychain
@@ -39,7 +42,19 @@ export class Account {
   }
 
   async open() {
-    this.state.update((await this.storage.read('state')) ?? {});
+    const stored = await this.storage.read('state');
+    const spare = await this.storage.read('spare');
+    this.state.update(stored ?? spare ?? {});
+    if (Boolean(stored) !== Boolean(spare))
+      await this.#store().catch(ignoreFull);
+  }
+
+  /** Twice, since nothing else on the phone can be read without it. */
+  #store() {
+    const state = this.state.get();
+    return Promise.all(
+      ['spare', 'state'].map(key => this.storage.save(key, state)),
+    );
   }
 
   save(changes) {
@@ -49,8 +64,37 @@ export class Account {
     this.state.update(
       Object.fromEntries(Object.entries(changes).filter(isNew)),
     );
-    const after = this.state.get();
-    return after === before ? undefined : this.storage.save('state', after);
+    return this.state.get() === before ? undefined : this.#store();
+  }
+
+  /** As `save`, for what is of use even if the phone has no room to keep it. */
+  async note(changes) {
+    await this.save(changes)?.catch(ignoreFull);
+  }
+
+  warn(warning) {
+    const warnings = [...this.#warningsBut(warning.id), warning];
+    return this.note({warnings: warnings.slice(-MOST_WARNINGS)});
+  }
+
+  dismissWarning(id) {
+    return this.note({warnings: this.#warningsBut(id)});
+  }
+
+  #warningsBut(id) {
+    return this.state.get().warnings.filter(warning => warning.id !== id);
+  }
+
+  /**
+   * For a phone whose token is refused. Resolves to whether the account was
+   * deleted. One that a restore lost is put back, ready to sign in to.
+   */
+  async wasDeleted() {
+    const {sealedUser} = this.state.get();
+    return (
+      Boolean(sealedUser) &&
+      (await this.api.putBackAccount(sealedUser)).isDeleted
+    );
   }
 
   /** Calls the API as the signed-in user. */
@@ -60,13 +104,15 @@ export class Account {
     return this.api[method](this.#token, ...parts);
   }
 
-  async signIn(details) {
+  /** `ifAnother` runs first if the contact now belongs to another account than this phone's. */
+  async signIn(details, ifAnother) {
     const {practiceBox} = await this.api.about();
     const {token, user} = await this.api.verify(details);
+    if (this.user && this.user.id !== user.id) await ifAnother();
     await this.secrets.save('token', token);
     this.#token = token;
     // Signing in again after an expiry keeps what this phone had.
-    await this.save(
+    await this.note(
       this.user ? {} : {user, signedInAt: this.now(), practiceBox},
     );
   }
@@ -83,7 +129,7 @@ export class Account {
     const {unsent} = this.state.get();
     if (!unsent) return;
     await this.call('savePreferences', unsent);
-    if (this.state.get().unsent === unsent) await this.save({unsent: null});
+    if (this.state.get().unsent === unsent) await this.note({unsent: null});
   }
 
   /** Fetches the notices about bookings, and settings made on another phone, if there may be new ones. */
@@ -93,7 +139,7 @@ export class Account {
     const {items} = await this.call('bookingNotices');
     const {user: latest} = await this.call('me');
     if (this.user?.id !== user.id) return;
-    await this.save({
+    await this.note({
       newsVersion,
       user: {...latest, ...this.state.get().unsent},
       bookingNotices: items.filter(({at}) => at >= since),
@@ -102,7 +148,8 @@ export class Account {
 
   /** `lastSyncs` are sent with the old token before it is revoked. */
   async signOut(lastSyncs) {
-    if (lastSyncs.length > 0) await this.storage.save('lastSyncs', lastSyncs);
+    if (lastSyncs.length > 0)
+      await this.storage.save('lastSyncs', lastSyncs).catch(ignoreFull);
     const token = this.#token ?? (await this.secrets.read('token'));
     if (token) await this.secrets.save('tokenToRevoke', token);
     await this.save(SIGNED_OUT);

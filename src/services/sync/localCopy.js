@@ -1,38 +1,22 @@
 import {Mutex} from 'async-mutex';
-import {
-  EMPTY_HOUSEHOLD,
-  withChanges,
-  withoutOldHistory,
-} from '../../../domain/household.js';
+import {EMPTY_HOUSEHOLD} from '../../../domain/household.js';
 import {Refusal} from '../../../domain/refusal.js';
-import {isSame} from '../../../domain/versions.js';
+import {writeText} from '../../../domain/wording/writes.js';
 import {
   FORMAT,
   MOST_WRITES_AT_ONCE,
   applyWrite,
   readWrite,
 } from '../../../domain/writes.js';
+import {atTrueTime, isPossibleTime} from '../../../domain/wrongClock.js';
 import {createSignal} from '../signal.js';
-
-const NO_COPY = {
-  version: 0,
-  household: EMPTY_HOUSEHOLD,
-  place: 0,
-  refusals: [],
-};
-const MOST_REFUSALS = 50;
+import {DAMAGED, ignoreFull} from '../storage.js';
+import {putBack} from './putBack.js';
+import {NO_COPY, saveCopy, withReply} from './storedCopy.js';
 
 const keyOf = ({place}) => `write/${place}`;
-
-/** Doses are cached by their prescriptions, which a change of stock need not replace. */
-function keepingDoses(change, {medicines}) {
-  const {kind, id, data} = change;
-  const prescriptions =
-    kind === 'medicines' && data && medicines[id]?.prescriptions;
-  return prescriptions && isSame(prescriptions, data.prescriptions)
-    ? {...change, data: {...data, prescriptions}}
-    : change;
-}
+const placeOf = key => Number(key.split('/')[1]);
+const isByPerson = ({isHeartbeat, isQuiet}) => !isHeartbeat && !isQuiet;
 
 /**
  * One household on this phone: the server's last copy, with the queue of this
@@ -41,14 +25,22 @@ function keepingDoses(change, {medicines}) {
  * keys both landing.
  */
 export class LocalCopy {
-  state = createSignal({household: EMPTY_HOUSEHOLD, waiting: 0, refusals: []});
+  /** `isLost`: no copy could be read, and none has been fetched yet. `isFull`: a save has failed. */
+  state = createSignal({
+    household: EMPTY_HOUSEHOLD,
+    waiting: 0,
+    refusals: [],
+    isLost: false,
+    isFull: false,
+  });
   #copy = NO_COPY;
   #queue = [];
   #lastPlace = 0;
   #syncing = new Mutex();
 
-  constructor({userId, storage, exchange, now, newId, onStored}) {
-    Object.assign(this, {userId, storage, exchange, now, newId, onStored});
+  /** `call` is the API for this senior, and `warn` takes a kind of warning and its values. */
+  constructor({userId, storage, call, clock, newId, onStored, warn}) {
+    Object.assign(this, {userId, storage, call, clock, newId, onStored, warn});
   }
 
   get household() {
@@ -67,42 +59,69 @@ export class LocalCopy {
     return this.#syncing.isLocked();
   }
 
-  async open() {
-    this.#copy = (await this.storage.read('copy')) ?? NO_COPY;
-    const entries = await this.storage.readAll('write/');
-    this.#queue = entries.sort((a, b) => a.place - b.place);
-    this.#lastPlace = Math.max(this.#copy.place, entries.at(-1)?.place ?? 0);
+  get isForgotten() {
+    return Boolean(this.#copy.isForgotten);
+  }
+
+  /** A line for each unsent write that a person made. */
+  get unsent() {
+    return this.#linesFor(this.#queue);
+  }
+
+  /** With `isExpected`, this phone has held a copy before. */
+  async open({isExpected}) {
+    const stored = await this.storage.read('copy');
+    this.#copy = stored ?? NO_COPY;
+    const rows = await this.storage.readAll('write/');
+    const damaged = rows.flatMap(([key, entry]) =>
+      entry === DAMAGED ? key : [],
+    );
+    this.#queue = rows
+      .flatMap(([, entry]) => (entry === DAMAGED ? [] : entry))
+      .sort((a, b) => a.place - b.place);
+    this.#lastPlace = Math.max(
+      this.#copy.place,
+      this.#queue.at(-1)?.place ?? 0,
+    );
+    this.state.update({isLost: isExpected && !stored});
     await this.#dropSettled();
+    const count = damaged.filter(key => placeOf(key) > this.#copy.place).length;
+    if (count > 0) await this.warn('damagedWrites', {count});
+    if (damaged.length > 0) await this.storage.remove(damaged);
   }
 
   /**
    * Shows a write at once, and resolves when it is stored. A heartbeat is
-   * a sign of life, which the next one replaces if it has not been sent.
+   * a sign of life, which the next one replaces if it has not been sent. A
+   * quiet write is the app's own, so no person is told what becomes of it.
    */
-  async write(type, fields, {isHeartbeat = false} = {}) {
+  async write(type, fields, {isHeartbeat = false, isQuiet} = {}) {
+    const {clock} = this;
     const write = readWrite({
       ...fields,
       id: this.newId(),
       type,
-      at: this.now(),
+      at: clock.now(),
     });
     const household = this.#apply(this.household, write);
     const outdated = this.#queue
       .slice(-1)
       .filter(last => isHeartbeat && last.isHeartbeat);
-    const entry = {place: ++this.#lastPlace, write, isHeartbeat};
+    const place = ++this.#lastPlace;
+    const entry = {place, write, isHeartbeat, isQuiet, heardAt: clock.heardAt};
     const stored = this.storage.save(keyOf(entry), entry);
     this.#queue.push({...entry, stored});
     this.#show(household);
     try {
       await stored;
     } catch (error) {
-      this.#queue = this.#queue.filter(({place}) => place !== entry.place);
+      this.#queue = this.#queue.filter(one => one.place !== place);
+      this.state.update({isFull: true});
       this.#replay();
       throw error;
     }
     if (outdated.length > 0)
-      await this.#drop(({place}) => place === outdated[0].place);
+      await this.#drop(one => one.place === outdated[0].place);
     this.onStored();
   }
 
@@ -115,46 +134,101 @@ export class LocalCopy {
   sync() {
     return this.#syncing.runExclusive(async () => {
       do {
-        const batch = this.#queue.slice(0, MOST_WRITES_AT_ONCE);
-        await this.whenStored();
-        const writes = batch.map(({write}) => write);
-        const reply = await this.exchange({
-          format: FORMAT,
-          knownVersion: this.version,
-          writes,
+        await this.#exchange().catch(async error => {
+          if (error.code !== 'restored') throw error;
+          await this.putBack();
+          await this.#exchange();
         });
-        await this.#adopt(reply, batch);
       } while (this.hasQueue);
     });
+  }
+
+  /** Gives a restored server what it lost. Resolves to whether it had lost anything. */
+  async putBack() {
+    const send = request => this.call('putBack', request);
+    const lines = await putBack(this.#copy, send, this.clock.now());
+    this.#copy = {...this.#copy, version: 0, seal: undefined};
+    if (lines) await this.warn('restored', {lines});
+    return Boolean(lines);
+  }
+
+  /** Mends the writes that a wrong clock made, now that it has been moved by `shift`. */
+  async mendTimes(shift) {
+    const now = this.clock.now();
+    const isSound = ({write, heardAt}) =>
+      isPossibleTime(write.at, {heardAt, now});
+    if (this.#queue.every(isSound)) return;
+    const [moved, dropped] = [[], []];
+    let {household} = this.#copy;
+    for (const entry of this.#queue) {
+      if (!isSound(entry)) {
+        const {heardAt} = entry;
+        const write = atTrueTime(household, entry.write, {shift, heardAt, now});
+        (write ? moved : dropped).push(entry);
+        if (!write) continue;
+        entry.write = write;
+      }
+      household = this.#applyIfAllowed(household, entry.write);
+    }
+    const told = {
+      moved: this.#linesFor(moved),
+      misdated: this.#linesFor(dropped),
+    };
+    const saves = moved.map(({stored, ...entry}) =>
+      this.storage.save(keyOf(entry), entry).catch(ignoreFull),
+    );
+    const dropping = this.#drop(entry => dropped.includes(entry));
+    this.#show(household);
+    for (const [kind, lines] of Object.entries(told))
+      if (lines.length > 0) await this.warn(kind, {lines});
+    await Promise.all([...saves, dropping]);
+  }
+
+  /** Removes the household. The queue stays until the server says that access has ended. */
+  forget() {
+    this.#copy = {...NO_COPY, place: this.#copy.place, isForgotten: true};
+    this.#replay();
+    return this.#save();
   }
 
   dismissRefusals() {
     this.#copy = {...this.#copy, refusals: []};
     this.#show(this.household);
-    return this.storage.save('copy', this.#copy);
+    return this.#save();
   }
 
-  async #adopt({version, results, changes, isWhole}, batch) {
-    const before = this.#copy;
-    const base = isWhole ? EMPTY_HOUSEHOLD : before.household;
-    const refused = results.flatMap(({id, refusal}, index) =>
-      refusal ? {id, at: batch[index].write.at, ...refusal} : [],
-    );
-    const copy = {
-      version,
-      household: withoutOldHistory(
-        withChanges(
-          base,
-          changes.map(change => keepingDoses(change, base)),
-        ),
-        this.now(),
-      ),
-      place: batch.at(-1)?.place ?? before.place,
-      refusals: [...before.refusals, ...refused].slice(-MOST_REFUSALS),
-    };
-    await this.storage.save('copy', copy);
+  async #exchange() {
+    const {version: knownVersion, seal} = this.#copy;
+    const batch = this.#queue.slice(0, MOST_WRITES_AT_ONCE);
+    await this.whenStored();
+    const sentAt = this.clock.now();
+    const reply = await this.call('sync', {
+      format: FORMAT,
+      knownVersion,
+      sentAt,
+      putsBack: Boolean(seal),
+      hasMore: this.#queue.length > batch.length,
+      writes: batch.map(({write}) => write),
+    });
+    // It was forgotten meanwhile, and a few changes would pass for the whole.
+    if (this.isForgotten && !reply.isWhole) return;
+    const copy = withReply(this.#copy, reply, batch, sentAt);
+    const fits = await saveCopy(this.storage, copy, sentAt);
     this.#copy = copy;
-    await this.#dropSettled();
+    const dropped = this.#dropSettled();
+    this.state.update({isLost: false, isFull: !fits});
+    await dropped;
+  }
+
+  async #save() {
+    const fits = await saveCopy(this.storage, this.#copy, this.clock.now());
+    this.state.update({isFull: !fits});
+  }
+
+  #linesFor(entries) {
+    return entries
+      .filter(isByPerson)
+      .flatMap(({write}) => writeText(this.household, write) ?? []);
   }
 
   #dropSettled() {
@@ -163,31 +237,38 @@ export class LocalCopy {
     return dropped;
   }
 
+  // A key that cannot be removed does no harm: the server applies a write once.
   #drop(test) {
     const keys = this.#queue.filter(test).map(keyOf);
     this.#queue = this.#queue.filter(entry => !test(entry));
-    return keys.length > 0 && this.storage.remove(keys);
+    return keys.length > 0 && this.storage.remove(keys).catch(() => {});
   }
 
   #apply(household, write) {
     return applyWrite(household, write, {actorId: this.userId, now: write.at});
   }
 
+  /** A write that fails here stays queued: only the server's refusal is final. */
+  #applyIfAllowed(household, write) {
+    try {
+      return this.#apply(household, write);
+    } catch (error) {
+      if (error instanceof Refusal) return household;
+      throw error;
+    }
+  }
+
   #replay() {
-    const household = this.#queue.reduce((next, {write}) => {
-      try {
-        return this.#apply(next, write);
-      } catch (error) {
-        // It stays queued: only the server's refusal is final.
-        if (error instanceof Refusal) return next;
-        throw error;
-      }
-    }, this.#copy.household);
-    this.#show(household);
+    this.#show(
+      this.#queue.reduce(
+        (next, {write}) => this.#applyIfAllowed(next, write),
+        this.#copy.household,
+      ),
+    );
   }
 
   #show(household) {
-    const waiting = this.#queue.filter(({isHeartbeat}) => !isHeartbeat).length;
+    const waiting = this.#queue.filter(isByPerson).length;
     this.state.update({household, waiting, refusals: this.#copy.refusals});
   }
 }
