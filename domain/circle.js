@@ -7,6 +7,7 @@ import {FAMILY, SENIOR_AND_FAMILY, SENIOR, membersWho} from './notices.js';
 import {Refusal, refuseBeyond} from './refusal.js';
 import {DAY} from './time.js';
 import {editOfFields, requireUnchanged, withEdits} from './versions.js';
+import {say} from './wording/say.js';
 
 const MOST_MEMBERS = 20;
 export const MOST_CIRCLES = 20;
@@ -25,22 +26,6 @@ export function requireAccess(household, userId, now, {manages} = {}) {
 
 export const canManage = (household, userId) =>
   SENIOR_AND_FAMILY(household.members[userId] ?? {});
-
-/** Gives a caretaker access for the bookings in `access`: id to its end. */
-export function withCaretaker(household, {id, displayName}, access, now) {
-  const [[bookingId, accessEndsAt] = []] = Object.entries(access).sort(
-    (a, b) => b[1] - a[1],
-  );
-  if (!(accessEndsAt >= now)) return remove(household, 'members', id);
-  const addedAt = household.members[id]?.addedAt ?? now;
-  const member = {id, displayName, role: 'caretaker', addedAt};
-  return put(household, 'members', {
-    ...member,
-    bookingId,
-    accessEndsAt,
-    access,
-  });
-}
 
 export const hasOwnAccount = household =>
   membersWho(household, SENIOR).length > 0;
@@ -62,43 +47,84 @@ export function requireOpenPlace(household, role) {
   }
 }
 
+/** A senior who came in on a family code can still take their own place. */
 export function addMember(household, user, role, now) {
   const {id, displayName} = user;
-  if (
-    user.role === 'caretaker' ||
-    (role === 'self' && user.role !== 'senior')
-  ) {
-    throw new Refusal('notAllowed');
+  if (user.role === 'caretaker') throw new Refusal('notAllowed');
+  const present = household.members[id];
+  if (present && (present.role === role || SENIOR(present))) {
+    throw new Refusal('alreadyMember');
   }
-  if (household.members[id]) throw new Refusal('alreadyMember');
-  requireOpenPlace(household, role);
+  if (role === 'self' && user.role !== 'senior') {
+    throw new Refusal('codeForSenior', household.profile);
+  }
+  requireOpenPlace(
+    present ? remove(household, 'members', id) : household,
+    role,
+  );
   return put(household, 'members', {id, displayName, role, addedAt: now});
 }
 
-export const newHousehold = (profile, user, role, now) =>
-  addMember(
-    {
-      ...EMPTY_HOUSEHOLD,
-      profile: {...profile, ownerUserId: user.id, version: {}},
-    },
-    user,
-    role,
-    now,
-  );
+function requireBorn({birthYear}, now) {
+  if (birthYear > new Date(now).getUTCFullYear()) {
+    const reason = say('input.bornLater', {birthYear});
+    throw new Refusal('invalid', {field: 'birthYear', reason});
+  }
+}
+
+export function newHousehold(fields, user, role, now) {
+  requireBorn(fields, now);
+  const profile = {...fields, ownerUserId: user.id, version: {}};
+  return addMember({...EMPTY_HOUSEHOLD, profile}, user, role, now);
+}
 
 const isLastMember = (household, userId) =>
   membersWho(household, SENIOR_AND_FAMILY).every(id => id === userId);
 
-/** A deleted account takes its own household, and any that nobody else has. */
-export const goesWithAccount = (household, userId) =>
-  SENIOR(household.members[userId] ?? {}) || isLastMember(household, userId);
+const ownsAlone = (household, userId) =>
+  SENIOR(household.members[userId] ?? {}) && hostsOf(household).length === 0;
 
-export function removeMember(household, {userId: id}) {
-  if (SENIOR(mustFind(household, 'members', id))) {
-    throw new Refusal('seniorStays');
+/**
+ * A deleted account takes its own household, and any that nobody else has. One
+ * that the senior was invited to stays with its hosts.
+ */
+export const goesWithAccount = (household, userId) =>
+  ownsAlone(household, userId) || isLastMember(household, userId);
+
+/** Only the senior and their hosts can undo the senior's joining. */
+export function removalRefusal(household, userId, actorId) {
+  const mayUndo = [userId, ...hostsOf(household)].includes(actorId);
+  if (
+    ownsAlone(household, userId) ||
+    (SENIOR(household.members[userId]) && !mayUndo)
+  ) {
+    return new Refusal('seniorStays');
   }
-  if (isLastMember(household, id)) throw new Refusal('lastMember');
-  return remove(household, 'members', id);
+  return isLastMember(household, userId) ? new Refusal('lastMember') : null;
+}
+
+export function withoutMember(household, userId, actorId) {
+  const refusal = removalRefusal(household, userId, actorId);
+  if (refusal) throw refusal;
+  return remove(household, 'members', userId);
+}
+
+/** The queued form. Removing anyone but family changes more than the household. */
+export function removeMember(household, {userId}, {actorId}) {
+  const member = mustFind(household, 'members', userId);
+  const next = withoutMember(household, userId, actorId);
+  if (!FAMILY(member)) throw new Refusal('cannotQueueRemoval', member);
+  return next;
+}
+
+/** The senior's own profile follows their account's name, unless they have made it differ. */
+export function withNewName(household, displayName, context) {
+  const member = household.members[context.actorId];
+  if (!member) return household;
+  const next = put(household, 'members', {...member, displayName});
+  return SENIOR(member) && household.profile.name === member.displayName
+    ? editProfile(next, {changes: {name: displayName}}, context)
+    : next;
 }
 
 /** A medicine in another zone, and the `later` dose to wait for if one comes too soon. */
@@ -112,6 +138,7 @@ const PROFILE_TEXTS = {area: area => area?.name || area?.geohash};
 
 /** With `waits`, a change of zone brings no dose closer than is usual for it. */
 export function editProfile(household, {changes, version, waits}, context) {
+  requireBorn(changes, context.now);
   const {profile} = household;
   const edit = editOfFields(profile, changes, PROFILE_TEXTS);
   requireUnchanged(household, profile, edit, version, context);

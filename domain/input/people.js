@@ -5,6 +5,7 @@ import {
   sixDigits,
   text,
   timeZone,
+  typed,
   wholeNumber,
 } from './fields.js';
 import {say} from '../wording/say.js';
@@ -26,8 +27,9 @@ export const DEFAULT_PREFERENCES = {
   alertsByMessage: true,
 };
 
-export const preferenceChanges = z
+export const accountChanges = z
   .object({
+    displayName: personName,
     textScale: z.literal(TEXT_SCALES),
     highContrast: z.boolean(),
     alertsByMessage: z.boolean(),
@@ -49,11 +51,17 @@ const numberToCall = text(30).refine(
   say('input.numberToCall'),
 );
 
+// A year that is still to come is refused by the rules, which know the time.
+const year = wholeNumber(1900, 9999);
+const birthYear = typed(
+  (value, refuse) => year.safeParse(value).data ?? refuse('birthYear'),
+).meta({type: 'integer', minimum: 1900});
+
 const profileFields = {
   phone: numberToCall.optional(),
   familyPhone: numberToCall.optional(),
   name: personName,
-  birthYear: blankAsNull(wholeNumber(1900, 2100)),
+  birthYear: blankAsNull(birthYear),
   timezone: timeZone,
   conditions: text(1000, {lines: true}),
   emergencyNote: text(1000, {lines: true}),

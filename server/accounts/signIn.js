@@ -1,7 +1,6 @@
-import {randomUUID} from 'node:crypto';
-import {newProfile, newUser} from '../../domain/input/people.js';
+import {newUser} from '../../domain/input/people.js';
 import {Refusal, accept} from '../../domain/refusal.js';
-import {addHousehold} from '../households/circles.js';
+import {addOwnHousehold} from '../households/circles.js';
 import {redeemCode} from './codes.js';
 import {addUser, findUser} from './users.js';
 
@@ -10,9 +9,7 @@ async function register(trx, contact, details, now) {
   const person = accept(newUser, details);
   const user = await addUser(trx, contact, person, now);
   if (user.role === 'senior') {
-    const {displayName: name, timezone} = person;
-    const profile = {id: randomUUID(), ...accept(newProfile, {name, timezone})};
-    await addHousehold(trx, profile, user, 'self', now);
+    await addOwnHousehold(trx, user, person.timezone, now);
   }
   return user;
 }

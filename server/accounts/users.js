@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {sql} from 'kysely';
 import {DEFAULT_PREFERENCES} from '../../domain/input/people.js';
 
 export const toUser = row => ({
@@ -32,15 +31,6 @@ export const addUser = (db, {channel, address}, {role, displayName}, now) =>
       preferences: DEFAULT_PREFERENCES,
       createdAt: now,
     })
-    .returningAll()
-    .executeTakeFirstOrThrow()
-    .then(toUser);
-
-export const savePreferences = (db, id, changes) =>
-  db
-    .updateTable('users')
-    .set({preferences: sql`preferences || ${changes}`})
-    .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow()
     .then(toUser);

@@ -2,15 +2,11 @@ import {sql} from 'kysely';
 import * as z from 'zod';
 import {readContact} from '../../domain/input/contact.js';
 import {text} from '../../domain/input/fields.js';
-import {
-  codeEntry,
-  newUser,
-  preferenceChanges,
-} from '../../domain/input/people.js';
+import {accountChanges, codeEntry, newUser} from '../../domain/input/people.js';
 import {sendCode} from '../accounts/codes.js';
 import {deleteAccount} from '../accounts/deleting.js';
+import {editAccount} from '../accounts/editing.js';
 import {signIn} from '../accounts/signIn.js';
-import {savePreferences} from '../accounts/users.js';
 
 const whoToReach = z.object({
   contact: text(254, {required: true}),
@@ -78,9 +74,9 @@ export const accountRoutes = [
   {
     method: 'patch',
     path: '/me',
-    summary: 'Change preferences; returns the user',
-    body: preferenceChanges,
-    answer: ({user, body}, {db}) => savePreferences(db, user.id, body),
+    summary: 'Change the name or preferences; returns the user',
+    body: accountChanges,
+    answer: ({user, body}, services) => editAccount(services, user, body),
   },
   {
     method: 'delete',

@@ -1,11 +1,27 @@
 import * as z from 'zod';
 import {INVITABLE_ROLES} from '../../domain/circle.js';
 import {invitationEntry, newProfile} from '../../domain/input/people.js';
-import {acceptInvitation, addHousehold, invite} from '../households/circles.js';
+import {recordId} from '../../domain/input/fields.js';
+import {PROFILES_TO_KEEP} from '../../domain/joining.js';
+import {accept} from '../../domain/refusal.js';
+import {addHousehold} from '../households/circles.js';
+import {
+  acceptInvitation,
+  invite,
+  previewInvitation,
+} from '../households/invitations.js';
+import {deleteProfile, removeFromCircle} from '../households/leaving.js';
 import {recordsVisibleTo} from '../households/records.js';
 import {householdOfCall, idOfCall} from '../http/calls.js';
 
 const invitation = z.object({role: z.enum(INVITABLE_ROLES).default('family')});
+
+const acceptance = invitationEntry.extend({
+  keep: z
+    .enum(PROFILES_TO_KEEP)
+    .optional()
+    .describe('Needed if the preview has a `choice`'),
+});
 
 export const circleRoutes = [
   {
@@ -38,6 +54,28 @@ export const circleRoutes = [
     },
   },
   {
+    method: 'delete',
+    path: '/seniors/:id',
+    summary: 'Delete a profile whose senior has no account',
+    async answer(call, services) {
+      await householdOfCall(call, services, {manages: true});
+      await deleteProfile(services, call.params.id, call.user);
+      return {deleted: true};
+    },
+  },
+  {
+    method: 'delete',
+    path: '/seniors/:id/members/:userId',
+    summary: 'Remove a member, or leave; a caretaker’s bookings are cancelled',
+    async answer(call, services) {
+      await householdOfCall(call, services, {manages: true});
+      const {user, params} = call;
+      const userId = accept(recordId, params.userId);
+      await removeFromCircle(services, {seniorId: params.id, userId, user});
+      return {removed: true};
+    },
+  },
+  {
     method: 'post',
     path: '/seniors/:id/invites',
     summary: 'Make an invitation; returns {code, role, expiresAt}',
@@ -52,12 +90,22 @@ export const circleRoutes = [
   },
   {
     method: 'post',
-    path: '/invites/accept',
-    summary: 'Join a circle; returns {seniorId, userId, role}',
+    path: '/invites/preview',
+    summary: 'What a code offers; returns {name, role, invitedBy, choice}',
     body: invitationEntry,
     async answer({user, body}, services) {
       await services.spend('invitationTries', user.id);
-      return acceptInvitation(services, body.code, user);
+      return previewInvitation(services, body.code, user);
+    },
+  },
+  {
+    method: 'post',
+    path: '/invites/accept',
+    summary: 'Join a circle; returns {seniorId, userId, role}',
+    body: acceptance,
+    async answer({user, body}, services) {
+      await services.spend('invitationTries', user.id);
+      return acceptInvitation(services, body, user);
     },
   },
 ];

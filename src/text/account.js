@@ -65,6 +65,9 @@ export default {
     caretaker: 'I work as a caretaker',
     name: 'Your name',
     submit: 'Start',
+    invited: 'Has your family given you an invitation code?',
+    codeExpired:
+      'Your sign-in code has run out. Ask for a new one; what you typed here is kept.',
   },
   circle: {
     title: 'Care circle',
@@ -77,18 +80,26 @@ export default {
     inviteSenior: 'Invite {{name}} to use the app',
     invitation: {
       title: 'Invitation code',
-      text: 'Tell them this code. They sign in and choose “Join with a code”, on Today or under Care circle. It works once, until {{when}}.',
+      family: 'It is for someone who helps {{name}}, not for {{name}}.',
+      self: 'It is only for {{name}}.',
+      text: 'Tell them this code. They choose “Join with a code” when they sign up, or later under Care, then Care circle. It works once, until {{when}}.',
     },
     remove: {
       label: 'Remove',
       title: 'Remove {{name}}?',
-      text: '{{name}} will no longer see or change anything about {{senior}}.',
+      family:
+        '{{name}} will no longer see or change anything about {{senior}}.',
+      caretaker:
+        'Every booking of {{name}} for {{senior}} will be cancelled, even one that has begun. {{name}} will be told, and will no longer see anything about {{senior}}.',
+      self: 'Do this if the wrong person joined as {{senior}}. Their phone will stop giving these reminders. The profile stays, with everything in it.',
       action: 'Remove {{name}}',
     },
     leave: {
       label: 'Leave',
       title: 'Leave this care circle?',
-      text: 'You will no longer see anything about {{senior}}, or hear of missed doses.',
+      family:
+        'You will no longer see anything about {{senior}}, or hear of missed doses.',
+      self: 'Do this only if you are not {{senior}}. This phone will stop giving these reminders, and you will start again with an empty profile.',
       action: 'Leave the circle',
     },
     left: 'You are no longer in {{name}}’s care circle. Their details were removed from this phone.',
@@ -97,10 +108,41 @@ export default {
     join: 'Join with a code',
     joinHint:
       'Someone in the care circle can make one under Care, then Care circle.',
-    joinSubmit: 'Join',
     nobody: {
       title: 'Who are you helping?',
       text: 'Set up their profile yourself, or join with a code if they already use the app.',
+    },
+  },
+  join: {
+    self: {
+      title: 'Are you {{name}}?',
+      text: '{{invitedBy}} invites you to be the senior in {{name}}’s care circle. This phone will remind you to take {{name}}’s medicines.',
+      ifWrong: 'If you only help {{name}}, ask for a family code instead.',
+      yes: 'Yes, I am {{name}}',
+    },
+    family: {
+      title: 'Do you help {{name}}?',
+      text: '{{invitedBy}} invites you to {{name}}’s care circle, as Family. You will see their medicines, and hear of missed doses.',
+      ifWrong:
+        'If you are {{name}} yourself, this is the wrong code. Ask for the one from “Invite {{name}} to use the app”.',
+      yes: 'Join as Family',
+    },
+    otherCode: 'No, use another code',
+    keep: {
+      title: 'Which profile do you keep?',
+      text: 'You have saved things in a profile of your own, and can have only one. Doses taken in the last day are carried over where the medicine has the same name. Nothing else is.',
+      invited_one: 'Keep the one from {{invitedBy}}: 1 medicine',
+      invited_other: 'Keep the one from {{invitedBy}}: {{count}} medicines',
+      own_one: 'Keep my own: 1 medicine',
+      own_other: 'Keep my own: {{count}} medicines',
+      sure: 'Keep this profile?',
+      deletesOwn:
+        'Your own profile will be deleted for good, with its medicines, health log and bookings. If it has a pill box, forget the box first, or it will go on ringing.',
+      leavesOwn:
+        'You will leave your present profile. It stays with the family who set it up.',
+      bringsInviter:
+        '{{invitedBy}} will join your care circle as Family, and be asked to delete the other profile.',
+      action: 'Yes, keep it',
     },
   },
   profile: {
@@ -132,6 +174,12 @@ export default {
     none: 'Nothing noted',
     edit: 'Edit profile',
     save: 'Save profile',
+    remove: {
+      label: 'Delete {{name}}’s profile',
+      title: 'Delete {{name}}’s profile?',
+      text: 'Its medicines, doses, health log and bookings will be deleted for good, for the whole care circle. All its reminders and alerts stop.',
+      box: 'Forget the pill box first, or it will go on ringing.',
+    },
   },
   settings: {
     subtitle: 'Make the app suit you',
@@ -146,6 +194,8 @@ export default {
     test: 'Send a test reminder',
     testSent: 'It will come in 5 seconds.',
     account: 'Account',
+    rename: 'Change my name',
+    renameReviewed: 'A new name sends your profile back for review.',
     profile: '{{name}}’s profile',
     profileDetail: 'Time zone, conditions, emergency note',
     location: {
@@ -162,6 +212,8 @@ export default {
       title: 'Delete your account?',
       senior:
         'Your profile, medicines, doses, health log and bookings will be deleted for good, for your family too. All reminders stop. If you have a pill box, forget it first, or it will go on ringing.',
+      invited:
+        'Your account will be deleted for good, and reminders on this phone stop. Your profile stays with the family who set it up. They will be told, and can delete it.',
       family:
         'Your account will be deleted for good, with the profile of any senior whose circle has nobody else. Other seniors keep their data, with the entries that you wrote and your name on them.',
       caretaker:

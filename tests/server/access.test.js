@@ -57,8 +57,11 @@ const TABLE = {
     ['stranger', 'removed', ...CIRCLE],
     () => ({name: 'Al', timezone: 'UTC'}),
   ],
+  'post /invites/preview': [SIGNED_IN, () => ({code: 'AAAAAAAA'})],
   'post /invites/accept': [SIGNED_IN, () => ({code: 'AAAAAAAA'})],
   'post /seniors/:id/invites': [CIRCLE, () => ({})],
+  'delete /seniors/:id/members/:userId': [CIRCLE],
+  'delete /seniors/:id': [CIRCLE],
   'get /seniors/:id/medicines': [SEES],
   'post /seniors/:id/medicines': [CIRCLE, () => NEW_MEDICINE],
   'patch /medicines/:id': [CIRCLE, () => ({strength: '1 mg'})],
@@ -75,6 +78,7 @@ const TABLE = {
     CIRCLE,
     () => ({events: [{ev: 'opened', c: 1, t: 5}]}),
   ],
+  'get /seniors/:id/milestones': [SEES],
   'get /seniors/:id/readings': [SEES],
   'post /seniors/:id/readings': [SEES, () => ({type: 'pulse', value1: 70})],
   'post /seniors/:id/sync': [SEES, () => ({format: FORMAT, writes: []})],
@@ -163,7 +167,8 @@ function call({token}, route, input) {
   const [method, pattern] = route.split(' ');
   const path = pattern
     .replace(':id', ids[pattern.split('/')[1]])
-    .replace(':pauseId', ids.pause);
+    .replace(':pauseId', ids.pause)
+    .replace(':userId', people.removed.user.id);
   const isPhoto = Buffer.isBuffer(input);
   const query = method === 'get' ? `?${new URLSearchParams(input)}` : '';
   return fetch(server.url + path + query, {

@@ -42,6 +42,9 @@ export default function InviteButtons() {
             style={{textAlign: 'center'}}>
             {invitation.code.replace(/^..../, '$& ')}
           </Text>
+          <Text variant="strong">
+            {t(`circle.invitation.${invitation.role}`, household.profile)}
+          </Text>
           <Text>
             {t('circle.invitation.text', {
               when: momentText(invitation.expiresAt, zone, now),

@@ -1,44 +1,49 @@
 import {useTranslation} from 'react-i18next';
-import {SENIOR} from '../../../domain/notices';
+import {removalRefusal} from '../../../domain/circle';
 import {useSenior} from '../../context/SeniorProvider';
 import {useAccount} from '../../hooks/useAccount';
-import {useWrite} from '../../hooks/useWrite';
+import {useCircleChange} from '../../hooks/useCircleChange';
 import Card from '../ui/Card';
 import ConfirmButton from '../ui/Confirm';
 import Row from '../ui/Row';
 import InviteButtons from './InviteButtons';
 
-export default function MembersCard() {
+function RemoveButton({member}) {
   const {t} = useTranslation();
   const {user} = useAccount();
-  const {members, profile} = useSenior().household;
-  const write = useWrite();
+  const {household} = useSenior();
+  const change = useCircleChange('removeMember', member.id);
+  if (removalRefusal(household, member.id, user?.id)) return null;
+  const key = member.id === user?.id ? 'circle.leave' : 'circle.remove';
+  const names = {name: member.displayName, senior: household.profile.name};
+  return (
+    <ConfirmButton
+      label={t(`${key}.label`)}
+      name={t(`${key}.action`, names)}
+      title={t(`${key}.title`, names)}
+      text={t(`${key}.${member.role}`, names)}
+      action={t(`${key}.action`, names)}
+      {...change}
+    />
+  );
+}
+
+export default function MembersCard() {
+  const {t} = useTranslation();
+  const {members} = useSenior().household;
   return (
     <Card title={t('circle.subtitle')}>
       {Object.values(members)
         .sort((a, b) => a.addedAt - b.addedAt)
-        .map(member => {
-          const key = member.id === user?.id ? 'circle.leave' : 'circle.remove';
-          const names = {name: member.displayName, senior: profile.name};
-          return (
-            <Row
-              key={member.id}
-              icon="account"
-              title={member.displayName}
-              detail={t(`circle.role.${member.role}`)}>
-              {!SENIOR(member) && (
-                <ConfirmButton
-                  label={t(`${key}.label`)}
-                  name={t(`${key}.action`, names)}
-                  title={t(`${key}.title`, names)}
-                  text={t(`${key}.text`, names)}
-                  action={t(`${key}.action`, names)}
-                  onConfirm={() => write('removeMember', {userId: member.id})}
-                />
-              )}
-            </Row>
-          );
-        })}
+        .map(member => (
+          <Row
+            key={member.id}
+            icon="account"
+            title={member.displayName}
+            detail={t(`circle.role.${member.role}`)}>
+            <RemoveButton member={member} />
+          </Row>
+        ))}
       <InviteButtons />
     </Card>
   );

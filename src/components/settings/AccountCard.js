@@ -1,14 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
 import {useAccount} from '../../hooks/useAccount';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
+import NameSheet from './NameSheet';
 
 export default function AccountCard() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {user} = useAccount();
+  const [isRenaming, setRenaming] = useState(false);
   const {
     household: {profile},
     manages,
@@ -20,6 +23,14 @@ export default function AccountCard() {
         title={user?.displayName}
         detail={user?.email ?? user?.phone}
       />
+      <Row
+        icon="pencil"
+        title={t('settings.rename')}
+        onPress={() => setRenaming(true)}
+      />
+      {isRenaming && user && (
+        <NameSheet user={user} onClose={() => setRenaming(false)} />
+      )}
       {manages && (
         <Row
           icon="card-account-details"

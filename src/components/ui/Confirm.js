@@ -38,6 +38,7 @@ export default function ConfirmButton({
   icon,
   name,
   isMain,
+  busy,
   tone = isMain ? undefined : 'bad',
   ...question
 }) {
@@ -50,6 +51,7 @@ export default function ConfirmButton({
         label={label}
         aria-label={name}
         icon={icon}
+        busy={busy}
         onPress={() => setAsking(true)}
       />
       {isAsking && (

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import AddSeniorButtons from '../../components/circle/AddSeniorButtons';
+import DeleteProfileButton from '../../components/circle/DeleteProfileButton';
 import MembersCard from '../../components/circle/MembersCard';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
@@ -14,6 +15,7 @@ export default function CircleScreen() {
       <Card title={t('circle.others')}>
         <AddSeniorButtons />
       </Card>
+      <DeleteProfileButton />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {newProfile} from '../../../domain/input/people';
 import {currentMedicines} from '../../../domain/medicines/prescriptions';
 import {changedFields} from '../../../domain/versions';
+import DeleteProfileButton from '../../components/circle/DeleteProfileButton';
 import ConflictSheet from '../../components/form/ConflictSheet';
 import Field from '../../components/form/Field';
 import LeaveGuard from '../../components/form/LeaveGuard';
@@ -26,7 +27,9 @@ export default function ProfileScreen({route}) {
   const [opened] = useState({
     phone: '',
     familyPhone: '',
-    ...(isNew ? {name: '', timezone: phoneZone()} : household.profile),
+    ...(isNew
+      ? {name: '', birthYear: null, timezone: phoneZone()}
+      : household.profile),
   });
   const [isSaved, setSaved] = useState(false);
   const [moving, setMoving] = useState(null);
@@ -84,6 +87,7 @@ export default function ProfileScreen({route}) {
         />
       </Card>
       <Submit entry={entry} isLong label={t('profile.save')} />
+      {!isNew && <DeleteProfileButton />}
       {moving && !isSaved && (
         <ZoneQuestion
           zone={moving.timezone}

@@ -11,11 +11,12 @@ import {useSignIn} from '../../hooks/useSignIn';
 
 export default function CodeScreen({navigation, route}) {
   const {t} = useTranslation();
-  const {contact, codesInTerminal} = route.params;
+  // `person` is what a new user had already said when their first code ran out.
+  const {contact, codesInTerminal, person} = route.params;
   const {requestCode, signIn} = useSignIn();
   const [isResent, setResent] = useState(false);
   const entry = useEntry(codeEntry, {code: ''}, ({code}) =>
-    signIn({contact, code}).catch(error => {
+    signIn({contact, code, ...person}).catch(error => {
       if (error.code !== 'profileNeeded') throw error;
       navigation.navigate('Role', {contact, code});
     }),
