@@ -1,3 +1,4 @@
+import {isTakenAlong} from '../box/pocket.js';
 import {dosesOfPrescription, matchDoses, plannedOn} from '../doses/schedule.js';
 import {isTooSoonAfter, usualGap} from '../doses/spacing.js';
 import {
@@ -125,6 +126,19 @@ function droppedToday(household, before, after, now) {
     : null;
 }
 
+/** Pills that were taken along, if an edit changes what their outing needs. */
+function alreadyTakenAlong(household, before, after, now) {
+  const needs = (medicine, {until}) =>
+    medicineDoses(household, medicine, now, until)
+      .filter(dose => !isRecorded(dose) && isTakenAlong(household, dose))
+      .map(({amount, strength}) => `${amount} ${strength}`)
+      .join();
+  const outing = Object.values(household.outings).find(
+    one => needs(before, one) !== needs(after, one),
+  );
+  return outing && {name: latestOf(after).name, until: outing.until};
+}
+
 function farOffDate(household, before, after, now) {
   const datesOf = medicine =>
     latestOf(medicine).schedules.flatMap(one => [one.startDate, one.endDate]);
@@ -166,6 +180,7 @@ export function questionsBeforeSaving(household, after, now) {
     start: compare(movedFromUntaken) || compare(startChoices),
     due: compare(changedWhileDue),
     dropped: compare(droppedToday),
+    along: compare(alreadyTakenAlong),
     ...boxQuestions(household, before, after),
   };
   return Object.entries(questions)

@@ -151,6 +151,11 @@ export default {
       text: 'One of the dates is {{date}}, nearly a year away. For a day in the past, type its year too.',
       action: 'Yes, it is right',
     },
+    along: {
+      title: 'Pills were taken along',
+      text: '{{name}} was taken along until {{until}}. After this change, those pills no longer match the doses. To put that right, open Away, put them back, and take them along again.',
+      action: 'Save the change',
+    },
     endless: {
       title: 'No last day?',
       text: 'This was a course with a last day. Without one, it goes on until it is stopped.',

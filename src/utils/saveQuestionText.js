@@ -77,6 +77,7 @@ const QUESTIONS = {
         : say('editor.dropped.last'),
     },
   }),
+  along: ({name, until}, {when}) => ({values: {name, until: when(until)}}),
   emptied: ({no, name, isInUse}) => ({
     values: {no, name, context: isInUse ? 'holds' : 'held'},
     fields: {emptied: true},

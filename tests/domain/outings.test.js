@@ -230,3 +230,17 @@ test('a second outing draws no dose again, and none that was skipped', () => {
     [[2, 1], [1]],
   ]);
 });
+
+test('an edit that changes what an outing needs is asked about, and no other', () => {
+  const home = leave(boxed().go('11:30'), ['20:00']);
+  const asked = (id, changes) => home.questions(id, changes).along;
+  const retimed = (...times) => ({schedule: {times}});
+  const along = name => ({name, until: home.at('20:00')});
+  expect([
+    asked('a', {pillsPerDose: 1}),
+    asked('a', {strength: '9 mg'}),
+    asked('a', retimed('08:00', '20:30')),
+    asked('a', retimed('08:00', '19:00')),
+    asked('b', retimed('19:00')),
+  ]).toEqual([along('a'), along('a'), along('a'), undefined, undefined]);
+});
