@@ -82,6 +82,12 @@ const TABLE = {
   'get /seniors/:id/readings': [SEES],
   'post /seniors/:id/readings': [SEES, () => ({type: 'pulse', value1: 70})],
   'post /seniors/:id/sync': [SEES, () => ({format: FORMAT, writes: []})],
+  // These admit only a seal that the server made.
+  'post /auth/put-back': [[], () => ({user: {}, seal: '0'.repeat(32)})],
+  'post /seniors/:id/put-back': [
+    [],
+    () => ({knownVersion: 1, seal: '0'.repeat(32), records: []}),
+  ],
   'get /caretakers/me': [CARETAKERS],
   'put /caretakers/me': [CARETAKERS, () => PROFILE],
   'get /seniors/:id/caretakers': [

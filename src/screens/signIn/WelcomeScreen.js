@@ -4,6 +4,7 @@ import {text} from '../../../domain/input/fields';
 import BoxPicture from '../../components/box/BoxPicture';
 import Field from '../../components/form/Field';
 import Submit from '../../components/form/Submit';
+import WarningCards from '../../components/today/WarningCards';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useEntry} from '../../hooks/useEntry';
@@ -19,6 +20,7 @@ export default function WelcomeScreen({navigation}) {
   );
   return (
     <Screen title={t('welcome.title')} subtitle={t('welcome.subtitle')}>
+      <WarningCards />
       <BoxPicture
         label={t('welcome.picture')}
         cellOf={no => ({
