@@ -1,11 +1,15 @@
 import {say} from './wording/say.js';
 
+// A refusal can quote bad input, and is stored. PostgreSQL cannot store a NUL or
+// half of a surrogate pair.
+const storable = text => text.replace(/[\0\p{Cs}]/gu, '\ufffd');
+
 /** A request that the rules do not allow. Its message is fit to show. */
 export class Refusal extends Error {
   constructor(code, {field, ...values} = {}) {
-    super(say(`refusal.${code}`, values));
+    super(storable(say(`refusal.${code}`, values)));
     this.code = code;
-    this.field = field;
+    this.field = field && storable(field);
   }
 
   static fromJSON({code, message, field}) {

@@ -14,6 +14,7 @@ const environment = z.object({
     .string()
     .default('Senior Medicine Reminder <reminder@localhost>'),
   SMS_WEBHOOK_URL: url(/^https?$/),
+  CODE_TEXTS_PER_DAY: z.coerce.number().int().min(1).default(500),
   STAFF_EMAILS: z
     .string()
     .transform(list =>
@@ -24,7 +25,7 @@ const environment = z.object({
     )
     .pipe(z.array(z.email()))
     .default([]),
-  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXIES: z.coerce.number().int().min(0).optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -51,7 +52,8 @@ export function readSettings(variables) {
     mailFrom: env.MAIL_FROM,
     smsWebhookUrl: env.SMS_WEBHOOK_URL,
     staffEmails: env.STAFF_EMAILS,
-    trustedProxies: env.TRUSTED_PROXIES,
+    codeTextsPerDay: env.CODE_TEXTS_PER_DAY,
+    trustedProxies: env.TRUSTED_PROXIES ?? 'loopback',
     logLevel: env.LOG_LEVEL,
     practiceBox: isLocal,
     codesInTerminal: !hasSender,

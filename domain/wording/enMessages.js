@@ -1,4 +1,28 @@
 export default {
+  input: {
+    costlyNumber:
+      'Codes cannot go to premium, satellite or service numbers. Use a mobile number or an e-mail address.',
+  },
+  refusal: {
+    wrongCode: 'That code is wrong. Check it, or ask for a new one.',
+    wrongCode_expired:
+      'That code has expired, or was already used. Ask for a new one.',
+    wrongCode_spent: 'Too many wrong tries. Ask for a new code.',
+    wrongCode_unsaid:
+      'That code is wrong or no longer works. Check it, or ask for a new one. After many wrong tries, wait 15 minutes first.',
+    sendFailed_refused:
+      'The code could not be delivered there. Check the address or number.',
+  },
+  server: {
+    failed: 'The server failed. Please try again.',
+    full: 'The server cannot store anything just now: its disk is full or read-only. Please try again later.',
+  },
+  combined: {
+    title_one: '{{title}} (and 1 more message)',
+    title_other: '{{title}} (and {{count}} more messages)',
+    round: '{{title}}: {{due}}',
+    seeApp: 'The app has the details, and any earlier news.',
+  },
   update: {
     title: 'Please update Senior Medicine Reminder',
     body: 'The app on one of your phones is too old for the server. Until it is updated, it gets no changes to medicines and sends no doses. Nothing on it is lost.',

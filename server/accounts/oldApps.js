@@ -1,5 +1,6 @@
 import {Refusal} from '../../domain/refusal.js';
 import {say} from '../../domain/wording/say.js';
+import {queueMessages} from '../delivery/outbox.js';
 
 /** An app of format 1 shows any refused sync as "offline", so its user gets a message. */
 export async function askToUpdate({db, now, spend}, user) {
@@ -9,14 +10,10 @@ export async function askToUpdate({db, now, spend}, user) {
     if (error instanceof Refusal) return;
     throw error;
   }
-  await db
-    .insertInto('messages')
-    .values({
-      userId: user.id,
-      title: say('update.title'),
-      body: say('update.body'),
-      createdAt: now(),
-      sendAt: now(),
-    })
-    .execute();
+  const text = {title: say('update.title'), body: say('update.body')};
+  await queueMessages(
+    db,
+    [{recipient: user.id, ...text, isRequired: true}],
+    now(),
+  );
 }

@@ -18,4 +18,10 @@ export const DELIVERY_TABLES = `
   );
 
   alter table users add undelivered jsonb;
+
+  alter table sign_in_codes
+    drop constraint sign_in_codes_pkey,
+    add id bigint generated always as identity primary key,
+    add caller text not null default '';
+  create index on sign_in_codes (address);
 `;

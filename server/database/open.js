@@ -2,58 +2,46 @@ import {CamelCasePlugin, Kysely, Migrator, PostgresDialect} from 'kysely';
 import pg from 'pg';
 import {SetupError} from '../settings.js';
 import {migrations} from './migrations.js';
+import {openPostgresPool} from './postgres.js';
 
 // Instants and versions are bigints that fit a JavaScript number.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-const statementNames = new Map();
+const queriesOn = pool => new Kysely({dialect: new PostgresDialect({pool})});
 
-/** Kysely cannot name a statement, so one that is worth preparing says so in a comment. */
-class PreparingClient extends pg.Client {
-  query(text, values, ...rest) {
-    if (!text.startsWith?.('-- prepared'))
-      return super.query(text, values, ...rest);
-    if (!statementNames.has(text))
-      statementNames.set(text, `s${statementNames.size}`);
-    return super.query({name: statementNames.get(text), text, values});
+async function migrate(pool) {
+  const provider = {getMigrations: async () => migrations};
+  const db = queriesOn(pool);
+  const {error} = await new Migrator({db, provider}).migrateToLatest();
+  if (!error) return;
+  await pool.end();
+  if (/^corrupted migrations/.test(error.message)) {
+    throw new SetupError(
+      'This data was written by a newer version of the server.',
+    );
   }
+  throw error.code || /timeout/.test(error.message) ? cannotOpen(error) : error;
 }
+
+export const cannotOpen = ({message, code}) =>
+  new SetupError(`The database cannot be opened: ${message || code}`);
 
 async function openPool({databaseUrl, dataDir}, log) {
   if (!databaseUrl) {
     const {openEmbeddedPool} = await import('./embedded.js');
-    return openEmbeddedPool(dataDir, {types});
+    const pool = await openEmbeddedPool(dataDir, {types, log});
+    await migrate(pool);
+    return pool;
   }
-  const onError = error => log.warn({error}, 'database connection lost');
-  return new pg.Pool({
-    connectionString: databaseUrl,
-    types,
-    Client: PreparingClient,
-    connectionTimeoutMillis: 10_000,
-  })
-    .on('connect', client => client.on('error', onError))
-    .on('error', onError);
+  const patient = openPostgresPool(databaseUrl, {types, log, isPatient: true});
+  await migrate(patient);
+  await patient.end();
+  return openPostgresPool(databaseUrl, {types, log});
 }
 
 export async function openDatabase(settings, log) {
   const pool = await openPool(settings, log);
-  const db = new Kysely({dialect: new PostgresDialect({pool})});
-  const provider = {getMigrations: async () => migrations};
-  const {error} = await new Migrator({db, provider}).migrateToLatest();
-  if (error) {
-    await pool.end();
-    if (/^corrupted migrations/.test(error.message)) {
-      throw new SetupError(
-        'This data was written by a newer version of the server.',
-      );
-    }
-    throw error.code
-      ? new SetupError(
-          `The database cannot be opened: ${error.message || error.code}`,
-        )
-      : error;
-  }
   const camelCase = new CamelCasePlugin({maintainNestedObjectKeys: true});
-  return {db: db.withPlugin(camelCase), pool};
+  return {db: queriesOn(pool).withPlugin(camelCase), pool};
 }

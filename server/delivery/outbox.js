@@ -1,82 +1,111 @@
-import {sql} from 'kysely';
-import {messageRecipients} from '../../domain/notices.js';
-import {DAY, MINUTE, SECOND} from '../../domain/time.js';
-import {noticeText} from '../../domain/wording/notices.js';
-import {batched} from '../database/batching.js';
+import {MINUTE} from '../../domain/time.js';
 import {runSql} from '../database/runSql.js';
 
-const BATCH = 20;
-const LEASE = 2 * MINUTE;
-const GIVE_UP_AFTER = 3 * DAY;
+export {messagesForNewNotices} from './messages.js';
 
-export const messagesForNewNotices = (before, after) =>
-  Object.values(after.notices)
-    .filter(({id}) => !before.notices[id])
-    .flatMap(notice =>
-      messageRecipients(after, notice).map(recipient => ({
-        recipient,
-        ...noticeText(notice, after.profile),
-      })),
-    );
+// `messages` holds what waits to be sent. A person's row in `recipients` holds
+// their allowances, and lets one process at a time send to them.
 
-/** SQL that queues the `messages` of each row of `source`, for those who want them. */
+const LEASE = MINUTE;
+
+/** SQL that queues the `messages` of each row of `source`. See queueMessages. */
 export const insertMessagesFrom = (source, now) => `
-  insert into messages (user_id, title, body, created_at, send_at)
-  select recipient, title, body, ${now}, ${now}
-  from ${source}, jsonb_to_recordset(messages) as message (recipient text, title text, body text)
-  where (select preferences -> 'alertsByMessage' from users where id = recipient) = 'true'`;
+  insert into messages (user_id, channel, title, body, summary, senior_id, pace, topics, created_at, send_at)
+  select recipient, channel, title, body, summary, "seniorId",
+    coalesce(pace, 'news'), coalesce(topics, '[]'), ${now}, ${now}
+  from ${source}, jsonb_to_recordset(messages) as message (recipient text, title text, body text,
+      summary text, "seniorId" text, pace text, topics jsonb, "isRequired" boolean),
+    lateral (select case when email is null then 'phone' else 'email' end as channel, preferences
+      from users where users.id = recipient limit 1) person
+  where "isRequired" or preferences -> 'alertsByMessage' = 'true'`;
 
-/** Queues each {recipient, title, body}, for those who want messages. */
+/**
+ * Queues each {recipient, title, body}, for those who want messages unless it
+ * `isRequired`. One with a `seniorId` is withheld from someone who has left that
+ * circle. Those that share one of their `topics` arrive in order.
+ */
 export const queueMessages = (db, messages, now) =>
   runSql(db, insertMessagesFrom('(select $1::jsonb as messages) given', '$2'), [
     JSON.stringify(messages),
     now,
   ]);
 
-// Only a person's oldest message is taken, so a correction never comes first.
-const claim = (db, now) =>
-  sql`
-    with ready as materialized (
-      select id from messages oldest
-      where send_at <= ${now} and not exists (
-        select from messages where user_id = oldest.user_id and id < oldest.id
-      )
-      order by send_at limit ${BATCH} for update skip locked
-    )
-    update messages set send_at = ${now + LEASE}, tries = tries + 1
-    from ready, users
-    where messages.id = ready.id and users.id = user_id
-    returning messages.*, email, phone
-  `.execute(db);
+const CLAIM = `
+  with due as materialized (
+    select distinct on (user_id) user_id, lane.name
+    from json_to_recordset($1) as lane (name text, channel text, "isRetry" boolean, room int),
+      lateral (
+        select user_id from messages,
+          lateral (select from users where id = user_id for no key update skip locked) person
+        where channel = lane.channel and (tries > 0) = "isRetry" and send_at <= $2
+          and user_id <> all($3)
+          and coalesce((select busy_until <= $2 from recipients where user_id = messages.user_id), true)
+        order by send_at limit room
+      ) message
+    order by user_id, "isRetry"
+  ), claimed as (
+    insert into recipients (user_id, busy_until) select user_id, $2 + ${LEASE} from due
+    on conflict (user_id) do update set busy_until = excluded.busy_until
+    where recipients.busy_until <= $2
+    returning user_id, paces
+  ) select user_id, paces, name as lane from claimed join due using (user_id)`;
 
-async function deliver({db, sender, now, log}, forget, message) {
-  const {id, email, phone, tries, createdAt} = message;
-  const contact = {channel: email ? 'email' : 'phone', address: email ?? phone};
-  try {
-    await sender.send(contact, message);
-  } catch (error) {
-    const givesUp = now() > createdAt + GIVE_UP_AFTER;
-    log.warn({error, id, tries, givesUp}, 'a message could not be sent');
-    if (!givesUp) {
-      const sendAt = now() + Math.min(5 * SECOND * 2 ** tries, 5 * MINUTE);
-      await db
-        .updateTable('messages')
-        .set({sendAt})
-        .where('id', '=', id)
-        .execute();
-      return;
-    }
-  }
-  await forget(id);
-}
+const LOAD = `
+  select message.*, email, phone, undelivered,
+    senior_id is null or preferences -> 'alertsByMessage' = 'true' and (
+      select data from records
+      where senior_id = message.senior_id and kind = 'members' and id = person.id
+    ) is not null as is_wanted
+  from unnest($1::text[]) wanted,
+    lateral (select * from users where id = wanted limit 1) person,
+    lateral (select * from messages where user_id = wanted order by id) message
+  order by message.id`;
 
-export async function deliverBatch(services) {
-  const {db, now} = services;
-  const forget = batched(async ids => {
-    await db.deleteFrom('messages').where('id', 'in', ids).execute();
-    return ids;
+/** Takes up to `room` people for each lane who have a message due, with their messages. */
+export async function claimRecipients(db, lanes, busyIds, now) {
+  const claimed = await runSql(db, CLAIM, [
+    JSON.stringify(lanes),
+    now,
+    busyIds,
+  ]);
+  if (claimed.length === 0) return [];
+  const rows = await runSql(db, LOAD, [claimed.map(({userId}) => userId)]);
+  return claimed.map(person => {
+    const queued = rows.filter(({userId}) => userId === person.userId);
+    const {email, phone, undelivered} = queued[0] ?? {};
+    return {
+      ...person,
+      channel: email ? 'email' : 'phone',
+      address: email ?? phone,
+      undelivered,
+      queued,
+    };
   });
-  const {rows} = await claim(db, now());
-  await Promise.all(rows.map(message => deliver(services, forget, message)));
-  return {more: rows.length > 0};
 }
+
+// Users are locked first, as when an account is deleted, so that the two cannot deadlock.
+const SETTLE = `
+  with outcome as materialized (
+    select given.* from users, jsonb_to_recordset($2) as given ("userId" text, paces jsonb,
+      undelivered jsonb, "isNews" boolean, "doneIds" bigint[], "putOff" jsonb)
+    where id = any($1) and id = "userId" order by id for no key update of users
+  ), done as (
+    delete from messages where id = any(array(select unnest("doneIds") from outcome))
+  ), put_off as (
+    update messages set tries = later.tries, send_at = "sendAt"
+    from outcome, jsonb_to_recordset("putOff") as later (id bigint, tries int, "sendAt" bigint)
+    where messages.id = any($3) and messages.id = later.id
+  ), told as (
+    update users set undelivered = outcome.undelivered, news_version = news_version + 1
+    from outcome where id = any($1) and id = "userId" and "isNews"
+  )
+  update recipients set busy_until = 0, paces = outcome.paces
+  from outcome where user_id = any($1) and user_id = "userId"`;
+
+/** Stores what became of claimed people's messages, and lets go of them. */
+export const settleRecipients = (db, outcomes) =>
+  runSql(db, SETTLE, [
+    outcomes.map(({userId}) => userId),
+    JSON.stringify(outcomes),
+    outcomes.flatMap(({putOff}) => putOff.map(({id}) => id)),
+  ]);

@@ -4,18 +4,17 @@ import {circlesOf} from './circles.js';
 
 const LONGEST_WAIT = 25_000;
 
-/** For each user, the versions of their circles and of their own news. */
+/** For each user, the versions of their circles and news, and any trouble with their messages. */
 export async function versionsOf(db, userIds, now) {
   const versions = new Map(
     userIds.map(id => [id, {circles: [], newsVersion: null}]),
   );
   const users = await db
     .selectFrom('users')
-    .select(['id', 'newsVersion'])
+    .select(['id', 'newsVersion', 'undelivered'])
     .where('id', '=', sql`any(${userIds})`)
     .execute();
-  for (const {id, newsVersion} of users)
-    versions.get(id).newsVersion = newsVersion;
+  for (const {id, ...news} of users) Object.assign(versions.get(id), news);
   for (const {userId, ...circle} of await circlesOf(db, userIds, now)) {
     versions.get(userId).circles.push(circle);
   }

@@ -6,6 +6,7 @@ import {Refusal, accept} from '../../domain/refusal.js';
 import {fromWire, toWire} from '../../domain/wire.js';
 import {addConsole} from '../console/pages.js';
 import {ROUTES} from '../routes/index.js';
+import {callerAt} from './callers.js';
 import {handleErrors} from './errors.js';
 
 const WEB_APP = fileURLToPath(new URL('../../dist', import.meta.url));
@@ -21,10 +22,29 @@ const serveWebApp = express.static(WEB_APP, {
   },
 });
 
-const handlerFor = (route, services) => async (request, response) => {
+const LARGEST_BODY_KB = 1024;
+
+/** Reading JSON holds up everyone, so a request counts once more for each KB. */
+function costOf(request) {
+  if (!request.is('json')) return 1;
+  const length = request.get('Content-Length');
+  const isKnown = length && !request.get('Content-Encoding');
+  const kilobytes = isKnown ? Math.floor(length / 1024) : Infinity;
+  return 1 + Math.min(kilobytes, LARGEST_BODY_KB);
+}
+
+/** Runs before the body is read. */
+const admitterFor = (route, services) => async (request, response, next) => {
   const token = request.get('Authorization')?.replace(/^Bearer +/i, '') ?? '';
   const caller = route.isPublic ? {} : await services.sessions.identify(token);
-  await services.spend('requests', caller.user?.id ?? request.ip);
+  const whose = caller.user?.id ?? callerAt(request.ip);
+  await services.spend('requests', whose, costOf(request));
+  response.locals.caller = caller;
+  next();
+};
+
+const handlerFor = (route, services) => async (request, response) => {
+  const {caller} = response.locals;
   const {params} = request;
   // No id holds such a character, and PostgreSQL fails on a NUL.
   if (/\p{Cc}/u.test(params.id ?? '')) throw new Refusal('notFound');
@@ -48,12 +68,20 @@ export function createApp(services) {
     scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
   };
   const compress = compression();
-  const readJson = express.json({limit: '1mb', reviver: fromWire});
+  const readJson = express.json({
+    limit: `${LARGEST_BODY_KB}kb`,
+    reviver: fromWire,
+  });
   app.use(helmet.noSniff(), helmet.hsts());
   for (const route of ROUTES) {
     const {method, path, isBulky = method === 'get'} = route;
     const before = isBulky ? [readJson, compress] : [readJson];
-    app[method](path, before, handlerFor(route, services));
+    app[method](
+      path,
+      admitterFor(route, services),
+      before,
+      handlerFor(route, services),
+    );
   }
   // Its other headers mean something only on a page.
   app.use(helmet({contentSecurityPolicy: {directives}}), compress);

@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
-import QuickLRU from 'quick-lru';
 import * as z from 'zod';
 import {Refusal} from '../../domain/refusal.js';
 import {say} from '../../domain/wording/say.js';
@@ -45,18 +44,11 @@ const SENIOR_OF_MEDICINE = `-- prepared
   where medicine.kind = 'medicines' and medicine.id = $1
     and member.kind = 'members' and member.id = $2 and member.data is not null`;
 
-// A medicine never changes hands, and access is checked again when it is used.
-const seniorsOfMedicines = new QuickLRU({maxSize: 50_000});
-
 /** A phone chooses a medicine's id, so it is looked for in the caller's circles only. */
 export async function seniorOfMedicine({user}, {db}, medicineId = '') {
-  const key = `${user.id} ${medicineId}`;
-  if (!seniorsOfMedicines.has(key)) {
-    const [row] = await runSql(db, SENIOR_OF_MEDICINE, [medicineId, user.id]);
-    if (!row) throw new Refusal('notFound');
-    seniorsOfMedicines.set(key, row.seniorId);
-  }
-  return seniorsOfMedicines.get(key);
+  const [row] = await runSql(db, SENIOR_OF_MEDICINE, [medicineId, user.id]);
+  if (!row) throw new Refusal('notFound');
+  return row.seniorId;
 }
 
 /** As writeForCall, for a route whose id is a medicine's. */

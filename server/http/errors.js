@@ -1,4 +1,6 @@
 import {Refusal} from '../../domain/refusal.js';
+import {say} from '../../domain/wording/say.js';
+import {isStorageFull} from '../database/space.js';
 
 // Any other refusal conflicts with the state of the household: 409.
 const STATUS = {
@@ -25,6 +27,7 @@ const STATUS = {
   signedOut: 401,
   wrongCode: 401,
   notAllowed: 403,
+  codeForSenior: 403,
   notYours: 403,
   bookingOver: 403,
   notFound: 404,
@@ -50,7 +53,12 @@ export const handleErrors = log => (error, request, response, next) => {
   if (response.headersSent) return next(error);
   const refusal = asRefusal(error);
   if (refusal) return response.status(statusOf(refusal)).json({error: refusal});
-  log.error({error, route: request.route?.path}, 'a request failed');
-  const message = 'The server failed. Please try again.';
-  return response.status(500).json({error: {code: 'serverError', message}});
+  const isFull = isStorageFull(error);
+  const route = request.route?.path;
+  if (!isFull) log.error({error, route}, 'a request failed');
+  // A phone keeps a write and tries again on this code only.
+  const code = 'serverError';
+  const message = say(isFull ? 'server.full' : 'server.failed');
+  const status = isFull || route === '/health' ? 503 : 500;
+  return response.status(status).json({error: {code, message}});
 };

@@ -12,7 +12,7 @@ describe(
   () => {
     test('syncs every commit to disk, and goes on after an SQL error', async t => {
       const folder = createFolder();
-      const pool = await openEmbeddedPool(folder.env.DATA_DIR);
+      const pool = await openEmbeddedPool(folder.env.DATA_DIR, {});
       t.after(() => pool.end().then(folder.drop));
       await pool.query('create table notes (id int primary key)');
 

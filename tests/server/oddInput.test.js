@@ -36,7 +36,7 @@ const ODD = [
   ],
 ];
 
-/** Copies of a value, each with one part of it replaced by an odd one. */
+/** Copies of a value, each with one part of it replaced by an odd one, or oddly named. */
 function* spoiled(value) {
   yield* ODD;
   for (const [key, part] of typeof value === 'object'
@@ -44,6 +44,8 @@ function* spoiled(value) {
     : []) {
     for (const odd of spoiled(part))
       yield Object.assign(structuredClone(value), {[key]: odd});
+    if (Array.isArray(value)) continue;
+    for (const odd of ['\u0000', '\ud800']) yield {...value, [key + odd]: part};
   }
 }
 

@@ -2,23 +2,32 @@ import {once} from 'node:events';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 
-/** A real SMTP server on loopback. While `isDown`, it turns every message away. */
-export async function openMailbox() {
-  const mailbox = {mails: [], isDown: false, turnedAway: 0};
+/**
+ * A real SMTP server on loopback. While `isDown`, it turns every message away.
+ * `replyTo` (mail) can give, or wait before giving, a status to refuse one with.
+ */
+export async function openMailbox(options) {
+  const mailbox = {mails: [], isDown: false, turnedAway: 0, replyTo() {}};
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, session, done) {
       const {to, subject, text} = await simpleParser(stream);
-      if (mailbox.isDown) {
+      const mail = {to: to.text, subject, text};
+      const responseCode = mailbox.isDown ? 451 : await mailbox.replyTo(mail);
+      if (responseCode) {
         mailbox.turnedAway += 1;
-        return done(Object.assign(new Error('Try later'), {responseCode: 451}));
+        const refusal = new Error(`<${mail.to}> was turned away`);
+        return done(Object.assign(refusal, {responseCode}));
       }
-      mailbox.mails.push({to: to.text, subject, text});
+      mailbox.mails.push(mail);
       return done();
     },
+    ...options,
   });
+  // A client that breaks off is no fault of this server's.
+  smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(mailbox, {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
