@@ -17,6 +17,16 @@ export default {
     failed: 'The server failed. Please try again.',
     full: 'The server cannot store anything just now: its disk is full or read-only. Please try again later.',
   },
+  warning: {
+    messagesDelayed: {
+      title: 'Alerts are not reaching you',
+      text: 'Messages to {{name}} are not getting through. The server keeps trying. Until they do, open this app to see any alerts.',
+    },
+    messageLost: {
+      title: 'A message did not reach you',
+      text: 'A message to {{name}} could not be delivered. Look in this app for alerts. If this happens again, check that your mailbox or number still works.',
+    },
+  },
   combined: {
     title_one: '{{title}} (and 1 more message)',
     title_other: '{{title}} (and {{count}} more messages)',
