@@ -1,4 +1,4 @@
-import {lookUp, mustFind, put, remove} from '../household.js';
+import {lookUp, put, remove} from '../household.js';
 import {Refusal} from '../refusal.js';
 import {CLOCK_TOLERANCE} from '../time.js';
 import {editOfFields, requireUnchanged, withEdits} from '../versions.js';
@@ -24,8 +24,9 @@ export const saveReading = (household, {entryId: id, reading}, context) =>
 export const saveMilestone = (household, {entryId: id, milestone}, context) =>
   saveEntry(household, 'milestones', {...milestone, id}, context);
 
+/** An entry older than a phone's history is not in its copy, so the server judges it. */
 export function deleteEntry(household, {kind, entryId}, {actorId}) {
-  requireAuthor(mustFind(household, kind, entryId), actorId);
+  requireAuthor(lookUp(household, kind, entryId), actorId);
   return remove(household, kind, entryId);
 }
 

@@ -40,10 +40,14 @@ export const unitsOf = type => Object.keys(READING_TYPES[type].units);
 export const rounded = (value, decimals) => Number(value.toFixed(decimals));
 
 /** A stored reading's values in a unit; by default the one it was typed in. */
-export const valuesIn = ({type, value1, value2, shownUnit}, unit = shownUnit) =>
-  [value1, value2]
+export function valuesIn({type, value1, value2, shownUnit}, unit = shownUnit) {
+  const {units} = READING_TYPES[type];
+  // The second decimal of a converted value is not what anyone typed.
+  const decimals = unit === shownUnit && units[unit] === same ? 2 : 1;
+  return [value1, value2]
     .filter(value => value !== null)
-    .map(value => rounded(READING_TYPES[type].units[unit].to(value), 1));
+    .map(value => rounded(units[unit].to(value), decimals));
+}
 
 /** "high", "low" or null. */
 export function flagOf({type, value1, value2}) {

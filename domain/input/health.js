@@ -45,6 +45,8 @@ function toStoredReading(
       unit,
     });
   });
+  if (context.issues.length === 0 && stored[1] >= stored[0])
+    return fault(context, ['value2'], 'swapped');
   return {
     ...rest,
     type,
@@ -69,14 +71,6 @@ export const readingWith = at =>
       note,
     })
     .transform(toStoredReading);
-
-/** In a form, numbers in the wrong order are far likelier than such a pressure. */
-export const typedReadingWith = at =>
-  readingWith(at).check(context => {
-    const {value1, value2} = context.value;
-    if (context.issues.length === 0 && value2 >= value1)
-      fault(context, ['value2'], 'swapped');
-  });
 
 export const milestoneWith = at => z.object({title, note, at});
 

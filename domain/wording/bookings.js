@@ -8,7 +8,9 @@ import {say} from './say.js';
 export function bookingTitle(side, {state, was, by, caretaker, senior}) {
   const isWithdrawn =
     side === 'caretaker' && state === 'cancelled' && was === 'requested';
-  const doer = by?.id === caretaker.userId ? 'caretaker' : 'by';
+  const isSenior = by?.displayName === senior.name;
+  const doer =
+    by?.id === caretaker.userId ? 'caretaker' : isSenior ? 'senior' : 'by';
   return say(`bookingNotice.${side}.${isWithdrawn ? 'withdrawn' : state}`, {
     senior: senior.name,
     caretaker: caretaker.displayName,

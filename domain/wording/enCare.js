@@ -25,6 +25,7 @@ export default {
       requested: 'You have a new booking request',
       cancelled: 'Your booking for {{senior}} was cancelled',
       cancelled_by: '{{by}} cancelled your booking for {{senior}}',
+      cancelled_senior: '{{senior}} cancelled your booking',
       withdrawn: 'A booking request was cancelled',
     },
     circle: {
@@ -33,6 +34,7 @@ export default {
       cancelled: 'The booking with {{caretaker}} for {{senior}} was cancelled',
       cancelled_by:
         '{{by}} cancelled the booking with {{caretaker}} for {{senior}}',
+      cancelled_senior: '{{senior}} cancelled the booking with {{caretaker}}',
       cancelled_caretaker: '{{caretaker}} cancelled the booking for {{senior}}',
       expired:
         '{{caretaker}} did not answer the request for {{senior}} in time',

@@ -65,7 +65,7 @@ export async function reviewAgain(trx, userId, now) {
 export const saveCaretaker = ({db, now}, userId, profile) =>
   db.transaction().execute(async trx => {
     const fields = {profile, geohash: profile.area.geohash};
-    await trx
+    const isNew = await trx
       .insertInto('caretakers')
       .values({
         userId,
@@ -75,12 +75,14 @@ export const saveCaretaker = ({db, now}, userId, profile) =>
         changedAt: now(),
       })
       .onConflict(conflict => conflict.doNothing())
-      .execute();
+      .returning('userId')
+      .executeTakeFirst();
     const before = await lockCaretaker(trx, userId);
     await update(trx, userId, fields);
     if (needsReview(before.profile, profile))
       await reviewAgain(trx, userId, now());
-    await bumpNews(trx, [userId]);
+    // News of a first profile would close its form before the photo is sent.
+    if (!isNew) await bumpNews(trx, [userId]);
     return findCaretaker(trx, userId);
   });
 

@@ -5,6 +5,7 @@ export default {
     offline: 'Connect to browse caretakers',
     area: 'Where {{name}} lives',
     services: 'What kind of help?',
+    zone: 'Give the times as they are in {{place}}.',
     startDate: 'Start date',
     startTime: 'Start time',
     endDate: 'End date',
@@ -56,8 +57,13 @@ export default {
     estimate: 'Estimated cost: {{cost}}',
     payment: 'Payment is settled outside the app.',
     whatFollows:
-      '{{displayName}} has 24 hours to answer. On accepting, they get your e-mail or phone number, and see the medicines, conditions and health log until a day after the booking.',
+      '{{displayName}} has 24 hours to answer. On accepting, they get the town and your e-mail or phone number, and see the medicines, conditions and health log until a day after the booking.',
     send: 'Send request',
+    clash: 'There is already a booking for these hours',
+    sendAnyway: 'Send a second request',
+    tooLateToWithdraw:
+      'A request can be cancelled only until 2 hours before it starts. If it is not accepted by the start, it ends by itself.',
+    askAddress: 'Ask your contact for the address.',
     accept: {
       label: 'Accept',
       title: 'Accept this booking?',
@@ -70,7 +76,7 @@ export default {
     },
     otherSideTold: 'The other side will be told.',
     goBack: 'No, go back',
-    contact: 'Contact',
+    contact: 'Contact: {{name}}',
     rated: 'Rated {{rating}} of 5',
     none: 'No bookings yet.',
     offline: 'Connect to see bookings.',
@@ -105,6 +111,10 @@ export default {
       submit: 'Send rating',
     },
   },
+  visit: {
+    until: '{{name}} visits, until {{until}}',
+    goesOn: 'From the day before',
+  },
   work: {
     subtitle: 'Your requests and bookings',
     requests_zero: 'No new requests',
@@ -120,7 +130,8 @@ export default {
   setup: {
     title: 'Set up your profile',
     subtitle: 'Staff check it before families see it.',
-    editSubtitle: 'A new photo or changed qualifications go back to review.',
+    editSubtitle:
+      'Staff review a change to your photo, words or services. Your bookings stay.',
     about: 'About you',
     offer: 'What you offer',
     reach: 'Where and when',

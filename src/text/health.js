@@ -16,7 +16,10 @@ export default {
     noMilestones: 'No milestones yet. Note each step of a recovery here.',
     earlier: 'Show earlier readings',
     noOlder: 'No earlier ones found.',
-    olderOffline: 'Connect to see readings from over 90 days ago.',
+    olderOffline: {
+      readings: 'Connect to see readings from over 90 days ago.',
+      milestones: 'Connect to see any milestones from over two years ago.',
+    },
     by: '{{when}}, by {{name}}',
     high: 'High',
     low: 'Low',

@@ -1,5 +1,10 @@
 import {EVERY_DAY} from '../../domain/input/medicine';
-import {wallTimeText, weekdayText} from '../../domain/wording/clock';
+import {
+  isElsewhere,
+  wallTimeText,
+  weekdayText,
+  zoneText,
+} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
 import {moneyText, numberText} from './numberText';
 
@@ -23,7 +28,7 @@ export const ratingText = ({ratingAvg, ratingCount: count}) =>
     stars: count > 0 && numberText(ratingAvg, 1),
   });
 
-export const availabilityText = ({availability: {days, from, to}}) =>
+const hoursText = ({days, from, to}) =>
   say(from === to ? 'caretaker.allDay' : 'caretaker.hours', {
     days:
       days.length === EVERY_DAY.length
@@ -32,3 +37,11 @@ export const availabilityText = ({availability: {days, from, to}}) =>
     from: wallTimeText(from),
     to: wallTimeText(to),
   });
+
+export const availabilityText = ({availability, timezone}, at) =>
+  isElsewhere(at, timezone)
+    ? say('clock.elsewhere', {
+        time: hoursText(availability),
+        place: zoneText(timezone),
+      })
+    : hoursText(availability);

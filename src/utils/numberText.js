@@ -1,7 +1,8 @@
 import {phoneLanguage} from '../services/device/locale';
 
+// Adding 0 turns -0, which would be written with its sign, into 0.
 export const numberText = (value, decimals = 0) =>
-  value.toLocaleString(phoneLanguage(), {
+  (value + 0).toLocaleString(phoneLanguage(), {
     minimumFractionDigits: decimals,
     maximumFractionDigits: 2,
   });

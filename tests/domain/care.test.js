@@ -8,8 +8,7 @@ import {
 import {isAvailable} from '../../domain/care/caretakers.js';
 import {cellOf, cellsAround, distanceKm} from '../../domain/care/distance.js';
 import {flagOf} from '../../domain/health/readings.js';
-import {instant} from '../../domain/input/fields.js';
-import {reading, typedReadingWith} from '../../domain/input/health.js';
+import {reading} from '../../domain/input/health.js';
 import {HOUR} from '../../domain/time.js';
 import {findMedicineInfo} from '../../server/reference/medicineInfo.js';
 import {MEDICINES} from '../../server/reference/medicines.js';
@@ -29,12 +28,12 @@ test('each reading is accepted to the ends of its range, and no further', () => 
   };
   for (const [type, [least, most]] of Object.entries(ranges)) {
     const accepted = [least - 0.1, least, most, most + 0.1].map(
-      value => read(type, value, {value2: 80}).success,
+      value => read(type, value, {value2: 40}).success,
     );
     expect([type, accepted]).toEqual([type, [false, true, true, false]]);
   }
   expect(
-    [29, 30, 160, 161, ''].map(value2 => read('bp', 120, {value2}).success),
+    [29, 30, 160, 161, ''].map(value2 => read('bp', 200, {value2}).success),
   ).toEqual([false, true, true, false, false]);
 });
 
@@ -55,8 +54,8 @@ test('other units are converted before the range check, which speaks in them', (
   ]).toEqual([false, false]);
 });
 
-test('a form refuses swapped pressures, and an appointment cannot be made in the past', () => {
-  const {error} = typedReadingWith(instant).safeParse({
+test('swapped pressures are refused, and an appointment cannot be made in the past', () => {
+  const {error} = reading.safeParse({
     type: 'bp',
     value1: '80',
     value2: '120',
@@ -186,6 +185,20 @@ test('a near miss or a combination never shows another medicine’s text', () =>
     'Amoxicillin clavulanate',
     'Aspirin + caffeine',
     'Vitamin D2',
+    'Zyrtec eye drops',
+    'Zyrtec 0.025%',
+    'Claritin nasal spray',
+    'Ibuprofen gel',
+    'Insulin pen',
+    'Albuterol ipratropium inhaler',
+    'Amoxicillin 400 mg/57 mg/5 mL',
+    'Amoxicillin 250/62.5 mg/5 mL',
+    'Amoxicillin 400 mg/5 mL-57 mg/5 mL',
+    'Insulin glargine 100 units/33 mcg per mL',
+    'Lisinopril 20 mg 12.5 mg',
+    'Lipitor (metformin)',
+    'Tylenol (PM)',
+    'Tylenol 3 tablets',
     '',
   ];
   expect(names.filter(name => infoName(name))).toEqual([]);

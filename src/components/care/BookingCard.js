@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {spanText} from '../../../domain/wording/clock';
 import {useShowProblem} from '../../context/ProblemProvider';
+import {useAccount} from '../../hooks/useAccount';
 import {useServerChange} from '../../hooks/useServer';
 import Card from '../ui/Card';
 import ConfirmButton from '../ui/Confirm';
@@ -13,18 +14,27 @@ export default function BookingCard({booking}) {
   const {t} = useTranslation();
   const change = useServerChange();
   const showProblem = useShowProblem();
-  const {id, state, actions, contact, rating, review} = booking;
+  const {id, state, actions, town, contact, contactName, rating, review} =
+    booking;
   const act = action => change('actOnBooking', id, action).catch(showProblem);
+  const isCaretaker = useAccount().user?.role === 'caretaker';
   const isAsked = actions.includes('accept');
   const canCancel = actions.includes('cancel');
   return (
     <Card title={useBookingTitle(booking)} testID="booking">
       <BookingBadge booking={booking} />
       <BookingFacts booking={booking} />
+      {isCaretaker && Boolean(town) && (
+        <Row
+          icon="map-marker"
+          title={town}
+          detail={state === 'accepted' && t('booking.askAddress')}
+        />
+      )}
       {contact && (
         <Row
           icon="card-account-phone"
-          title={t('booking.contact')}
+          title={t('booking.contact', {name: contactName})}
           detail={contact}
         />
       )}
@@ -46,6 +56,9 @@ export default function BookingCard({booking}) {
           onConfirm={() => act(action)}
         />
       ))}
+      {state === 'requested' && !canCancel && !isAsked && (
+        <Text muted>{t('booking.tooLateToWithdraw')}</Text>
+      )}
       {state === 'accepted' && !canCancel && (
         <Text muted>{t('refusal.tooLateToCancel')}</Text>
       )}

@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {requireBookableTimes} from '../../../domain/care/bookings';
 import {searchWith} from '../../../domain/input/care';
 import {wallMoment} from '../../../domain/input/fields';
 import {Refusal} from '../../../domain/refusal';
 import {DAY, localDate} from '../../../domain/time';
+import {isElsewhere, zoneText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useEntry} from '../../hooks/useEntry';
@@ -15,10 +18,25 @@ import MomentField from '../form/MomentField';
 import Submit from '../form/Submit';
 import Callout from '../ui/Callout';
 import Card from '../ui/Card';
+import Text from '../ui/Text';
 import AreaPicker from './AreaPicker';
 import ServicesField from './ServicesField';
 
 const DISTANCES = [10, 25, 50, 100];
+
+/** The form stays open for days. Its dates follow, unless someone chose them and they still hold. */
+function useComingDates(form, today, tomorrow) {
+  const {isDirty} = useFormState({control: form.control});
+  useEffect(() => {
+    const offered = form.formState.defaultValues.start.date;
+    const {start, end} = form.getValues();
+    const isOffered = start.date === offered && end.date === offered;
+    if (offered === tomorrow || !isOffered || (isDirty && offered >= today))
+      return;
+    for (const name of ['start.date', 'end.date'])
+      form.resetField(name, {defaultValue: tomorrow});
+  }, [form, isDirty, today, tomorrow]);
+}
 
 export default function SearchCard() {
   const {t} = useTranslation();
@@ -47,6 +65,7 @@ export default function SearchCard() {
     navigate('Results', {search});
   });
   const {form} = entry;
+  useComingDates(form, localDate(now, zone), date);
   if (link === 'offline')
     return (
       <Callout
@@ -60,9 +79,15 @@ export default function SearchCard() {
       <AreaPicker
         label={t('search.area', profile)}
         area={profile.area}
-        onChange={area => write('editProfile', {changes: {area}})}
+        onChange={area => {
+          form.clearErrors('root');
+          write('editProfile', {changes: {area}});
+        }}
       />
       <ServicesField form={form} label={t('search.services')} />
+      {isElsewhere(now, zone) && (
+        <Text muted>{t('search.zone', {place: zoneText(zone)})}</Text>
+      )}
       <MomentField
         form={form}
         name="start"

@@ -6,6 +6,18 @@ import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
 import EntryRow from './EntryRow';
+import OlderEntries from './OlderEntries';
+
+const rowOf = entry => (
+  <EntryRow
+    key={entry.id}
+    entry={entry}
+    editor="MilestoneEditor"
+    icon="flag"
+    tone="good"
+    title={entry.title}
+  />
+);
 
 export default function MilestonesPane() {
   const {t} = useTranslation();
@@ -19,17 +31,12 @@ export default function MilestonesPane() {
         onPress={() => navigate('MilestoneEditor')}
       />
       <Card testID="milestones">
-        {milestones.length === 0 && <Text>{t('log.noMilestones')}</Text>}
-        {milestones.map(entry => (
-          <EntryRow
-            key={entry.id}
-            entry={entry}
-            editor="MilestoneEditor"
-            icon="flag"
-            tone="good"
-            title={entry.title}
-          />
-        ))}
+        {milestones.map(rowOf)}
+        <OlderEntries
+          kind="milestones"
+          rowOf={rowOf}
+          none={milestones.length === 0 && <Text>{t('log.noMilestones')}</Text>}
+        />
       </Card>
     </>
   );

@@ -3,43 +3,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {newestFirst} from '../../../domain/health/log';
 import {READING_TYPES} from '../../../domain/health/readings';
-import {PHONE_HISTORY} from '../../../domain/household';
 import {useSenior} from '../../context/SeniorProvider';
-import {useServerList} from '../../hooks/useServer';
 import PickField from '../form/PickField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import Fetched from '../ui/Fetched';
 import Text from '../ui/Text';
 import {ReadingRow} from './EntryRow';
+import OlderEntries from './OlderEntries';
 import TrendCard from './TrendCard';
 
 const PAGE = 15;
 
-const rowsOf = readings =>
-  readings.map(reading => <ReadingRow key={reading.id} reading={reading} />);
-
-/** Readings from before the phone's own history, which need a connection. */
-function OlderReadings({type}) {
-  const {t} = useTranslation();
-  const {id, household, now} = useSenior();
-  const from = `${now - PHONE_HISTORY.readings}~z`;
-  const query = useServerList(['readings', id], {from});
-  return (
-    <Fetched query={query} offline={t('log.olderOffline')}>
-      {items => {
-        const older = items.filter(
-          one => one.type === type && !household.readings[one.id],
-        );
-        return older.length > 0 ? (
-          rowsOf(older)
-        ) : (
-          <Text muted>{t('log.noOlder')}</Text>
-        );
-      }}
-    </Fetched>
-  );
-}
+const rowOf = reading => <ReadingRow key={reading.id} reading={reading} />;
 
 export default function ReadingsPane() {
   const {t} = useTranslation();
@@ -74,9 +49,14 @@ export default function ReadingsPane() {
       {readings.length > 1 && <TrendCard readings={readings} />}
       <Card testID="readings">
         {readings.length === 0 && <Text>{t('log.noReadings')}</Text>}
-        {rowsOf(readings.slice(0, shown))}
+        {readings.slice(0, shown).map(rowOf)}
         {showsOlder ? (
-          <OlderReadings type={type} />
+          <OlderEntries
+            kind="readings"
+            isWanted={reading => reading.type === type}
+            rowOf={rowOf}
+            none={<Text muted>{t('log.noOlder')}</Text>}
+          />
         ) : (
           <Button
             tone="plain"

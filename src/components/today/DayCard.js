@@ -1,27 +1,37 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {visitsDuring} from '../../../domain/care/visits';
 import {isExtra, isTaken} from '../../../domain/doses/timeline';
 import {eventsOfDay} from '../../../domain/doses/today';
 import {roundsOf} from '../../../domain/rounds';
+import {localDay, startOfDay} from '../../../domain/time';
 import {useSenior} from '../../context/SeniorProvider';
+import VisitRow from '../care/VisitRow';
 import RoundRow from '../doses/RoundRow';
 import AppointmentRow from '../health/AppointmentRow';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
 
+const momentOf = ({dueAt, at, start}) => dueAt ?? at ?? start;
+
 /** The timeline of the senior's today (0) or tomorrow (1), by round. */
 export default function DayCard({daysAhead}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {household, now, manages} = useSenior();
+  const {household, zone, now, manages} = useSenior();
   const day = daysAhead === 0 ? 'today' : 'tomorrow';
   const events = eventsOfDay(household, now, daysAhead);
   const doses = events.filter(({dueAt}) => dueAt);
   const planned = doses.filter(dose => !isExtra(dose));
-  const rows = [...roundsOf(doses), ...events.filter(({at}) => at)].sort(
-    (a, b) => (a.dueAt ?? a.at) - (b.dueAt ?? b.at),
+  const [start, end] = [daysAhead, daysAhead + 1].map(days =>
+    startOfDay(localDay(now, zone) + days, zone),
   );
+  const rows = [
+    ...roundsOf(doses),
+    ...events.filter(({at}) => at),
+    ...visitsDuring(household, {start, end}),
+  ].sort((a, b) => momentOf(a) - momentOf(b));
   const progress = {taken: planned.filter(isTaken).length, all: planned.length};
   return (
     <Card
@@ -34,6 +44,8 @@ export default function DayCard({daysAhead}) {
       {rows.map(row =>
         row.doses ? (
           <RoundRow key={row.id} round={row} />
+        ) : row.start ? (
+          <VisitRow key={row.id} visit={row} day={{start, end}} />
         ) : (
           <AppointmentRow key={row.id} appointment={row} isOfDay />
         ),

@@ -5,7 +5,8 @@ import BookingGroups from '../care/BookingGroups';
 import Fetched from '../ui/Fetched';
 import Text from '../ui/Text';
 
-export default function OpenBookings() {
+/** A caretaker who is not `isListed` in searches expects no requests. */
+export default function OpenBookings({isListed}) {
   const {t} = useTranslation();
   return (
     <Fetched query={useBookings()} offline={t('booking.offline')}>
@@ -15,9 +16,11 @@ export default function OpenBookings() {
           .reverse();
         return (
           <>
-            <Text variant="heading">
-              {t('work.requests', {count: requests.length})}
-            </Text>
+            {(isListed || requests.length > 0) && (
+              <Text variant="heading">
+                {t('work.requests', {count: requests.length})}
+              </Text>
+            )}
             {requests.map(booking => (
               <BookingCard key={booking.id} booking={booking} />
             ))}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
+import {useVisitedSenior} from '../../hooks/useVisitedSenior';
 import AboutCard from '../circle/AboutCard';
 import SeniorSwitcher from '../circle/SeniorSwitcher';
 import Button, {ButtonRow} from '../ui/Button';
@@ -9,6 +10,7 @@ export default function SeniorsInCare() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {profile} = useSenior().household;
+  useVisitedSenior();
   return (
     profile && (
       <>

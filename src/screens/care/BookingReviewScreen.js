@@ -1,14 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {estimateCost} from '../../../domain/care/bookings';
+import {estimateCost, isOpen} from '../../../domain/care/bookings';
+import {overlaps} from '../../../domain/care/visits';
 import {bookingRequest} from '../../../domain/input/care';
 import BookingFacts from '../../components/care/BookingFacts';
+import BookingRow from '../../components/care/BookingRow';
 import Submit from '../../components/form/Submit';
+import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useBookings} from '../../hooks/useBookings';
 import {useEntry} from '../../hooks/useEntry';
 import {useServerChange} from '../../hooks/useServer';
 
@@ -24,6 +28,10 @@ export default function BookingReviewScreen({navigation, route}) {
     caretakerId,
     estCost: estimateCost(hourlyRate, search),
   };
+  const bookings = useBookings();
+  const clashes = (bookings.data ?? []).filter(
+    one => one.seniorId === seniorId && isOpen(one) && overlaps(one, search),
+  );
   const entry = useEntry(bookingRequest, request, async values => {
     // This form has no fields, so every refusal belongs by the button.
     const {id} = await change('requestBooking', seniorId, values, key).catch(
@@ -46,7 +54,22 @@ export default function BookingReviewScreen({navigation, route}) {
         )}
       </Card>
       <Text>{t('booking.whatFollows', caretaker)}</Text>
-      <Submit steady entry={entry} label={t('booking.send')} />
+      {clashes.length > 0 && (
+        <Callout testID="clash" title={t('booking.clash')}>
+          {clashes.map(booking => (
+            <BookingRow key={booking.id} booking={booking} />
+          ))}
+        </Callout>
+      )}
+      {bookings.isFetchedAfterMount ? (
+        <Submit
+          steady
+          entry={entry}
+          label={t(clashes.length > 0 ? 'booking.sendAnyway' : 'booking.send')}
+        />
+      ) : (
+        <Text role="status">{t('common.loading')}</Text>
+      )}
     </Screen>
   );
 }

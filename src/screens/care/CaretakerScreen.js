@@ -8,7 +8,7 @@ import {availabilityText} from '../../utils/careText';
 
 export default function CaretakerScreen({navigation, route}) {
   const {t} = useTranslation();
-  const {caretaker} = route.params;
+  const {caretaker, search} = route.params;
   return (
     <Screen title={t('caretaker.title')}>
       <CaretakerCard caretaker={caretaker} />
@@ -27,7 +27,7 @@ export default function CaretakerScreen({navigation, route}) {
         <Row
           icon="calendar"
           title={t('caretaker.availability')}
-          detail={availabilityText(caretaker)}
+          detail={availabilityText(caretaker, search.start)}
         />
       </Card>
       <Button

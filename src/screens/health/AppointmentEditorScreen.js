@@ -14,12 +14,13 @@ export default function AppointmentEditorScreen({route}) {
   const stored = route.params?.entry;
   const {at, id, version, ...fields} = stored ?? NEW;
   const editor = useLogEditor({
+    kind: 'appointments',
     stored,
     schemaWith: appointmentWith,
     blank: stored ? fields : {...fields, at: {date: '', time: ''}},
     saves: ['saveAppointment', 'appointment'],
-    edits: {type: 'editAppointment', kind: 'appointments'},
-    removes: {type: 'deleteAppointment'},
+    edits: 'editAppointment',
+    removes: 'deleteAppointment',
   });
   const {form} = editor;
   const optionsOf = (key, values) =>

@@ -9,11 +9,12 @@ export default function MilestoneEditorScreen({route}) {
   const {t} = useTranslation();
   const stored = route.params?.entry;
   const editor = useLogEditor({
+    kind: 'milestones',
     stored,
     schemaWith: milestoneWith,
     blank: {title: stored?.title ?? '', note: stored?.note},
     saves: ['saveMilestone', 'milestone'],
-    removes: {type: 'deleteEntry', kind: 'milestones'},
+    removes: 'deleteEntry',
   });
   const {form} = editor;
   return (

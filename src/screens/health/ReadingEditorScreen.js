@@ -6,7 +6,7 @@ import {
   unitsOf,
   valuesIn,
 } from '../../../domain/health/readings';
-import {typedReadingWith} from '../../../domain/input/health';
+import {readingWith} from '../../../domain/input/health';
 import Choices from '../../components/form/Choices';
 import Field from '../../components/form/Field';
 import MomentField from '../../components/form/MomentField';
@@ -24,8 +24,9 @@ export default function ReadingEditorScreen({route: {params}}) {
     unitsOf(type)[0];
   const [value1 = '', value2 = ''] = stored ? valuesIn(stored) : [];
   const editor = useLogEditor({
+    kind: 'readings',
     stored,
-    schemaWith: typedReadingWith,
+    schemaWith: readingWith,
     blank: {
       type: firstType,
       unit: stored?.shownUnit ?? lastUnitOf(firstType),
@@ -34,7 +35,8 @@ export default function ReadingEditorScreen({route: {params}}) {
       note: stored?.note,
     },
     saves: ['saveReading', 'reading'],
-    removes: {type: 'deleteEntry', kind: 'readings'},
+    removes: 'deleteEntry',
+    untouched: () => showsSavedValue() && {value1: stored.value1},
   });
   const {form} = editor;
   const [type, unit] = useWatch({
@@ -42,21 +44,27 @@ export default function ReadingEditorScreen({route: {params}}) {
     name: ['type', 'unit'],
   });
 
+  function showsSavedValue() {
+    const shown = form.getValues();
+    return (
+      stored?.type === shown.type &&
+      String(shown.value1) === String(valuesIn(stored, shown.unit)[0])
+    );
+  }
+
   function chooseType(chosen) {
     form.clearErrors();
     Object.entries({
       type: chosen,
       unit: lastUnitOf(chosen),
+      value1: '',
       value2: '',
     }).forEach(([name, value]) => form.setValue(name, value));
   }
 
   function chooseUnit(chosen) {
     // A saved value is converted. One being typed is waiting for its unit.
-    const isSavedValue =
-      stored?.type === type &&
-      form.getValues('value1') === valuesIn(stored, unit)[0];
-    if (isSavedValue) form.setValue('value1', valuesIn(stored, chosen)[0]);
+    if (showsSavedValue()) form.setValue('value1', valuesIn(stored, chosen)[0]);
     form.setValue('unit', chosen);
   }
 

@@ -28,7 +28,9 @@ export default function WorkScreen({navigation}) {
       <SyncCards />
       <BookingNotices />
       <SeniorsInCare />
-      {query.data?.status === 'approved' && <OpenBookings />}
+      {query.data && (
+        <OpenBookings isListed={query.data.status === 'approved'} />
+      )}
       <Fetched query={query}>
         {caretaker => (
           <CaretakerCard caretaker={caretaker}>
