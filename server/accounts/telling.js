@@ -1,4 +1,5 @@
 import {say} from '../../domain/wording/say.js';
+import {queueMessages} from '../delivery/outbox.js';
 
 /** News of who is in a circle. It is no alert, so it goes to those who turned alerts off too. */
 export async function tellOfCircle(trx, userIds, news, {household, user, now}) {
@@ -7,11 +8,11 @@ export async function tellOfCircle(trx, userIds, news, {household, user, now}) {
   const message = {
     title: say(`circleNews.${news}.title`, names),
     body: say(`circleNews.${news}.body`, names),
-    createdAt: now,
-    sendAt: now,
+    isRequired: true,
   };
-  await trx
-    .insertInto('messages')
-    .values(userIds.map(userId => ({userId, ...message})))
-    .execute();
+  await queueMessages(
+    trx,
+    userIds.map(recipient => ({recipient, ...message})),
+    now,
+  );
 }

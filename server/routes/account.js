@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import * as z from 'zod';
 import {readContact} from '../../domain/input/contact.js';
 import {text} from '../../domain/input/fields.js';
@@ -34,10 +33,13 @@ export const accountRoutes = [
   {
     method: 'get',
     path: '/health',
-    summary: '200 once the server is ready',
+    summary: '200 while the server is ready and can store',
     isPublic: true,
-    async answer(call, {db, settings: {codesInTerminal, practiceBox}}) {
-      await sql`select 1`.execute(db);
+    async answer(
+      call,
+      {checkStorage, settings: {codesInTerminal, practiceBox}},
+    ) {
+      await checkStorage();
       return {status: 'ready', codesInTerminal, practiceBox};
     },
   },
