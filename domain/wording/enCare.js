@@ -16,11 +16,6 @@ export default {
     recovery: 'Recovery',
   },
   bookingNotice: {
-    requested: 'You have a new booking request',
-    accepted: 'Your booking was accepted',
-    declined: 'Your booking request was declined',
-    cancelled: 'A booking was cancelled',
-    expired: 'Your booking request was not answered in time',
     caretaker: {
       requested: 'You have a new booking request',
       cancelled: 'Your booking for {{senior}} was cancelled',

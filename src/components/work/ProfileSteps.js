@@ -35,7 +35,7 @@ export default function ProfileSteps({caretaker}) {
   const [isSaved, setSaved] = useState(false);
   const entry = useEntry(
     caretakerProfile,
-    caretaker ?? blankProfile(),
+    {...(caretaker ?? blankProfile()), newPhoto: null},
     async profile => {
       const hasPhoto = await keptPhoto.uri();
       // The screen changes only once the photo is in too, so a failure shows here.

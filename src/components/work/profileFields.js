@@ -14,7 +14,7 @@ function AboutFields({form, photo}) {
   const {t} = useTranslation();
   return (
     <>
-      <PhotoField stored={photo} />
+      <PhotoField form={form} stored={photo} />
       <Field form={form} name="bio" label={t('setup.bio')} multiline />
       <Field
         form={form}
