@@ -8,12 +8,15 @@ import {wrongLidWarnings} from './box/questions.js';
 import {pauseAnnouncements, wasThoughtPaused} from './doses/pauses.js';
 import {MISSED_AFTER, wasKnownInTime} from './doses/schedule.js';
 import {
+  DAYS_TO_CORRECT,
   DOSE_HORIZON,
   dosesBetween,
+  dosesOn,
   isPaused,
   isRecorded,
 } from './doses/timeline.js';
 import {remove, withChanges} from './household.js';
+import {withoutSurplusNotices} from './limits.js';
 import {
   FAMILY,
   SENIOR,
@@ -21,12 +24,15 @@ import {
   doseForNotice,
   membersWho,
 } from './notices.js';
-import {HOUR, MINUTE} from './time.js';
+import {reminderWarnings} from './reminderReach.js';
+import {DAY, HOUR, MINUTE} from './time.js';
 
 // The server's timed work for one household. It runs after every write and
 // whenever `nextReviewAt` comes, and finds nothing to do a second time.
 
 const LOOK_BACK = 6 * HOUR;
+// An older miss can no longer be put right, and looking for one has no bound.
+const OLDEST_MISS = (DAYS_TO_CORRECT + 1) * DAY;
 const BOX_BEHIND_WARNING = HOUR;
 const DELIVERY_GRACE = MINUTE;
 
@@ -42,7 +48,7 @@ function noticeId(household, kind, [{id, rev = 0}], now) {
   return household.notices[first] ? `${first}-${now}` : first;
 }
 
-function tellMissed(household, doses, {now, phoneHeardAt}) {
+function tellMissed(household, doses, {now, phoneHeardAt, outage}) {
   if (doses.length === 0) return household;
   const alertedIds = membersWho(household, FAMILY);
   const heard = [];
@@ -64,6 +70,7 @@ function tellMissed(household, doses, {now, phoneHeardAt}) {
     at: now,
     doses: doses.map(dose => doseForNotice(dose, 'missed')),
     heard,
+    ...(doses[0].dueAt < outage?.until && {outage}),
   });
 }
 
@@ -138,20 +145,34 @@ const runDue = (household, tasks, now) =>
     .filter(({at}) => at <= now)
     .reduce((next, {run}) => run(next, now), household);
 
-/** `since` is the earliest moment that may have changed or gone unreviewed. */
+function isScheduled(household, {id, medicineId, day}) {
+  const medicine = household.medicines[medicineId];
+  return (
+    medicine && dosesOn(household, medicine, day).some(one => one.id === id)
+  );
+}
+
+/**
+ * `since` is the earliest moment that may have changed or gone unreviewed. `outage`
+ * is a time when the server was down, since which the senior's phone has not synced.
+ */
 export function review(start, context) {
   const {now} = context;
   // First, since a verdict on such a lid can raise a warning of its own.
   const lids = lidsLeftOpen(start);
   const household = runDue(start, lids, now);
   const from = context.since - LOOK_BACK;
-  const doses = dosesBetween(household, from, now + DOSE_HORIZON);
+  const doses = dosesBetween(
+    household,
+    Math.max(from, now - OLDEST_MISS),
+    now + DOSE_HORIZON,
+  );
   const open = doses.filter(dose => !isRecorded(dose) && !dose.alertedIds);
   const missedAt = dose => dose.dueAt + MISSED_AFTER;
-  const scheduled = new Set(doses.map(({id}) => id));
+
   const disproved = Object.values(household.doses)
     .filter(dose => dose.alertedIds && dose.dueAt >= from)
-    .filter(dose => isRecorded(dose) || !scheduled.has(dose.id))
+    .filter(dose => isRecorded(dose) || !isScheduled(household, dose))
     .sort((a, b) => a.dueAt - b.dueAt);
   const missed = open.filter(
     dose => missedAt(dose) <= now && wasExpected(household, dose),
@@ -160,6 +181,7 @@ export function review(start, context) {
     ...wrongLidWarnings(household),
     ...boxBehindWarnings(household),
     ...accessEndings(household),
+    ...reminderWarnings(household, now),
     ...pauseAnnouncements(household, now),
     ...troubleAnnouncements(household, now),
   ];
@@ -172,5 +194,5 @@ export function review(start, context) {
   const nextReviewAt = Math.ceil(
     Math.min(now + DOSE_HORIZON, ...ahead.filter(at => at > now)),
   );
-  return {household: reviewed, nextReviewAt};
+  return {household: withoutSurplusNotices(reviewed, now), nextReviewAt};
 }
