@@ -8,6 +8,7 @@ import {createSignal} from './signal.js';
 import {Account} from './sync/account.js';
 import {LocalCopy} from './sync/localCopy.js';
 import {warningOf} from './sync/warnings.js';
+import {noteUndelivered} from './undelivered.js';
 
 const LINK_AFTER = {
   signedOut: 'expired',
@@ -196,7 +197,9 @@ export class Phone {
     if (shift !== null)
       await Promise.all(this.#held.map(({copy}) => copy.mendTimes(shift)));
     await clock.check();
-    if (news.seal && account.user?.id === user.id)
+    if (account.user?.id !== user.id) return news;
+    await noteUndelivered(account, news, clock.now());
+    if (news.seal)
       await account.note({sealedUser: {user: news.user, seal: news.seal}});
     return news;
   }

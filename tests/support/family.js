@@ -34,13 +34,13 @@ export async function createFamily(options = {}) {
   const box = new Hardware({now, random: createDice(1).random, model});
   const obeyed = [];
 
-  async function signIn(name, role) {
+  async function signIn(name, role, mailbox = role) {
     const room = new Room(box, {
       packetSize,
       onObeyed: command => obeyed.push(command),
     });
     const handset = new Handset({name, server, now, room});
-    const contact = `${role}${options.tag ?? ''}@example.com`;
+    const contact = `${mailbox}${options.tag ?? ''}@example.com`;
     await handset.start();
     await handset.api.requestCode({contact});
     const code = backend?.codeFor(contact) ?? '123456';

@@ -15,6 +15,7 @@ const SIGNED_OUT = {
   bookingNotices: [],
   leftCircleOf: null,
   practiceBox: false,
+  undelivered: null, // Trouble with the user's messages that was warned of
   warnings: [], // See warnings.js
   sealedUser: null, // The user with the server's seal, in case the server loses them
 };
@@ -152,8 +153,9 @@ export class Account {
       await this.storage.save('lastSyncs', lastSyncs).catch(ignoreFull);
     const token = this.#token ?? (await this.secrets.read('token'));
     if (token) await this.secrets.save('tokenToRevoke', token);
-    await this.save(SIGNED_OUT);
-    await this.storage.remove(['announced']);
+    this.state.update(SIGNED_OUT);
+    // Removed, not replaced, so that it needs no room.
+    await this.storage.remove(['spare', 'state', 'announced']);
     this.#token = null;
     await this.secrets.remove('token');
   }
