@@ -1,4 +1,4 @@
-import {doseInWindow} from '../doses/timeline.js';
+import {doseInWindow, isRecorded} from '../doses/timeline.js';
 import {leftoverIn} from '../medicines/occupants.js';
 import {asItStands} from '../medicines/prescriptions.js';
 import {DAY, SECOND} from '../time.js';
@@ -33,7 +33,8 @@ function lockUnderPlan(household, no, now) {
   if (!dose || isTakenAlong(household, dose)) return 'locked';
   const wanted = markFor(household, no, dose, held);
   const state = isFinished(dose) ? 'locked' : 'released';
-  if (!wanted) return state;
+  // The box is not told of a dose that was put down to another lid.
+  if (!wanted) return isRecorded(dose) ? 'unknown' : state;
   const {rev, value} = heldIn(held, wanted.slot);
   if (rev === wanted.rev && value === wanted.value) return state;
   // The box has not heard. Without an opening, it goes by the last that it was told.

@@ -1,5 +1,5 @@
 import {amountText, nameText} from './amounts.js';
-import {momentText, spanText, zoneText} from './clock.js';
+import {momentText, zoneText} from './clock.js';
 import {say} from './say.js';
 
 const MOST_DOSES_LISTED = 8;
@@ -84,12 +84,4 @@ export const noticeText = (notice, {name: senior, timezone: zone}) => ({
     context: notice.isMended ? 'mended' : notice.need,
   }),
   body: bodyLines(notice, zone).join('\n'),
-});
-
-export const bookingNoticeText = ({state, start, end, timezone: zone}) => ({
-  title: say(`bookingNotice.${state}`),
-  body: say('bookingNotice.body', {
-    span: spanText({start, end}, zone),
-    place: zoneText(zone),
-  }),
 });

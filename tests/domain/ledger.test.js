@@ -161,3 +161,13 @@ test('a trouble that comes, goes and comes back in one moment is told each time'
     true,
   ]);
 });
+
+test('a dose that was put down to its former lid claims no lock of its present one', () => {
+  const home = twoLids().lock(1).go('07:00');
+  home.write('movePills', {medicineId: 'a', from: 1, to: 3}).obey();
+  home.go('08:00').open(1, {out: 1, due: home.t('08:00')});
+  expect([doseOf(home, 'a').report.state, home.view(3).lock]).toEqual([
+    'taken',
+    'unknown',
+  ]);
+});

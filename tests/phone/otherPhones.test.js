@@ -110,3 +110,21 @@ test('a mark that was made for another medicine goes with that medicine’s plan
   set('08:00');
   expect(seen(1)).toBe('free, ringing');
 });
+
+test('openings that a phone reads as it is paired are not taken for missing pills', async () => {
+  const {rose, tom, near, clock, at, takeFromBox, told} = await boxedFamily(
+    TWO,
+    {model: 'full'},
+  );
+  await tom.sync();
+  await near(false);
+  clock.set(at('08:00'));
+  await takeFromBox(1);
+  await tom.pair();
+  await near(false, tom);
+  clock.set(at('08:10'));
+  await near(true);
+  expect(await told()).toEqual([]);
+  await rose.sync();
+  expect(rose.household.medicines.a.stock).toBe(29);
+});

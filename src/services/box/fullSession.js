@@ -37,7 +37,11 @@ export class FullSession extends Session {
   }
 
   async work() {
-    if (this.needsHello) await this.hello();
+    if (this.needsHello) {
+      const {memory} = await this.hello();
+      // Only a listed phone can tell the others how far it has read.
+      if (!this.isListed) await this.greet(memory);
+    }
     if (!this.#held || this.#hasNews || this.isHeartbeatDue) await this.#look();
     for (let round = 0; round < MOST_ROUNDS; round++) {
       const commands = this.#commands();

@@ -55,6 +55,7 @@ export class Session {
     return (
       !this.#clockSet ||
       Math.abs(at - this.#clockSet.at) >= HOUR ||
+      this.copy.clock.toPhoneTime(0) !== this.#clockSet.error ||
       this.#offsetAt(at) !== this.#clockSet.offset
     );
   }
@@ -69,7 +70,8 @@ export class Session {
       ({ev}) => ev === 'welcome',
     );
     if (welcome.serial !== serial) throw new BoxError('needsCode');
-    this.#clockSet = {at, offset};
+    this.#clockSet = {at, offset, error: this.copy.clock.toPhoneTime(0)};
+
     this.number = welcome.phone;
     return welcome;
   }

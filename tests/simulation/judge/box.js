@@ -27,7 +27,7 @@ function afterOpenings(openings, needed) {
 }
 
 function scheduled({memory, model}, lid, medicine, t) {
-  const {doses, marks, openings} = memory.lids[lid];
+  const {doses, marks, openings, forgotten} = memory.lids[lid];
   const planned = doseInWindow(medicine, t);
   if (!planned || outingFor(medicine, planned))
     return {rings: false, isFree: false, dose: planned};
@@ -51,7 +51,12 @@ function scheduled({memory, model}, lid, medicine, t) {
         ...own.filter(isHeard).map(({boxAt}) => boxAt),
       )
     : arrival;
-  const unheard = own.filter(one => !isHeard(one) && one.boxAt > spokenUpTo);
+  // Once the box has been told to forget an opening, a phone that never heard of it cannot bring it back.
+  if (story && !isFinished({record}))
+    own.filter(isHeard).forEach(one => forgotten.add(one));
+  const unheard = own.filter(
+    one => !isHeard(one) && !forgotten.has(one) && one.boxAt > spokenUpTo,
+  );
   const amount =
     record && isShort(record) ? record.amount - record.out : planned.amount;
   const counts = model === 'counts' && medicine.isWhole;

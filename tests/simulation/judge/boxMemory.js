@@ -65,7 +65,13 @@ export class BoxMemory {
     this.lids = Object.fromEntries(
       LIDS.map(lid => [
         lid,
-        {doses: new Map(), isSet: false, refillUntil: 0, openings: []},
+        {
+          doses: new Map(),
+          isSet: false,
+          refillUntil: 0,
+          openings: [],
+          forgotten: new Set(),
+        },
       ]),
     );
   }
