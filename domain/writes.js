@@ -28,6 +28,7 @@ import {
 } from './input/fields.js';
 import * as medicine from './input/medicine.js';
 import {profileChanges} from './input/people.js';
+import {requireWithinLimits} from './limits.js';
 import {
   addMedicine,
   deleteMedicine,
@@ -254,14 +255,16 @@ export function applyWrite(household, write, {actorId, now}) {
   requireAccess(household, actorId, now, {manages});
   if (write.at < now - OLDEST_WRITE) throw new Refusal('tooOld');
   const [rule] = RULES[write.type];
-  return rule(household, write, {
+  const context = {
     writeId: write.id,
     actorId,
     now,
     at: Math.min(write.at, now),
     // The phone may already have given the box this revision, so it is kept.
     rev: toSeconds(write.at > now + CLOCK_TOLERANCE ? now : write.at),
-  });
+  };
+  const next = rule(household, write, context);
+  return requireWithinLimits(household, next, context);
 }
 
 /** Whether a write can bear on any of the days that are open to correction. */

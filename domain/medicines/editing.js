@@ -9,7 +9,7 @@ import {notePlanChange} from '../box/plan.js';
 import {clearReport} from '../doses/reports.js';
 import {findDose, isRecorded, isTaken} from '../doses/timeline.js';
 import {lookUp, mustFind, put, remove} from '../household.js';
-import {Refusal, refuseBeyond} from '../refusal.js';
+import {Refusal} from '../refusal.js';
 import {dayOfDate, localDate, localDay, startOfDay} from '../time.js';
 import {requireUnchanged, withEdits} from '../versions.js';
 import {keepBoth} from './namesakes.js';
@@ -30,8 +30,6 @@ import {
 import {spelledOut} from './shorthand.js';
 import {moveStock} from './stock.js';
 
-const MOST_MEDICINES = 200;
-const MOST_EDITS = 500;
 const MOST_DAYS_TO_START = 366;
 
 /** What a medicine holds beside its prescriptions, and an edit sets as it is. */
@@ -126,7 +124,6 @@ export function addMedicine(household, write, context) {
   if (lookUp(household, 'medicines', write.medicineId)) {
     throw new Refusal('idTaken');
   }
-  refuseBeyond(MOST_MEDICINES, Object.keys(household.medicines), 'medicines');
   const medicine = addedMedicine(household, write, context);
   return settle(household, medicine, write, context);
 }
@@ -191,9 +188,6 @@ export function editMedicine(start, write, context) {
   const household = withoutReplaced(start, write, context);
   const medicine = editedMedicine(household, write, context);
   const before = household.medicines[medicineId];
-  if (latestOf(medicine).active) {
-    refuseBeyond(MOST_EDITS, before.prescriptions, 'edits');
-  }
   const edit = editOfMedicine(before, medicine, context.now);
   const named = {...before, name: latestOf(before).name};
   requireUnchanged(household, named, edit, version, context);

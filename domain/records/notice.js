@@ -36,6 +36,7 @@ export const notice = z.discriminatedUnion('kind', [
   ofKind('missed', {
     doses: dosesThatWere('missed'), // Those found missed together
     heard: z.array(heardFrom), // Whether silence could explain it
+    outage: z.strictObject({from: instant, until: instant}).optional(), // When the server was down, if that could
   }),
   ofKind('corrected', {
     // Those of an earlier alert that no longer holds

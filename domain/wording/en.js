@@ -161,8 +161,6 @@ export default {
       'It is too early to unlock compartment {{no}}. It opens for its next dose {{when}}.',
   },
   things: {
-    medicines: 'medicines',
-    edits: 'changes to one medicine',
     pauses: 'pauses',
     members: 'people in a care circle',
     seniors: 'care circles',

@@ -50,7 +50,7 @@ export const troubleText = ({trouble, isMended, battery}) =>
   });
 
 function bodyLines(notice, zone) {
-  const {kind, doses, name, happenedAt, from, until} = notice;
+  const {kind, doses, name, happenedAt, from, until, outage} = notice;
   if (kind === 'refill') return [refillText(notice)];
   if (kind === 'boxTrouble') return [troubleText(notice)];
   if (notice.loss) {
@@ -70,10 +70,23 @@ function bodyLines(notice, zone) {
         }),
       ];
   return [
+    ...(outage
+      ? [
+          say('notice.missed.outage', {
+            from: moment(outage.from),
+            until: moment(outage.until),
+          }),
+        ]
+      : []),
     ...lines,
     ...(notice.heard ? heardLines(notice, zone) : []),
     say('notice.zone', {place: zoneText(zone)}),
   ];
+}
+
+function titleContext({isMended, outage, need}) {
+  if (outage) return 'outage';
+  return isMended ? 'mended' : need;
 }
 
 /** A notice in words. Its title never names a medicine: lock screens show it. */
@@ -81,7 +94,7 @@ export const noticeText = (notice, {name: senior, timezone: zone}) => ({
   title: say(`notice.${notice.kind}.title`, {
     senior,
     count: notice.doses?.length,
-    context: notice.isMended ? 'mended' : notice.need,
+    context: titleContext(notice),
   }),
   body: bodyLines(notice, zone).join('\n'),
 });
