@@ -239,15 +239,18 @@ const OPEN_TO_CARETAKERS = [
   'deleteEntry',
 ];
 
-const anyWrite = z.discriminatedUnion(
-  'type',
-  Object.entries(RULES).map(([type, [, fields]]) =>
+// By type, since a union would set up every type's schema during the first tap.
+const SCHEMAS = new Map(
+  Object.entries(RULES).map(([type, [, fields]]) => [
+    type,
     z.object({id: recordId, type: z.literal(type), at: instant, ...fields}),
-  ),
+  ]),
 );
+const UNKNOWN = z.object({type: z.enum([...SCHEMAS.keys()])});
 
 /** The clean form of a write, or a Refusal. */
-export const readWrite = input => accept(anyWrite, input);
+export const readWrite = input =>
+  accept(SCHEMAS.get(input?.type) ?? UNKNOWN, input);
 
 /** Applies a write that readWrite has passed, or throws a Refusal. */
 export function applyWrite(household, write, {actorId, now}) {
