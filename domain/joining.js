@@ -9,9 +9,10 @@ export const PROFILES_TO_KEEP = ['invited', 'own'];
 
 /** The write that records, on a namesake, a dose that was taken in another household. */
 function writeFor(household, taken, now) {
-  const medicine = currentMedicines(household, now).find(
-    one => folded(latestOf(one).name) === folded(taken.name),
-  );
+  const shares = field => one =>
+    folded(latestOf(one)[field]) === folded(taken[field]);
+  const namesakes = currentMedicines(household, now).filter(shares('name'));
+  const medicine = namesakes.find(shares('strength')) ?? namesakes[0];
   if (!medicine) return null;
   const takenAt = taken.report.at;
   if (latestOf(medicine).asNeeded) {

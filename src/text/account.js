@@ -91,16 +91,18 @@ export default {
         '{{name}} will no longer see or change anything about {{senior}}.',
       caretaker:
         'Every booking of {{name}} for {{senior}} will be cancelled, even one that has begun. {{name}} will be told, and will no longer see anything about {{senior}}.',
-      self: 'Do this if the wrong person joined as {{senior}}. Their phone will stop giving these reminders. The profile stays, with everything in it.',
+      self: 'Do this if the wrong person joined as {{senior}}, or {{senior}} no longer uses the app. Their phone will stop giving these reminders. The profile stays, with everything in it.',
       action: 'Remove {{name}}',
     },
     leave: {
       label: 'Leave',
+      label_self: 'I am not {{senior}}',
       title: 'Leave this care circle?',
       family:
         'You will no longer see anything about {{senior}}, or hear of missed doses.',
       self: 'Do this only if you are not {{senior}}. This phone will stop giving these reminders, and you will start again with an empty profile.',
       action: 'Leave the circle',
+      action_self: 'I am not {{senior}}: leave',
     },
     left: 'You are no longer in {{name}}’s care circle. Their details were removed from this phone.',
     others: 'Another care circle',
@@ -135,14 +137,21 @@ export default {
       invited_other: 'Keep the one from {{invitedBy}}: {{count}} medicines',
       own_one: 'Keep my own: 1 medicine',
       own_other: 'Keep my own: {{count}} medicines',
-      sure: 'Keep this profile?',
-      deletesOwn:
-        'Your own profile will be deleted for good, with its medicines, health log and bookings. If it has a pill box, forget the box first, or it will go on ringing.',
-      leavesOwn:
-        'You will leave your present profile. It stays with the family who set it up.',
-      bringsInviter:
-        '{{invitedBy}} will join your care circle as Family, and be asked to delete the other profile.',
-      action: 'Yes, keep it',
+    },
+    deletesOwn: {
+      title: 'Delete your own profile?',
+      text: 'Its medicines, health log and bookings will be deleted for good. If it has a pill box, forget the box first, or it will go on ringing.',
+      action: 'Delete mine and join',
+    },
+    leavesOwn: {
+      title: 'Leave your present profile?',
+      text: 'It stays with the family who set it up.',
+      action: 'Leave it and join',
+    },
+    bringsInviter: {
+      title: 'Let {{invitedBy}} join yours?',
+      text: '{{invitedBy}} will join your care circle as Family, and be asked to delete the other profile.',
+      action: 'Yes, keep my own',
     },
   },
   profile: {

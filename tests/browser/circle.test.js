@@ -96,7 +96,7 @@ test('a senior with a profile in use chooses one, and family can undo the joinin
   await enterInvitation(rose, maker.code);
   await rose.tap('Yes, I am Mum');
   await rose.tap('Keep the one from Tom: 1 medicine');
-  await rose.tap('Yes, keep it');
+  await rose.tap('Delete mine and join');
   await rose.sees('Good morning, Mum');
   await rose.sees(/Taken/, 'today');
   expect(await rose.text('no longer in').count()).toBe(0);

@@ -250,6 +250,21 @@ test('keeping the invited profile deletes the other, and what was just taken is 
   await hears(sue, 'no more alerts about Rose');
 });
 
+test('a dose is carried over to the medicine of its strength', async () => {
+  const [tom, rose] = [await tomWithProfile(), await signUp(server, 'senior')];
+  for (const person of [tom, rose]) {
+    for (const strength of ['1 mg', '5 mg']) {
+      await addMedicine(person, {name: 'Warfarin', strength});
+    }
+  }
+  server.clock.advance(HOUR);
+  for (const {id} of (await listOf(rose, 'doses')).slice(0, 2)) {
+    await rose.post(`/doses/${id}/reports`, {state: 'taken'});
+  }
+  await accept(rose, await invite(tom, 'self'), 'invited');
+  expect(await morningOf(tom)).toEqual(['Warfarin taken', 'Warfarin taken']);
+});
+
 test('keeping one’s own profile brings the inviter into it, and deletes nothing', async () => {
   const {tom, rose, code} = await twoProfiles('tom');
   for (const attempt of ['first', 'retry']) {

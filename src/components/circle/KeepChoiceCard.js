@@ -8,14 +8,14 @@ export default function KeepChoiceCard({offer, busy, onKeep}) {
   const {t} = useTranslation();
   const {choice, invitedBy} = offer;
   const fate = choice.deletesOwn ? 'deletesOwn' : 'leavesOwn';
-  const button = (keep, text, count) => (
+  const button = (keep, outcome, count) => (
     <ConfirmButton
       tone="info"
       busy={busy}
       label={t(`join.keep.${keep}`, {invitedBy, count})}
-      title={t('join.keep.sure')}
-      text={t(`join.keep.${text}`, {invitedBy})}
-      action={t('join.keep.action')}
+      title={t(`join.${outcome}.title`, {invitedBy})}
+      text={t(`join.${outcome}.text`, {invitedBy})}
+      action={t(`join.${outcome}.action`)}
       onConfirm={() => onKeep(keep)}
     />
   );

@@ -15,10 +15,14 @@ function RemoveButton({member}) {
   const change = useCircleChange('removeMember', member.id);
   if (removalRefusal(household, member.id, user?.id)) return null;
   const key = member.id === user?.id ? 'circle.leave' : 'circle.remove';
-  const names = {name: member.displayName, senior: household.profile.name};
+  const names = {
+    name: member.displayName,
+    senior: household.profile.name,
+    context: member.role,
+  };
   return (
     <ConfirmButton
-      label={t(`${key}.label`)}
+      label={t(`${key}.label`, names)}
       name={t(`${key}.action`, names)}
       title={t(`${key}.title`, names)}
       text={t(`${key}.${member.role}`, names)}

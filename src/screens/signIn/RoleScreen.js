@@ -17,25 +17,24 @@ import {phoneZone} from '../../services/device/locale';
 export default function RoleScreen({navigation, route}) {
   const {t} = useTranslation();
   const {requestCode, signIn} = useSignIn();
-  const [refused, setRefused] = useState(null);
-  const start = person =>
-    signIn({...route.params, ...person}).catch(error => {
+  // Set once the code has run out, with what was asked for then.
+  const [expired, setExpired] = useState(null);
+  const start = (person, joins) =>
+    signIn({...route.params, ...person, joins}).catch(error => {
       if (error.field !== 'code') throw error;
-      setRefused(person);
+      setExpired({joins});
+    });
+  const resend = async person =>
+    navigation.push('Code', {
+      ...(await requestCode(route.params.contact)),
+      person: {...person, ...expired},
     });
   const blank = {role: null, displayName: '', timezone: phoneZone()};
-  const entry = useEntry(newUser, blank, start);
+  const entry = useEntry(newUser, blank, expired ? resend : start);
   const {form, attempt} = entry;
   const role = useWatch({control: form.control, name: 'role'});
   const join = () =>
-    form.handleSubmit(person =>
-      attempt(() => start({...person, joins: true})),
-    )();
-  const resend = async () =>
-    navigation.push('Code', {
-      ...(await requestCode(route.params.contact)),
-      person: refused,
-    });
+    form.handleSubmit(person => attempt(() => start(person, true)))();
   return (
     <Screen title={t('role.title')} subtitle={t('role.subtitle')}>
       <Card>
@@ -53,13 +52,12 @@ export default function RoleScreen({navigation, route}) {
           autoComplete="name"
           onSubmitEditing={entry.submit}
         />
-        {refused && (
-          <Callout text={t('role.codeExpired')}>
-            <Button label={t('code.resend')} onPress={() => attempt(resend)} />
-          </Callout>
-        )}
-        <Submit entry={entry} label={t('role.submit')} />
-        {role !== 'caretaker' && (
+        {expired && <Callout text={t('role.codeExpired')} />}
+        <Submit
+          entry={entry}
+          label={t(expired ? 'code.resend' : 'role.submit')}
+        />
+        {!expired && role !== 'caretaker' && (
           <>
             <Text>{t('role.invited')}</Text>
             <Button
