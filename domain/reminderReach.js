@@ -1,7 +1,7 @@
 import {hasOwnAccount} from './circle.js';
 import {nextDose} from './doses/timeline.js';
 import {put} from './household.js';
-import {SENIOR, SENIOR_AND_FAMILY, addNotice} from './notices.js';
+import {SENIOR, SENIOR_AND_FAMILY, addNotice, noticesFor} from './notices.js';
 import {DAY, HOUR} from './time.js';
 
 // A phone holds only so many reminders, and plans more only while the app runs.
@@ -58,6 +58,17 @@ function announce(household, userId, now) {
     },
   );
 }
+
+/** The latest warning that a member has had of each other phone, while it holds. */
+export const standingWarnings = (household, readerId) =>
+  Object.values(household.members)
+    .filter(({id, reminders}) => id !== readerId && reminders?.isWarned)
+    .flatMap(
+      ({id}) =>
+        noticesFor(household, readerId).find(
+          ({kind, userId}) => kind === 'remindersEnding' && userId === id,
+        ) ?? [],
+    );
 
 /** The review's tasks: to warn once before reminders end, and say when they go on. */
 export const reminderWarnings = ({members}, now) =>

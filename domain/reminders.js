@@ -8,14 +8,12 @@ import {namesakesOf} from './medicines/namesakes.js';
 import {latestOf} from './medicines/prescriptions.js';
 import {SENIOR} from './notices.js';
 import {canManage, hasOwnAccount, hostsOf} from './circle.js';
-import {DAY, MINUTE} from './time.js';
+import {MINUTE, localDay} from './time.js';
 import {amountText, nameText, sentenceText} from './wording/amounts.js';
 import {momentText, timeText} from './wording/clock.js';
 import {say} from './wording/say.js';
 
-// iOS keeps 64 pending notifications. Four are left for appointments.
-const MOST_REMINDERS = 60;
-const FEWEST_REPEATS = 3;
+const USUAL_CAPACITY = 60;
 const REPEATS = [20 * MINUTE, 40 * MINUTE];
 
 /** Reminders ring for the senior, and for family who were there before the senior had a phone. */
@@ -55,74 +53,76 @@ function doseLine(household, dose, at) {
     .join(' ');
 }
 
-function toReminder({household, isOwn, at, doses}) {
-  const {id: seniorId, name: senior, timezone} = household.profile;
+/** A repeat says what its first ring said, unless "today" has become "yesterday". */
+function lineOnce(lines, household, dose, at) {
+  const key = `${dose.id} ${localDay(at, household.profile.timezone)}`;
+  if (!lines.has(key)) lines.set(key, doseLine(household, dose, at));
+  return lines.get(key);
+}
 
+function toReminder({household, isOwn, at, doses, lines = new Map()}) {
+  const {id: seniorId, name: senior, timezone} = household.profile;
   const time = timeText(doses[0].dueAt, timezone);
   return {
     id: `dose-${seniorId}-${at}`,
     at,
     seniorId,
-    isLoud: true,
+    sound: 'dose',
     doseIds: doses.map(({id}) => id),
     title: say(isOwn ? 'reminder.title' : 'reminder.titleFor', {senior, time}),
-    body: doses.map(dose => doseLine(household, dose, at)).join('\n'),
+    body: doses.map(dose => lineOnce(lines, household, dose, at)).join('\n'),
   };
 }
 
-/** Every moment at which a household's next doses should ring. */
+function ringTimes({dueAt, ringsAgainAt}) {
+  const first = ringsAgainAt ?? dueAt;
+  return [first, ...REPEATS.map(wait => dueAt + wait).filter(at => at > first)];
+}
+
+/** The next moments at which a household's doses ring: more than `most`, if there are. */
 function ringsOf({household, isOwn}, now, most) {
   const rings = new Map();
-  function add(at, dose, rank) {
-    if (at <= now) return;
-    const ring = rings.get(at) ?? {household, isOwn, at, rank, doses: []};
-    rings.set(at, {
-      ...ring,
-      rank: Math.min(rank, ring.rank),
-      doses: [...ring.doses, dose],
-    });
-  }
+  const lines = new Map();
+  // No dose after this can be among them.
+  let horizon = Infinity;
+  const latestNeeded = () => [...rings.keys()].sort((a, b) => a - b)[most];
   for (const medicine of Object.values(household.medicines)) {
-    let count = 0;
-    for (const dose of dosesAhead(
-      household,
-      medicine,
-      now - 2 * MISSED_AFTER,
-    )) {
-      if (!latestOf(medicine).active || count > most) break;
-      if (dose.dueAt > now) count += 1;
-      const ringsAt = dose.ringsAgainAt ?? dose.dueAt;
-      add(ringsAt, dose, 0);
-      REPEATS.map(delay => dose.dueAt + delay)
-        .filter(at => at > ringsAt && at < now + DAY)
-        .forEach(at => add(at, dose, 1));
+    if (!latestOf(medicine).active) continue;
+    const doses = dosesAhead(household, medicine, now - 2 * MISSED_AFTER);
+    for (const dose of doses) {
+      if (dose.dueAt > horizon) break;
+      for (const at of ringTimes(dose).filter(time => time > now)) {
+        if (!rings.has(at))
+          rings.set(at, {household, isOwn, at, lines, doses: []});
+        rings.get(at).doses.push(dose);
+      }
+      if (horizon === Infinity && rings.size > most) horizon = latestNeeded();
     }
+    if (rings.size > most) horizon = latestNeeded();
   }
   return [...rings.values()];
 }
 
 /**
  * The reminders that a phone should have pending, soonest first. Doses at one
- * time share a reminder. If there are more than fit, the last says so.
+ * time share a reminder, and every round has its repeats. If there are more
+ * than fit, the last says so and has `isLast`.
  */
-export function planReminders(cared, now, most = MOST_REMINDERS) {
+export function planReminders(cared, now, most = USUAL_CAPACITY) {
   const rings = cared
     .flatMap(one => ringsOf(one, now, most))
     .sort((a, b) => a.at - b.at);
-  const firsts = rings.filter(({rank}) => rank === 0);
-  const repeats = rings
-    .filter(({rank}) => rank === 1)
-    .slice(0, Math.max(FEWEST_REPEATS, most - firsts.length));
-  const kept = firsts.slice(0, most - repeats.length);
-  const reminders = [...kept, ...repeats]
-    .sort((a, b) => a.at - b.at)
-    .map(toReminder);
-  if (kept.length === firsts.length) return reminders;
+  const reminders = rings.slice(0, most).map(toReminder);
+  if (rings.length <= most) return reminders;
   const last = reminders.pop();
-  const title = say('reminder.lastTitle');
   return [
     ...reminders,
-    {...last, title, body: `${say('reminder.last')}\n${last.body}`},
+    {
+      ...last,
+      isLast: true,
+      title: say('reminder.lastTitle'),
+      body: `${say('reminder.last')}\n${last.body}`,
+    },
   ];
 }
 
@@ -133,12 +133,14 @@ export const ringingDoses = (household, now) =>
   );
 
 /**
- * A reminder for now, for due doses that have had none: a restart lost it, or
- * the phone heard of them only after their time.
+ * A reminder for now, for due doses that have had none: a reboot lost it, or
+ * the phone heard of them only after their time. `remindedAt` gives, by its id,
+ * the latest moment at which a dose rang or is set to.
  */
-export function catchUpReminder(cared, reminded, now) {
+export function catchUpReminder(cared, remindedAt, now) {
   const doses = ringingDoses(cared.household, now).filter(
-    dose => stateOf(dose, now) === 'due' && !reminded.has(dose.id),
+    dose =>
+      stateOf(dose, now) === 'due' && remindedAt(dose.id) < ringTimes(dose)[0],
   );
   return doses.length > 0 ? [toReminder({...cared, at: now, doses})] : [];
 }

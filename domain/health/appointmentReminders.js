@@ -14,7 +14,7 @@ function toReminder({household: {profile}, isOwn, appointment}, now) {
     id: idOf(appointment),
     at: ringsAt,
     seniorId: profile.id,
-    isLoud: true,
+    sound: 'appointment',
     title: say(isOwn ? 'reminder.appointment' : 'reminder.appointmentFor', {
       senior: profile.name,
       when: momentText(at, profile.timezone, ringsAt),

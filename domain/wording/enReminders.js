@@ -15,6 +15,10 @@ export default {
     lastTitle: 'Medicine is due. Please open the app',
     last: 'This is the last reminder until the app is opened.',
   },
+  refusal: {
+    darkPhoto:
+      'That photo is too dark to show a face. Take it again in more light, with nothing over the camera.',
+  },
   notice: {
     remindersEnding: {
       title: '{{senior}}’s medicine reminders are about to stop',

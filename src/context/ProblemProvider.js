@@ -1,6 +1,7 @@
 import {createContext, useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Sheet from '../components/ui/Sheet';
+import {SheetStack} from '../components/ui/SheetStack';
 import Text from '../components/ui/Text';
 import {problemText} from '../utils/problemText';
 
@@ -12,14 +13,14 @@ export const useShowProblem = () => useContext(ShowProblem);
 export function ProblemProvider({children}) {
   const {t} = useTranslation();
   const [problem, setProblem] = useState(null);
+  const sheet = problem && (
+    <Sheet title={t('problem.title')} onClose={() => setProblem(null)}>
+      <Text>{problemText(problem)}</Text>
+    </Sheet>
+  );
   return (
     <ShowProblem value={setProblem}>
-      {children}
-      {problem && (
-        <Sheet title={t('problem.title')} onClose={() => setProblem(null)}>
-          <Text>{problemText(problem)}</Text>
-        </Sheet>
-      )}
+      <SheetStack above={sheet}>{children}</SheetStack>
     </ShowProblem>
   );
 }

@@ -138,6 +138,8 @@ export default {
         'Too many wrong codes. Wait {{seconds}} seconds, then try again.',
       needsCode:
         'The box was reset and no longer knows this phone. Pair it again with its code. Until then it does not ring.',
+      staleBond:
+        'The box was reset, and this iPhone still holds its old pairing. Open Settings, then Bluetooth. Tap the ⓘ beside the box, then Forget This Device. Then pair it again here.',
       disobeys: 'The box is not taking its settings. Turn it off and on again.',
       failed:
         'The app could not save what the box said. Check that the phone has free space.',

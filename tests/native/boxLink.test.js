@@ -9,7 +9,7 @@ import '../../src/text';
 import {createClock} from '../support/clock';
 import {createDice} from '../support/dice';
 import {blePlx} from './fakes/blePlx';
-import {resetSystem, system} from './fakes/system';
+import {deliverServiceIntent, resetSystem, system} from './fakes/system';
 
 const LINKS = {
   'stand-in': room => [
@@ -282,24 +282,32 @@ describe('the real BoxLink', () => {
     });
   });
 
+  test('leaves a connection pending until the box is near, or it is called off', async () => {
+    bench.room.state.update({isNear: false});
+    const giveUp = new AbortController();
+    const calledOff = codeOf(
+      bench.connect({isPatient: true, signal: giveUp.signal}),
+    );
+    await settle();
+    giveUp.abort();
+    expect(await calledOff).toBe('outOfRange');
+    const pending = bench.connect({isPatient: true});
+    await settle();
+    bench.room.state.update({isNear: true});
+    expect([(await pending).isOpen, bench.link.canTurnOn]).toEqual([
+      true,
+      Platform.OS === 'android',
+    ]);
+  });
+
   if (Platform.OS === 'ios') {
-    test('leaves a connection pending until the box is near, or it is called off', async () => {
-      bench.room.state.update({isNear: false});
-      const giveUp = new AbortController();
-      const calledOff = codeOf(
-        bench.connect({isPatient: true, signal: giveUp.signal}),
-      );
-      await settle();
-      giveUp.abort();
-      expect(await calledOff).toBe('outOfRange');
-      const pending = bench.connect({isPatient: true});
-      await settle();
-      bench.room.state.update({isNear: true});
-      expect([(await pending).isOpen, bench.link.canTurnOn]).toEqual([
-        true,
-        false,
-      ]);
-    });
+    test.each([{iosErrorCode: 14}, {attErrorCode: 14}])(
+      'knows a bond that the box has lost by %j',
+      async error => {
+        blePlx.faults.connectToDevice = {errorCode: 200, ...error};
+        expect(await codeOf(bench.connect())).toBe('staleBond');
+      },
+    );
   } else {
     test.each([
       [30, ['ACCESS_FINE_LOCATION']],
@@ -324,8 +332,26 @@ describe('the real BoxLink', () => {
       ]);
     });
 
-    test('runs a connected-device service for as long as it is needed', async () => {
+    test('keeps the phone awake only for a while after each of the box’s messages', async () => {
+      await bench.greet();
+      system.awakeFor = 0;
+      bench.box.openLid(1);
+      expect(system.awakeFor).toBe(45_000);
+    });
+
+    test('takes up a service that Android restarts after a kill', async () => {
+      deliverServiceIntent({taskName: 'pillBox'});
       await bench.link.keepAlive(true);
+      await settle();
+      expect(system).toMatchObject({serviceTasks: 1, serviceStarts: 0});
+      await bench.link.keepAlive(false);
+      await settle();
+      expect(system).toMatchObject({serviceTasks: 0, service: null});
+    });
+
+    test('starts a connected-device service once, and runs it for as long as it is needed', async () => {
+      await Promise.all([true, true, true].map(bench.link.keepAlive));
+      expect(system.serviceStarts).toBe(1);
       expect(system.service).toMatchObject({
         foregroundServiceType: ['connectedDevice'],
         taskTitle: 'Listening to your pill box',

@@ -1,8 +1,14 @@
+import {File, Paths} from 'expo-file-system';
 import {createCalendar} from '../../src/services/device/calendar';
 import {keptPhoto} from '../../src/services/device/keptPhoto';
+import {currentCell} from '../../src/services/device/location';
+import {secrets} from '../../src/services/device/secrets';
 import {createFamily} from '../support/family';
 import {calendar} from './fakes/calendar';
-import {system} from './fakes/system';
+import {resetSystem, system} from './fakes/system';
+
+beforeEach(resetSystem);
+afterEach(() => jest.useRealTimers());
 
 async function withAppointment() {
   calendar.events.clear();
@@ -60,12 +66,36 @@ test('a refused calendar permission is reported', async () => {
 });
 
 test('the latest photo outlasts the camera’s cache, until it is dropped', async () => {
-  for (const name of ['first', 'second']) {
-    system.files.set('file:///cache/photo.jpg', name);
-    await keptPhoto.keep('file:///cache/photo.jpg');
+  const cached = new File(Paths.cache, 'photo.jpg');
+  for (const text of ['first', 'second']) {
+    cached.write(text);
+    await keptPhoto.keep(cached.uri);
   }
-  system.files.delete('file:///cache/photo.jpg');
-  expect(await keptPhoto.bytes()).toBe('second');
+  cached.delete();
+  expect(Buffer.from(await keptPhoto.bytes()).toString()).toBe('second');
   await keptPhoto.drop();
   expect(await keptPhoto.uri()).toBeNull();
+});
+
+test('a position leaves the phone only as its cell', async () => {
+  system.position = {latitude: 52.520008, longitude: 13.404954};
+  expect(await currentCell()).toBe('u33dc');
+});
+
+test('a location that is refused, or never found, is reported', async () => {
+  jest.useFakeTimers();
+  const unknown = currentCell().catch(({code}) => code);
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(await unknown).toBe('locationUnknown');
+  system.isWilling = false;
+  await expect(currentCell()).rejects.toMatchObject({code: 'locationDenied'});
+});
+
+test('a box’s key can be read while the phone is locked, until it is removed', async () => {
+  const name = 'boxKey.3f2b8c1e-7a4d-4e0b-9c55-0d6f1a2b3c4d';
+  await secrets.save(name, 'key');
+  system.isLocked = true;
+  expect(await secrets.read(name)).toBe('key');
+  await secrets.remove(name);
+  expect(await secrets.read(name)).toBeNull();
 });

@@ -1,5 +1,6 @@
+import {AndroidAudioUsage, AndroidImportance} from 'expo-notifications';
 import {Platform} from 'react-native';
-import {MINUTE} from '../../domain/time';
+import {DAY, MINUTE} from '../../domain/time';
 import {createNotifier} from '../../src/services/reminders/notifier';
 import {Reminders} from '../../src/services/reminders/reminders';
 import '../../src/text';
@@ -12,6 +13,7 @@ let reminders;
 
 /** What the app does as it starts. */
 async function launch(handset = family.rose) {
+  notifications.closeApp();
   const {now} = family.clock;
   const notifier = createNotifier({now});
   reminders = new Reminders({phone: handset.app, notifier, now});
@@ -46,28 +48,109 @@ test('doses at one time share a reminder, which is repeated before they are miss
     title: 'Time for your 8:00\u00a0AM medicine',
     body: 'Aspirin 75\u00a0mg: 1 pill.\nDigoxin: 2 pills.',
   });
-  expect(await notifications.handler.handleNotification()).toMatchObject({
+  const [request] = notifications.presented.values();
+  expect(await notifications.behaviourInForeground(request)).toMatchObject({
     shouldShowBanner: true,
     shouldPlaySound: true,
   });
 });
 
-test('four dose times a day ring for 14 days unopened, and the last says to open the app', async () => {
-  const times = ['08:00', '12:00', '16:00', '20:00'];
-  for (const name of ['A', 'B', 'C']) await family.add(name, {times});
+const DAYS_UNOPENED = Platform.select({android: 32, ios: 5});
+const FOUR_ROUNDS = ['08:00', '12:00', '16:00', '20:00'];
+
+test(`four rounds a day ring with their repeats for ${DAYS_UNOPENED} days unopened, and the last says to open the app`, async () => {
+  await family.add('Weekly', {days: [3]});
+  for (const name of ['A', 'B']) await family.add(name, {times: FOUR_ROUNDS});
   await launch();
-  expect(notifications.pending.size).toBeLessThanOrEqual(60);
-  const rings = ringsUntil('00:00', 30);
-  const fortnight = [...Array(14).keys()].flatMap(day =>
-    times.map(time => family.at(time, day)),
+  const rings = ringsUntil('00:00', 60);
+  expect(rings.map(({at}) => at)).toEqual(
+    [...Array(DAYS_UNOPENED).keys()].flatMap(day =>
+      FOUR_ROUNDS.flatMap(time =>
+        [0, 20, 40].map(minutes => family.at(time, day) + minutes * MINUTE),
+      ),
+    ),
   );
-  expect(rings.map(({at}) => at)).toEqual(expect.arrayContaining(fortnight));
+  expect(rings.filter(({body}) => /A: 1 pill.\nB: 1 pill/.test(body))).toEqual(
+    rings,
+  );
   expect(rings.filter(({title}) => /open the app/.test(title))).toEqual([
     rings.at(-1),
   ]);
 });
 
-test('appointments ring at their offset, within the same 64', async () => {
+test('the household hears how far the reminders reach, and when they are switched off', async () => {
+  const {rose, at} = family;
+  const reach = () => Object.values(rose.household.members)[0].reminders.until;
+  await family.add('A', {times: FOUR_ROUNDS});
+  await launch();
+  const end = at('20:40', DAYS_UNOPENED - 1);
+  expect(reach()).toBe(end);
+  ringsUntil('06:00', 1);
+  await reminders.update();
+  expect(reach()).toBe(end + DAY);
+  await rose.sync();
+  await rose.restart();
+  await launch();
+  expect(rose.senior.copy.hasQueue).toBe(false);
+  await rose.app.account.save({reminds: {[rose.senior.id]: false}});
+  await reminders.update();
+  expect(reach()).toBeNull();
+});
+
+test('doses have a sound of their own, which Android plays as an alarm', async () => {
+  const {ALARM} = AndroidAudioUsage;
+  // As the last release left it, with the phone's usual sound.
+  notifications.channels.set('doses', {sound: 'default'});
+  await family.add('A');
+  const appointment = {
+    title: 'Eyes',
+    kind: 'check',
+    remindMin: 60,
+    at: family.at('08:00'),
+  };
+  await family.rose.write('saveAppointment', {entryId: 'a', appointment});
+  await launch();
+  const [visit, dose] = ringsUntil('08:00');
+  if (Platform.OS === 'ios') {
+    expect([visit.sound, dose.sound]).toEqual([true, 'dose.wav']);
+  } else {
+    expect([visit.channel, dose.channel]).toMatchObject([
+      {sound: 'default', audioAttributes: {usage: ALARM}},
+      {sound: 'dose.wav', audioAttributes: {usage: ALARM}},
+    ]);
+    expect(notifications.channels.has('doses')).toBe(false);
+  }
+});
+
+test.each(
+  Platform.select({
+    android: [{importance: AndroidImportance.LOW}, {sound: null}],
+    ios: [{}],
+  }),
+)('reminders set to silent are reported, and mended %j', async change => {
+  await family.add('A');
+  await launch();
+  const {channel = {}} = ringsUntil('08:00')[0];
+  const loud = {...channel};
+  Object.assign(channel, change);
+  notifications.allowsSound = false;
+  await reminders.update({afresh: true});
+  expect(reminders.state.get().problem).toBe('silent');
+  system.onOpen = () => {
+    Object.assign(channel, loud);
+    notifications.allowsSound = true;
+  };
+  await reminders.mend();
+  expect([system.opened, reminders.state.get().problem]).toEqual([
+    Platform.select({
+      android: ['android.settings.CHANNEL_NOTIFICATION_SETTINGS'],
+      ios: ['app settings'],
+    }),
+    null,
+  ]);
+});
+
+test('appointments ring at their offset, within what the phone holds', async () => {
   await family.add('A', {times: ['08:00', '12:00', '16:00', '20:00']});
   for (let day = 0; day < 6; day++) {
     const appointment = {
@@ -82,7 +165,9 @@ test('appointments ring at their offset, within the same 64', async () => {
     });
   }
   await launch();
-  expect(notifications.pending.size).toBe(64);
+  expect(notifications.pending.size).toBe(
+    Platform.select({android: 388, ios: 64}),
+  );
   await family.rose.write('deleteAppointment', {entryId: 'a0'});
   await reminders.update();
   const rings = ringsUntil('23:00', 1).filter(({body}) => body === 'Eyes');
@@ -174,7 +259,7 @@ test('an answer that launched the app is acted on once', async () => {
   await family.add('A');
   await launch();
   ringsUntil('08:02');
-  notifications.listeners = [];
+  notifications.closeApp();
   await notifications.press('Snooze 10 min');
   await launch();
   await launch();
@@ -226,7 +311,79 @@ test('Reboot or force-stop: due 08:00, restarted at 08:05, it alerts again once'
   await family.rose.restart();
   await launch();
   await reminders.update({afresh: true});
+  // Its reminder is swiped away, and the app starts once more.
+  notifications.presented.clear();
+  await family.rose.restart();
+  await launch();
   expect(minutesPastEight(ringsUntil('08:19'))).toEqual([5]);
+});
+
+test('a phone that stays locked through a dose after a reboot rings for it, and goes on', async () => {
+  await family.add('A');
+  await launch();
+  family.clock.set(family.at('08:45'));
+  notifications.reboot();
+  await family.rose.restart();
+  await launch();
+  expect(minutesPastEight(ringsUntil('23:00'))).toEqual([45]);
+  notifications.closeApp();
+  expect(ringsUntil('23:00', 3)).toHaveLength(9);
+});
+
+test.each([
+  ['is still on show', () => {}],
+  ['was tapped', () => notifications.tap()],
+])('a restart does not ring a dose whose reminder %s', async (_, act) => {
+  await family.add('A');
+  await launch();
+  ringsUntil('08:05');
+  await act();
+  await family.rose.restart();
+  await launch();
+  expect(minutesPastEight(ringsUntil('08:21'))).toEqual([20]);
+});
+
+test('with a full store, a stopped medicine falls silent and nothing rings twice', async () => {
+  const {rose} = family;
+  await family.add('A');
+  await family.add('B', {times: ['08:10']});
+  const tom = await family.addTom();
+  await launch();
+  await tom.write('editMedicine', {medicineId: 'B', changes: {active: false}});
+  await tom.sync();
+  await rose.sync();
+  family.clock.set(family.at('08:05'));
+  notifications.reboot();
+  await rose.restart();
+  rose.storage.capacity = 0;
+  await launch();
+  await reminders.update({afresh: true});
+  expect(minutesPastEight(ringsUntil('08:19'))).toEqual([5]);
+});
+
+test('a damaged copy leaves its reminders standing until it is fetched again', async () => {
+  const {rose} = family;
+  await family.add('A');
+  await rose.sync();
+  await launch();
+  const key = `v2/senior/${rose.senior.id}/copy`;
+  rose.storage.rows.set(key, rose.storage.rows.get(key).slice(0, 99));
+  await rose.restart();
+  await launch();
+  expect(rose.household.profile).toBeNull();
+  expect(minutesPastEight(ringsUntil('23:00'))).toEqual([0, 20, 40]);
+});
+
+test('reminders are set by the phone’s own clock when that is wrong', async () => {
+  await family.add('A');
+  const {now} = family.clock;
+  const notifier = createNotifier({now, toPhoneTime: at => at + DAY});
+  await new Reminders({phone: family.rose.app, notifier, now}).update();
+  const [first] = notifications.pending.values();
+  expect([first.at, first.content.data.at]).toEqual([
+    family.at('08:00', 1),
+    family.at('08:00'),
+  ]);
 });
 
 test('a dose that the phone hears of after its time rings at once', async () => {

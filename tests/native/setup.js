@@ -1,8 +1,29 @@
 import {NativeModules} from 'react-native';
 import {blePlx} from './fakes/blePlx';
+import {calendar} from './fakes/calendar';
+import {notifications} from './fakes/notifications';
+import {backgroundService, location, secureStore} from './fakes/system';
 
 NativeModules.BlePlx = blePlx.module;
+NativeModules.RNBackgroundActions = backgroundService;
 
+// Each library's own JavaScript runs. Only the native module beneath it is a fake.
+const NATIVE_MODULES = [
+  ['../../node_modules/expo-calendar/src/ExpoCalendar', calendar.module],
+  ['expo-location/build/ExpoLocation', location],
+  ['expo-secure-store/build/ExpoSecureStore', secureStore],
+  ...Object.entries(notifications.modules).map(([name, module]) => [
+    `expo-notifications/build/${name}`,
+    module,
+  ]),
+];
+for (const [path, module] of NATIVE_MODULES) {
+  jest.doMock(path, () => ({__esModule: true, default: module}));
+}
+
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -14,14 +35,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock(
-  'expo-notifications',
-  () => require('./fakes/notifications').notifications.module,
-);
-jest.mock(
   'expo-intent-launcher',
   () => require('./fakes/system').intentLauncher,
 );
-jest.mock('expo-secure-store', () => require('./fakes/system').secureStore);
 jest.mock('expo-task-manager', () => require('./fakes/system').taskManager);
 jest.mock(
   'expo-background-task',
@@ -36,12 +52,6 @@ jest.mock(
   () => require('./fakes/system').permissions,
 );
 jest.mock(
-  'react-native-background-actions',
-  () => require('./fakes/system').backgroundService,
-);
-jest.mock(
   '@react-native-community/datetimepicker',
   () => require('react-native').View,
 );
-jest.mock('expo-calendar', () => require('./fakes/calendar').calendar.module);
-jest.mock('expo-file-system', () => require('./fakes/system').fileSystem);

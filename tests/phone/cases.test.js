@@ -45,7 +45,8 @@ test('Skipped hour: one dose and one reminder, at 03:30', async () => {
   const [{id, dueAt}, ...others] = doses(2);
   expect([iso(dueAt), others]).toEqual(['2027-03-14T07:30', []]);
   expect(reminders().filter(({doseIds}) => doseIds.includes(id))).toMatchObject(
-    [{at: at('03:30', 2)}],
+    // The later two are its repeats.
+    ['03:30', '03:50', '04:10'].map(time => ({at: at(time, 2)})),
   );
 });
 

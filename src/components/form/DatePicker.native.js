@@ -9,7 +9,17 @@ import Button from '../ui/Button';
 export default function DatePicker({label, date, onPick}) {
   const {t} = useTranslation();
   const {isDark} = useLook();
-  const [isOpen, setOpen] = useState(false);
+  // Made once, as it opens: Android's dialog starts again if any of these changes.
+  const [opened, setOpened] = useState(null);
+  const open = () =>
+    setOpened({
+      value: date ? parseISO(date) : new Date(),
+      onDismiss: () => setOpened(null),
+      onValueChange(event, picked) {
+        setOpened(null);
+        onPick(format(picked, 'yyyy-MM-dd'));
+      },
+    });
   return (
     <>
       <Button
@@ -17,20 +27,15 @@ export default function DatePicker({label, date, onPick}) {
         icon="calendar"
         label={t('common.pickDate')}
         aria-label={`${t('common.pickDate')}: ${label}`}
-        onPress={() => setOpen(!isOpen)}
+        onPress={opened ? opened.onDismiss : open}
       />
-      {isOpen && (
+      {opened && (
         <DateTimePicker
           testID="date-picker"
           mode="date"
           display={Platform.select({ios: 'inline', default: 'default'})}
           themeVariant={isDark ? 'dark' : 'light'}
-          value={date ? parseISO(date) : new Date()}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(event, picked) => {
-            setOpen(false);
-            onPick(format(picked, 'yyyy-MM-dd'));
-          }}
+          {...opened}
         />
       )}
     </>

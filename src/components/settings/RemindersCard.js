@@ -5,7 +5,7 @@ import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useSignal} from '../../hooks/useSignal';
-import ReminderProblem from '../today/ReminderProblem';
+import {SettingsProblem} from '../today/ReminderProblem';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import SwitchRow from '../ui/SwitchRow';
@@ -35,7 +35,10 @@ export default function RemindersCard() {
   const [isTesting, setTesting] = useState(false);
   return (
     <Card title={t('settings.notifications')}>
-      <ReminderProblem />
+      <SettingsProblem />
+      {reminders.notifier.hasMuteSwitch && (
+        <Text muted>{t('reminders.muteSwitch.text')}</Text>
+      )}
       {seniors.map(({id, copy}) => (
         <RingSwitch key={id} copy={copy} />
       ))}

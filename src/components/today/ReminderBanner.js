@@ -9,7 +9,17 @@ import {useSignal} from '../../hooks/useSignal';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 
-/** A browser's stand-in for a notification. Today shows the same by itself. */
+const goHome = (navigation, role) =>
+  navigation.navigate(
+    'Tabs',
+    {screen: role === 'caretaker' ? 'Home' : 'Today'},
+    {pop: true},
+  );
+
+/**
+ * Leads from a reminder to its dose. The banner stands in for a notification in
+ * a browser, and over an unsaved form. Today shows the same by itself.
+ */
 export default function ReminderBanner() {
   const {t} = useTranslation();
   const {reminders} = useRuntime();
@@ -23,16 +33,20 @@ export default function ReminderBanner() {
     /^(dose|notice)/.test(one.id) &&
     (one.seniorId ?? id) === id;
   useEffect(() => reminders.hide(isOnShow));
+  const role = user?.role;
+  useEffect(
+    () =>
+      reminders.visits.subscribe(
+        () => role && navigation.isReady() && goHome(navigation, role),
+      ),
+    [reminders, navigation, role],
+  );
   const reminder = shown.find(one => !isOnShow(one));
   if (!reminder || !user) return null;
 
   function open() {
     if (reminder.id !== 'test') {
-      navigation.navigate(
-        'Tabs',
-        {screen: user.role === 'caretaker' ? 'Home' : 'Today'},
-        {pop: true},
-      );
+      goHome(navigation, role);
       // A form with unsaved text asks first, and turning to another senior would close it.
       if (navigation.getRootState().routes.length > 1) return;
     }

@@ -1,11 +1,18 @@
 import {useTranslation} from 'react-i18next';
+import {standingWarnings} from '../../../domain/reminderReach';
+import {remindsByDefault} from '../../../domain/reminders';
+import {noticeText} from '../../../domain/wording/notices';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useSenior} from '../../context/SeniorProvider';
+import {useAccount} from '../../hooks/useAccount';
 import {useSignal} from '../../hooks/useSignal';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
+import UnreadNotices from './UnreadNotices';
 
-export default function ReminderProblem() {
+/** What the phone's settings do to reminders, with the way to mend it. */
+export function SettingsProblem() {
   const {t} = useTranslation();
   const {reminders} = useRuntime();
   const {problem} = useSignal(reminders.state);
@@ -23,5 +30,51 @@ export default function ReminderProblem() {
         />
       </Callout>
     )
+  );
+}
+
+/** No app can see the switch, so it is told of once, when there is a medicine to ring for. */
+function MuteSwitchNote() {
+  const {t} = useTranslation();
+  const {notifier} = useRuntime().reminders;
+  const {id, household} = useSenior();
+  const {user, reminds} = useAccount();
+  const isNeeded =
+    notifier.hasMuteSwitch &&
+    Object.keys(household.medicines).length > 0 &&
+    (reminds[id] ?? remindsByDefault(household, user?.id));
+  return (
+    isNeeded && (
+      <UnreadNotices
+        source="phone"
+        notices={[{id: 'muteSwitch'}]}
+        lookOf={() => ({
+          title: t('reminders.muteSwitch.title'),
+          body: t('reminders.muteSwitch.text'),
+        })}
+      />
+    )
+  );
+}
+
+/** Another member's phone that has not planned more reminders. */
+function EndingReminders() {
+  const {household} = useSenior();
+  const {user} = useAccount();
+  return standingWarnings(household, user?.id).map(notice => {
+    const {title, body} = noticeText(notice, household.profile);
+    return (
+      <Callout key={notice.id} icon="bell-off" title={title} text={body} />
+    );
+  });
+}
+
+export default function ReminderProblem() {
+  return (
+    <>
+      <SettingsProblem />
+      <MuteSwitchNote />
+      <EndingReminders />
+    </>
   );
 }

@@ -1,9 +1,13 @@
 import {Camera, CameraView} from 'expo-camera';
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isBlack} from '../../../domain/input/photo';
+import {Refusal} from '../../../domain/refusal';
 import {DeviceError} from '../../services/device/deviceError';
 import {keptPhoto} from '../../services/device/keptPhoto';
+import {pixelsOf} from '../../services/device/pixels';
 import {problemText} from '../../utils/problemText';
 import {Portrait} from '../care/CaretakerCard';
 import Labelled from '../form/Labelled';
@@ -11,13 +15,12 @@ import Button from '../ui/Button';
 
 const PICTURE = {quality: 0.5, exif: false, imageType: 'jpg'};
 
-export default function PhotoField({stored}) {
+export default function PhotoField({form, stored}) {
   const {t} = useTranslation();
   const camera = useRef(null);
-  const [uri, setUri] = useState(null);
+  const {field} = useController({control: form.control, name: 'newPhoto'});
   const [stage, setStage] = useState('closed');
   const [error, setError] = useState(null);
-  useEffect(() => void keptPhoto.uri().then(setUri), []);
 
   function fail(problem) {
     setStage('closed');
@@ -33,8 +36,9 @@ export default function PhotoField({stored}) {
 
   async function take() {
     const picture = await camera.current.takePictureAsync(PICTURE);
+    if (isBlack(await pixelsOf(picture.uri))) throw new Refusal('darkPhoto');
     await keptPhoto.keep(picture.uri);
-    setUri(picture.uri);
+    field.onChange(picture.uri);
     setStage('closed');
   }
 
@@ -46,7 +50,7 @@ export default function PhotoField({stored}) {
       {stage === 'closed' ? (
         <>
           <View className="items-center">
-            <Portrait uri={uri ?? stored} side={128} />
+            <Portrait uri={field.value ?? stored} side={128} />
           </View>
           <Button
             tone="info"
@@ -57,13 +61,16 @@ export default function PhotoField({stored}) {
         </>
       ) : (
         <>
-          <CameraView
-            ref={camera}
-            facing="front"
-            style={{height: 280}}
-            onCameraReady={() => setStage('ready')}
-            onMountError={() => fail(new DeviceError('noCamera'))}
-          />
+          {/* In a browser the preview takes its height from its parent alone. */}
+          <View style={{height: 280}}>
+            <CameraView
+              ref={camera}
+              facing="front"
+              style={{flex: 1}}
+              onCameraReady={() => setStage('ready')}
+              onMountError={() => fail(new DeviceError('noCamera'))}
+            />
+          </View>
           <Button
             busy={stage !== 'ready'}
             icon="camera"

@@ -1,5 +1,6 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import pTimeout from 'p-timeout';
+import {Platform} from 'react-native';
 import {BleErrorCode, BleManager, State} from 'react-native-ble-plx';
 import {
   NOTIFY_UUID,
@@ -34,10 +35,20 @@ const READINESS = {
   [State.Unsupported]: 'unsupported',
 };
 
-const asBoxError = (cause, otherwise) =>
-  cause instanceof BoxError
-    ? cause
-    : new BoxError(CODES[cause.errorCode] ?? otherwise, {cause});
+// CoreBluetooth's "Peer removed pairing information", which the library does not
+// name. Some versions of iOS give it as an ATT error of the connection.
+const BOND_REMOVED = 14;
+const isBondRemoved = ({errorCode, iosErrorCode, attErrorCode}) =>
+  iosErrorCode === BOND_REMOVED ||
+  (errorCode === BleErrorCode.DeviceConnectionFailed &&
+    attErrorCode === BOND_REMOVED &&
+    Platform.OS === 'ios');
+
+function asBoxError(cause, otherwise) {
+  if (cause instanceof BoxError) return cause;
+  const code = isBondRemoved(cause) ? 'staleBond' : CODES[cause.errorCode];
+  return new BoxError(code ?? otherwise, {cause});
+}
 
 // The library gives only connecting a deadline.
 const step = promise =>
@@ -84,6 +95,22 @@ export function createBleLink({log}) {
       .cancelDeviceConnection(id)
       .catch(() => {}));
 
+  async function attempt(id, options, signal) {
+    if (signal?.aborted) throw new BoxError('outOfRange');
+    const giveUp = () => hangUp(id);
+    signal?.addEventListener('abort', giveUp);
+    try {
+      await ble().connectToDevice(id, options);
+    } catch (cause) {
+      const {code} = asBoxError(cause, 'outOfRange');
+      const isAway = code === 'timeout' || code === 'dropped';
+      throw new BoxError(isAway ? 'outOfRange' : code, {cause});
+    } finally {
+      signal?.removeEventListener('abort', giveUp);
+      system.stayAwake();
+    }
+  }
+
   async function reach(id, {signal, isPatient}) {
     const state = await readiness();
     if (state !== 'ready') throw new BoxError(state);
@@ -95,19 +122,14 @@ export function createBleLink({log}) {
         .catch(() => false)
     )
       await hangUp(id);
-    if (signal?.aborted) throw new BoxError('outOfRange');
-    const giveUp = () => hangUp(id);
-    signal?.addEventListener('abort', giveUp);
-    const waits = isPatient && system.WAITS_FOR_BOX;
-    try {
-      await ble().connectToDevice(id, waits ? {} : {timeout: CONNECT_WITHIN});
-    } catch (cause) {
-      const {code} = asBoxError(cause, 'outOfRange');
-      const isAway = code === 'timeout' || code === 'dropped';
-      throw new BoxError(isAway ? 'outOfRange' : code, {cause});
-    } finally {
-      signal?.removeEventListener('abort', giveUp);
-    }
+    const directly = () => attempt(id, {timeout: CONNECT_WITHIN}, signal);
+    const patiently = () => attempt(id, system.PENDING_CONNECTION, signal);
+    if (!isPatient) return directly();
+    if (!system.TRIES_DIRECTLY_FIRST) return patiently();
+    return directly().catch(error => {
+      if (error.code !== 'outOfRange') throw error;
+      return patiently();
+    });
   }
 
   async function packetSizeOf(id) {
@@ -125,6 +147,7 @@ export function createBleLink({log}) {
     async function close() {
       if (!isOpen) return;
       isOpen = false;
+      system.stayAwake();
       watches.forEach(watch => watch.remove());
       hangUp(id);
       onClose();
@@ -141,6 +164,7 @@ export function createBleLink({log}) {
 
     const packetSize = await packetSizeOf(id);
     await orClose(ble().discoverAllServicesAndCharacteristicsForDevice(id));
+    if (!isOpen) throw new BoxError('dropped');
     const writePacket = async packet => {
       if (!isOpen) throw new BoxError('dropped');
       await orClose(
@@ -155,7 +179,10 @@ export function createBleLink({log}) {
     const {send, receive} = createChannel({
       packetSize,
       writePacket,
-      onMessage,
+      onMessage(message) {
+        system.stayAwake();
+        onMessage(message);
+      },
       log,
     });
     watches.push(
@@ -167,7 +194,13 @@ export function createBleLink({log}) {
           error ? close() : receive(toByteArray(update.value ?? '')),
       ),
     );
-    return {send, close};
+    return {
+      close,
+      send(message) {
+        system.stayAwake();
+        return send(message);
+      },
+    };
   }
 
   function scan({onFound, onError}) {
@@ -191,6 +224,7 @@ export function createBleLink({log}) {
     readiness,
     scan,
     connect,
+    waitsForBox: true,
     onReadiness(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

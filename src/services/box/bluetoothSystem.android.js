@@ -1,14 +1,16 @@
 import {ActivityAction, startActivityAsync} from 'expo-intent-launcher';
 import {Linking, PermissionsAndroid, Platform} from 'react-native';
-import BackgroundService from 'react-native-background-actions';
-import {say} from '../../../domain/wording/say.js';
+import {startService, stopService} from './boxService';
+
+export {stayAwake} from './boxService';
 
 const ANDROID_12 = 31;
 const {ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN} =
   PermissionsAndroid.PERMISSIONS;
 
-/** Android gives up on a connection by itself, so the app tries again. */
-export const WAITS_FOR_BOX = false;
+/** A connection that stays pending is slow to notice a box that is already near. */
+export const TRIES_DIRECTLY_FIRST = true;
+export const PENDING_CONNECTION = {autoConnect: true};
 
 export async function hasPermission({ask}) {
   const needed =
@@ -29,17 +31,8 @@ export const openSettings = reason =>
     ? startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS)
     : Linking.openSettings();
 
-/** A foreground service keeps the app's JavaScript, and so its link, alive. */
 export async function keepAlive(on) {
-  if (on === BackgroundService.isRunning()) return;
-  if (!on) return BackgroundService.stop();
+  if (!on) return stopService();
   // Android 14 refuses this type of service without a Bluetooth permission.
-  if (!(await hasPermission({ask: false}))) return;
-  await BackgroundService.start(() => new Promise(() => {}), {
-    taskName: 'pillBox',
-    taskTitle: say('box.service.title'),
-    taskDesc: say('box.service.body'),
-    taskIcon: {name: 'ic_launcher', type: 'mipmap'},
-    foregroundServiceType: ['connectedDevice'],
-  });
+  if (await hasPermission({ask: false})) await startService();
 }

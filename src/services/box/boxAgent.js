@@ -8,6 +8,8 @@ import {FullSession} from './fullSession.js';
 import {phoneIdOf} from './session.js';
 
 const LONGEST_BACK_OFF = 30 * SECOND;
+const RADIO_FAULTS = ['outOfRange', 'dropped', 'timeout', 'writeFailed'];
+const MOST_INSTANT_FAILURES = 5;
 
 /** Keeps one senior's box in step with their household, whenever it is near. */
 export class BoxAgent {
@@ -18,6 +20,8 @@ export class BoxAgent {
   #running = null;
   #isWanted = false;
   #failures = 0;
+  #instantFailures = 0;
+  #failedAt = 0;
   #retryAt = 0;
 
   constructor({
@@ -88,7 +92,11 @@ export class BoxAgent {
       await conversation.close();
       throw error;
     }
-    await this.retryNow();
+    // After a drop, the link may wait for the box for hours.
+    const run = this.retryNow();
+    await (this.links[via].waitsForBox
+      ? Promise.race([run, this.#whenClosed(conversation)])
+      : run);
     if (former) await this.copy.write('unpairPhone', former);
   }
 
@@ -144,6 +152,14 @@ export class BoxAgent {
     });
   }
 
+  #whenClosed(conversation) {
+    return new Promise(resolve => {
+      const {isOpen, onClose} = conversation;
+      if (!isOpen) resolve();
+      conversation.onClose = () => resolve(onClose());
+    });
+  }
+
   #connectTo({via, deviceId}, options) {
     const {links, replyWithin} = this;
     return Conversation.open(links[via], deviceId, {replyWithin, ...options});
@@ -157,7 +173,7 @@ export class BoxAgent {
     conversation.onClose = () => {
       this.#session = null;
       this.state.update({isConnected: false});
-      // At once, since iOS runs no timer in the background.
+      // At once, since a sleeping phone runs no timer.
       this.run();
     };
   }
@@ -169,18 +185,37 @@ export class BoxAgent {
     await this.abandon();
   }
 
+  /**
+   * Only a pending connection wakes a sleeping phone, so after a fault of the
+   * radio one is made at once. Attempts that fail in no time must not spin.
+   */
+  #reconnectsAtOnce({code}, {via}) {
+    const isInstant = this.now() - this.#failedAt < SECOND;
+    this.#failedAt = this.now();
+    this.#instantFailures = isInstant ? this.#instantFailures + 1 : 0;
+    return (
+      this.links[via].waitsForBox &&
+      RADIO_FAULTS.includes(code) &&
+      this.#instantFailures < MOST_INSTANT_FAILURES
+    );
+  }
+
   async #fail(error, pairing) {
     if (pairing !== this.#pairing) return;
     if (!(error instanceof BoxError)) this.log(`Pill box: ${error.stack}`);
     // The first retry is at once; after that the pause doubles.
     const pause = SECOND * (2 ** this.#failures++ - 1);
     this.#retryAt = this.now() + Math.min(pause, LONGEST_BACK_OFF);
+    if (this.#reconnectsAtOnce(error, pairing)) this.retryNow();
     await this.#session?.conversation.close();
     this.state.update({
       problem: error instanceof BoxError ? error.code : 'failed',
     });
-    if (error.code !== 'needsCode') return;
-    const phone = error.values.isDenied && (await this.unpairing());
+    // A box loses its bonds, like its keys, only by a factory reset.
+    const isBondLost = error.code === 'staleBond';
+    if (error.code !== 'needsCode' && !isBondLost) return;
+    const wasReset = isBondLost || error.values.isDenied;
+    const phone = wasReset && (await this.unpairing());
     if (phone) await this.copy.write('noteFactoryReset', phone).catch(this.log);
     this.state.update({pairing: {...pairing, needsCode: true}});
     await this.storage.save('pairing', this.#pairing).catch(this.log);

@@ -13,6 +13,7 @@ import {MessageReader, toPackets} from '../../../domain/box/packets.js';
  *   connect(deviceId, {onMessage, onClose, signal, isPatient})
  *                         resolves to {send(message), close()}
  *                         a damaged message arrives as {ev: 'unreadable'}
+ *   waitsForBox           whether a patient connection stays pending until the box is near
  *   keepAlive(on)         keeps the link up while the app is in the background
  */
 

@@ -2,7 +2,10 @@
 
 const LIMIT = 8192;
 
-export function split(message, size) {
+const LARGEST_PACKET = 512;
+
+export function split(message, room) {
+  const size = Math.min(room, LARGEST_PACKET);
   const bytes = [...JSON.stringify(message)].map(char => char.charCodeAt(0));
   if (bytes.length <= size) return [Uint8Array.from(bytes)];
   const packets = [];

@@ -1,30 +1,55 @@
 import * as Notifications from 'expo-notifications';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {say} from '../../../domain/wording/say.js';
-import {alarmsAreExact, openAlarmSettings} from './exactAlarms';
+import * as system from './alarmSystem';
 
-const DOSES = 'doses';
+// Android fixes a channel's sound for good, so a new sound needs a new id.
+const DOSES = 'doseAlarms';
+const FORMER_DOSES = 'doses';
+const APPOINTMENTS = 'appointments';
 const NOTICES = 'notices';
+const DOSE_SOUND = 'dose.wav';
+const DOSE_BUTTONS = 'doses';
 const {AndroidImportance, SchedulableTriggerInputTypes} = Notifications;
 
 const readRequest = ({identifier, content}) => ({
   ...content.data,
   id: identifier,
+  title: content.title,
 });
 
-async function declareKinds() {
+const CHANNELS = {dose: DOSES, appointment: APPOINTMENTS};
+
+const ALARM = {
+  importance: AndroidImportance.MAX,
+  vibrationPattern: [0, 600, 300, 600, 300, 600],
+  // The patch to expo-notifications marks such a channel's notifications as alarms.
+  audioAttributes: {usage: Notifications.AndroidAudioUsage.ALARM},
+};
+
+const HAS_CHANNELS = Platform.OS === 'android';
+
+async function declareChannels() {
+  await Notifications.deleteNotificationChannelAsync(FORMER_DOSES);
   await Notifications.setNotificationChannelAsync(DOSES, {
+    ...ALARM,
     name: say('reminders.doseChannel'),
-    importance: AndroidImportance.MAX,
-    vibrationPattern: [0, 600, 300, 600, 300, 600],
-    audioAttributes: {usage: Notifications.AndroidAudioUsage.ALARM},
+    sound: DOSE_SOUND,
+  });
+  await Notifications.setNotificationChannelAsync(APPOINTMENTS, {
+    ...ALARM,
+    name: say('reminders.appointmentChannel'),
   });
   await Notifications.setNotificationChannelAsync(NOTICES, {
     name: say('reminders.noticeChannel'),
     importance: AndroidImportance.HIGH,
   });
+}
+
+async function declareKinds() {
+  if (HAS_CHANNELS) await declareChannels();
   await Notifications.setNotificationCategoryAsync(
-    DOSES,
+    DOSE_BUTTONS,
     ['taken', 'snooze'].map(identifier => ({
       identifier,
       buttonTitle: say(`dose.action.${identifier}`),
@@ -33,8 +58,13 @@ async function declareKinds() {
   );
 }
 
+async function presented() {
+  const all = await Notifications.getPresentedNotificationsAsync();
+  return all.map(({request}) => readRequest(request));
+}
+
 /** The spec's Notifier, on the phone's own notifications. */
-export function createNotifier({now}) {
+export function createNotifier({now, toPhoneTime = at => at}) {
   let declared;
   const ready = () => (declared ??= declareKinds());
 
@@ -55,40 +85,47 @@ export function createNotifier({now}) {
   }
 
   return {
+    capacity: system.MOST_REMINDERS,
+    ringsWhenClosed: true,
+    hasMuteSwitch: system.HAS_MUTE_SWITCH,
     registerEndpoint,
+    presented,
 
-    async scheduleLocal({id, at, title, body, seniorId, doseIds, isLoud}) {
+    /** `sound` is "dose" or "appointment". A notice has none of its own. */
+    async scheduleLocal({id, at, title, body, seniorId, doseIds, sound}) {
       await ready();
-      const channelId = isLoud ? DOSES : NOTICES;
+      const channelId = CHANNELS[sound] ?? NOTICES;
+      // The system goes by the phone's clock, which may be wrong.
+      const date = toPhoneTime(at);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
           body,
-          sound: true,
+          sound: sound === 'dose' ? DOSE_SOUND : true,
           interruptionLevel: 'timeSensitive',
           data: {at, seniorId, doseIds},
-          ...(doseIds && {categoryIdentifier: DOSES}),
+          ...(doseIds && {categoryIdentifier: DOSE_BUTTONS}),
         },
         // An instant, since daily triggers follow the phone's zone.
         trigger:
           at > now() + 1000
-            ? {type: SchedulableTriggerInputTypes.DATE, date: at, channelId}
+            ? {type: SchedulableTriggerInputTypes.DATE, date, channelId}
             : {channelId},
       });
     },
 
     async withdraw(isObsolete) {
-      const obsolete = requests => requests.map(readRequest).filter(isObsolete);
       const pending = await Notifications.getAllScheduledNotificationsAsync();
-      const shown = await Notifications.getPresentedNotificationsAsync();
+      const shown = await presented();
       await Promise.all([
-        ...obsolete(pending).map(({id}) =>
-          Notifications.cancelScheduledNotificationAsync(id),
-        ),
-        ...obsolete(shown.map(({request}) => request)).map(({id}) =>
-          Notifications.dismissNotificationAsync(id),
-        ),
+        ...pending
+          .map(readRequest)
+          .filter(isObsolete)
+          .map(({id}) => Notifications.cancelScheduledNotificationAsync(id)),
+        ...shown
+          .filter(isObsolete)
+          .map(({id}) => Notifications.dismissNotificationAsync(id)),
       ]);
     },
 
@@ -103,7 +140,8 @@ export function createNotifier({now}) {
         if (lastAnswer === action + reminder.id) return;
         lastAnswer = action + reminder.id;
         Notifications.clearLastNotificationResponse();
-        await handler({action, reminder});
+        const isTap = action === Notifications.DEFAULT_ACTION_IDENTIFIER;
+        await handler({action: isTap ? 'open' : action, reminder});
       }
       Notifications.addNotificationResponseReceivedListener(answer);
       await answer(Notifications.getLastNotificationResponse());
@@ -111,16 +149,23 @@ export function createNotifier({now}) {
 
     async problem() {
       await ready();
-      const {granted} = await Notifications.getPermissionsAsync();
-      const channel = await Notifications.getNotificationChannelAsync(DOSES);
+      const {granted, ios} = await Notifications.getPermissionsAsync();
+      const channel = HAS_CHANNELS
+        ? await Notifications.getNotificationChannelAsync(DOSES)
+        : null;
       if (!granted || channel?.importance === AndroidImportance.NONE) {
         return 'denied';
       }
-      return (await alarmsAreExact()) ? null : 'inexact';
+      const isSilent = channel
+        ? !channel.sound || channel.importance < AndroidImportance.DEFAULT
+        : ios?.allowsSound === false;
+      if (isSilent) return 'silent';
+      return (await system.alarmsAreExact()) ? null : 'inexact';
     },
 
     async mend(problem) {
-      if (problem === 'inexact') return openAlarmSettings();
+      if (problem === 'inexact') return system.openAlarmSettings();
+      if (problem === 'silent') return system.openSoundSettings(DOSES);
       const {granted, canAskAgain} = await Notifications.getPermissionsAsync();
       return !granted && canAskAgain
         ? registerEndpoint()

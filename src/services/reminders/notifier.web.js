@@ -4,7 +4,9 @@ import {chime} from '../device/chime';
 export function createNotifier({now}) {
   const pending = new Map();
   return {
+    ringsWhenClosed: false,
     registerEndpoint: async () => null,
+    presented: async () => [],
     scheduleLocal: async reminder => void pending.set(reminder.id, reminder),
     async withdraw(isObsolete) {
       [...pending.values()]

@@ -1,9 +1,11 @@
 import {Mutex} from 'async-mutex';
 import {canManage} from '../../../domain/circle.js';
+import {MISSED_AFTER} from '../../../domain/doses/schedule.js';
 import {snoozeRefusal} from '../../../domain/doses/snoozing.js';
 import {dosesToTake} from '../../../domain/doses/today.js';
 import {planAppointments} from '../../../domain/health/appointmentReminders.js';
 import {SENIOR, isPastTrouble, noticesFor} from '../../../domain/notices.js';
+import {isNewReach} from '../../../domain/reminderReach.js';
 import {
   catchUpReminder,
   planReminders,
@@ -15,6 +17,7 @@ import {bookingNoticeText} from '../../../domain/wording/bookings.js';
 import {noticeText} from '../../../domain/wording/notices.js';
 import {say} from '../../../domain/wording/say.js';
 import {createSignal} from '../signal.js';
+import {createNotesToSelf} from './notesToSelf.js';
 
 const TEST_DELAY = 5 * SECOND;
 
@@ -22,15 +25,19 @@ const TEST_DELAY = 5 * SECOND;
 export class Reminders {
   /** `problem` says why reminders cannot work; `shown` are those on the page. */
   state = createSignal({problem: null, shown: []});
+  /** Counts the times that the person has come to the app by a reminder. */
+  visits = createSignal({count: 0});
   /** Forms with unsaved text, which a change of senior would close. */
   unsavedForms = new Set();
   #turn = new Mutex();
   #scheduled = new Map();
-  /** The doses that have had a reminder scheduled since the app started. */
+  /** The doses whose reminder was scheduled, or seen on show, since the app started. */
   #reminded = new Set();
+  #notes;
 
-  constructor({phone, notifier, now}) {
-    Object.assign(this, {phone, notifier, now});
+  constructor({phone, notifier, now, log = () => {}}) {
+    Object.assign(this, {phone, notifier, now, log});
+    this.#notes = createNotesToSelf(log);
   }
 
   get #seniors() {
@@ -74,7 +81,7 @@ export class Reminders {
   sendTest() {
     return this.notifier.scheduleLocal({
       id: 'test',
-      isLoud: true,
+      sound: 'dose',
       at: this.now() + TEST_DELAY,
       title: say('reminders.testTitle'),
       body: say('reminders.testBody'),
@@ -85,12 +92,28 @@ export class Reminders {
   async receive({action, reminder}) {
     if (action === 'shown') return this.#show(reminder);
     this.hide(({id}) => id === reminder.id);
-    this.#noteReminded(reminder);
+    if (reminder.id === 'test') return;
     const senior = this.#seniors.find(({id}) => id === reminder.seniorId);
-    if (!senior) return;
-    if (this.unsavedForms.size === 0)
-      await this.phone.account.save({chosenId: senior.id});
-    const {copy} = senior;
+    try {
+      if (senior) await this.#answer(senior, action, reminder);
+      await this.#noteRung(reminder.doseIds ?? []);
+    } finally {
+      // Also when Taken could not be saved, so that the dose is seen to be open.
+      await this.#turnTo(senior, action, reminder);
+    }
+  }
+
+  async #turnTo(senior, action, reminder) {
+    if (this.unsavedForms.size > 0) {
+      // The form stays, under a banner that leads to the dose.
+      if (action === 'open') this.#show(reminder);
+      return;
+    }
+    this.visits.update({count: this.visits.get().count + 1});
+    if (senior) await this.phone.account.save({chosenId: senior.id});
+  }
+
+  async #answer({copy}, action, reminder) {
     const now = this.now();
     // A button on an old reminder must not record a dose that is long past.
     const doses = dosesToTake(copy.household, now).filter(({id}) =>
@@ -128,23 +151,41 @@ export class Reminders {
     doseIds.forEach(id => this.#reminded.add(id));
   }
 
+  /** These doses were answered or rung for late, so a restart does not ring them again. */
+  async #noteRung(doseIds) {
+    const {storage} = this.phone.account;
+    const now = this.now();
+    const recent = Object.entries(
+      (await this.#notes.read(storage, 'rung')) ?? {},
+    ).filter(([, at]) => at > now - MISSED_AFTER);
+    const entries = [...recent, ...doseIds.map(id => [id, now])];
+    await this.#notes.save(storage, 'rung', Object.fromEntries(entries));
+  }
+
+  async #catchUps(cared, now) {
+    (await this.notifier.presented()).forEach(one => this.#noteReminded(one));
+    const rung = await this.#notes.read(this.phone.account.storage, 'rung');
+    const remindedAt = id =>
+      this.#reminded.has(id) ? Infinity : (rung?.[id] ?? 0);
+    return cared.flatMap(one => catchUpReminder(one, remindedAt, now));
+  }
+
   async #schedule() {
     const now = this.now();
-    const {cared, attended} = this.#ringing;
     const {storage} = this.phone.account;
-    const known = (await storage.read('appointments')) ?? [];
+    const known = (await this.#notes.read(storage, 'appointments')) ?? [];
+    const {cared, attended} = this.#ringing;
+    const catchUps = await this.#catchUps(cared, now);
+    const ahead = planReminders(cared, now, this.notifier.capacity);
     const appointments = planAppointments(attended, known, now);
-    const wanted = [
-      ...cared.flatMap(one => catchUpReminder(one, this.#reminded, now)),
-      ...planReminders(cared, now),
-      ...appointments.reminders,
-    ];
+    const wanted = [...catchUps, ...ahead, ...appointments.reminders];
     const plan = new Map(wanted.map(one => [one.id, one]));
     const ringing = cared.flatMap(({household}) =>
       ringingDoses(household, now),
     );
     const isObsolete = ({id, at, seniorId, doseIds}) => {
-      if (!seniorId) return false;
+      // Until a damaged copy is fetched again, its reminders are all that is left.
+      if (!seniorId || this.#isLost(seniorId)) return false;
       if (at > now) return !plan.has(id);
       if (appointments.isStale(id)) return true;
       if (!doseIds) return !this.#seniors.some(one => one.id === seniorId);
@@ -160,8 +201,29 @@ export class Reminders {
       this.#scheduled.set(id, json);
       this.#noteReminded(reminder);
     }
-    if (`${appointments.known}` !== `${known}`)
-      await storage.save('appointments', appointments.known);
+    await this.#notes.save(storage, 'appointments', appointments.known);
+    await this.#noteRung(catchUps.flatMap(({doseIds}) => doseIds));
+    if (this.notifier.ringsWhenClosed) await this.#tellReach(cared, ahead);
+  }
+
+  #isLost(seniorId) {
+    return this.phone.seniors.some(
+      ({id, copy}) => id === seniorId && copy.state.get().isLost,
+    );
+  }
+
+  /** Lets the server warn in time, should the app not run again before they end. */
+  async #tellReach(cared, ahead) {
+    const end = ahead.find(({isLast}) => isLast)?.at ?? null;
+    for (const {id, copy, storage} of this.#seniors) {
+      const rings = cared.some(({household}) => household.profile.id === id);
+      const until = rings ? end : null;
+      if (!isNewReach(await this.#notes.read(storage, 'reach'), until))
+        continue;
+      await copy
+        .write('noteReminders', {until}, {isQuiet: true})
+        .then(() => this.#notes.save(storage, 'reach', until), this.log);
+    }
   }
 
   async #announceNotices() {
@@ -169,8 +231,12 @@ export class Reminders {
     const {user, bookingNotices} = account.state.get();
     for (const {id: seniorId, copy, storage} of this.#seniors) {
       const {profile} = copy.household;
+      // An app that runs has just planned more reminders.
+      const isPast = notice =>
+        isPastTrouble(copy.household, notice) ||
+        (notice.kind === 'remindersEnding' && notice.userId === user.id);
       const notices = noticesFor(copy.household, user.id).filter(
-        notice => !isPastTrouble(copy.household, notice),
+        notice => !isPast(notice),
       );
       await this.#announce(storage, notices, notice => ({
         seniorId,
@@ -182,7 +248,7 @@ export class Reminders {
 
   /** Shows each notice once. A phone that signs in announces none of the old ones. */
   async #announce(storage, notices, contentOf) {
-    const announced = (await storage.read('announced')) ?? [];
+    const announced = (await this.#notes.read(storage, 'announced')) ?? [];
     const {signedInAt} = this.phone.account.state.get();
     const fresh = notices.filter(
       ({id, at}) => at >= signedInAt && !announced.includes(id),
@@ -196,7 +262,8 @@ export class Reminders {
         at: this.now(),
       });
     }
-    await storage.save(
+    await this.#notes.save(
+      storage,
       'announced',
       notices.map(({id}) => id),
     );

@@ -20,7 +20,10 @@ const ID = Platform.select({
   ios: '6F9619FF-8B86-D011-B42D-00C04FC964FF',
 });
 
-const errorText = errorCode => JSON.stringify({errorCode});
+const LONGEST_VALUE = 512;
+
+const errorText = error =>
+  JSON.stringify(typeof error === 'number' ? {errorCode: error} : error);
 const failure = errorCode => new Error(errorText(errorCode));
 const emit = (event, body) => DeviceEventEmitter.emit(event, body);
 
@@ -28,7 +31,7 @@ let link;
 
 export const blePlx = {
   deviceId: ID,
-  /** Starts afresh. `faults` maps a native method to the code it fails with, or "hang". */
+  /** Starts afresh. `faults` maps a native method to the code or error that it fails with, "hang", or a function to call first. */
   attach(room) {
     EVENTS.forEach(event => DeviceEventEmitter.removeAllListeners(event));
     link = null;
@@ -91,12 +94,14 @@ const methods = {
   },
   stopDeviceScan: () => void (blePlx.isScanning = false),
   isDeviceConnected: () => Boolean(link),
-  async connectToDevice(id, {timeout}) {
+  async connectToDevice(id, {timeout, autoConnect}) {
     if (link) throw failure(203);
-    if (!blePlx.room.isReachable && !timeout) {
+    // Without autoConnect, Android gives up by itself.
+    const waits = !timeout && (autoConnect || Platform.OS === 'ios');
+    if (!blePlx.room.isReachable && waits) {
       await new Promise((resolve, reject) =>
         Object.assign(blePlx, {pending: resolve, cancel: reject}),
-      );
+      ).finally(() => Object.assign(blePlx, {pending: null, cancel: null}));
     }
     if (!blePlx.room.isReachable || id !== ID) {
       disconnected();
@@ -107,7 +112,7 @@ const methods = {
       onClose: disconnected,
       onPacket(packet) {
         const value = Buffer.from(packet).toString('base64');
-        if (link.monitor)
+        if (link.monitor && packet.length <= LONGEST_VALUE)
           emit('ReadEvent', [null, {value}, link.monitor.transactionId]);
       },
     });
@@ -119,7 +124,9 @@ const methods = {
     return device();
   },
   requestMTUForDevice(id, mtu) {
-    connected().mtu = Math.min(mtu, blePlx.room.packetSize + 3);
+    // Android 14 asks for the most, whatever the app asked for.
+    const asked = Platform.OS === 'android' ? 517 : mtu;
+    connected().mtu = Math.min(asked, blePlx.room.packetSize + 3);
     return device();
   },
   discoverAllServicesAndCharacteristicsForDevice() {
@@ -170,7 +177,8 @@ const withFaults = ([name, method]) => [
     blePlx.calls.push({name, parts});
     const fault = blePlx.faults[name];
     if (fault === 'hang') return new Promise(() => {});
-    if (fault) throw failure(fault);
+    if (typeof fault === 'function') fault();
+    else if (fault) throw failure(fault);
     return method(...parts);
   },
 ];

@@ -1,39 +1,41 @@
-import {Platform} from 'react-native';
-
-// expo-calendar's object API, over a phone with a read-only and a writable calendar.
+// expo-calendar's native module, over a phone with a read-only and a writable
+// calendar. The library's own JavaScript runs on top of it.
 
 export const calendar = {events: new Map(), isWilling: true};
 
-const withMethods = id => ({
-  id,
-  update: async details => void Object.assign(calendar.events.get(id), details),
-  delete: async () => void calendar.events.delete(id),
-});
+let lastId = 0;
 
-const personal = {
-  allowsModifications: true,
+class ExpoCalendarEvent {
+  async update(details) {
+    Object.assign(calendar.events.get(this.id), details);
+  }
+  async delete() {
+    calendar.events.delete(this.id);
+  }
+}
+
+class ExpoCalendar {
   async createEvent(details) {
-    const id = `event${calendar.events.size}`;
+    if (!this.allowsModifications) throw new Error('The calendar is read-only');
+    const id = `event${++lastId}`;
     calendar.events.set(id, {...details});
-    return withMethods(id);
-  },
-};
+    return {id};
+  }
+}
 
 calendar.module = {
+  ExpoCalendar,
+  ExpoCalendarEvent,
+  ExpoCalendarAttendee: class {},
+  ExpoCalendarReminder: class {},
   requestCalendarPermissions: async () => ({granted: calendar.isWilling}),
   getCalendars: async () => [
     {allowsModifications: false, isPrimary: true},
-    personal,
+    {allowsModifications: true},
   ],
-  getDefaultCalendarSync() {
-    if (Platform.OS !== 'ios')
-      throw new Error('Not available on this platform');
-    return personal;
-  },
-  ExpoCalendarEvent: {
-    async get(id) {
-      if (!calendar.events.has(id)) throw new Error('Event not found');
-      return withMethods(id);
-    },
+  getDefaultCalendarSync: () => ({allowsModifications: true}),
+  async getEventById(id) {
+    if (!calendar.events.has(id)) throw new Error('Event not found');
+    return {id};
   },
 };

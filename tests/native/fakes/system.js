@@ -1,4 +1,4 @@
-import {Linking, PermissionsAndroid} from 'react-native';
+import {AppRegistry, Linking, PermissionsAndroid} from 'react-native';
 
 /** The phone's settings and prompts, as a test sets and reads them. */
 export const system = {};
@@ -12,9 +12,14 @@ export function resetSystem() {
     isWilling: true,
     hasExactAlarms: true,
     service: null,
+    serviceStarts: 0,
+    serviceTasks: 0,
+    awakeFor: 0,
     keychain: new Map(),
     tasks: new Map(),
-    files: new Map(),
+    keptForLocked: new Set(),
+    isLocked: false,
+    position: null,
     zone: 'Europe/Berlin',
   });
   Linking.openSettings = () => open('app settings');
@@ -44,21 +49,62 @@ export const permissions = {
   openSettings: open,
 };
 
+jest.mock(
+  'react-native/Libraries/ReactNative/NativeHeadlessJsTaskSupport',
+  () => ({
+    __esModule: true,
+    default: {
+      notifyTaskFinished: () => require('./system').system.serviceTasks--,
+    },
+  }),
+);
+
+/** Android delivers the service its intent: at a start, and again after a kill. */
+export function deliverServiceIntent(options) {
+  system.service = options;
+  system.serviceTasks++;
+  AppRegistry.startHeadlessTask(1, options.taskName, options);
+}
+
+/** react-native-background-actions' native module, with its patch. It answers later. */
 export const backgroundService = {
-  isRunning: () => Boolean(system.service),
-  start: async (task, options) => void (system.service = options),
-  stop: async () => void (system.service = null),
+  async start(options) {
+    system.serviceStarts++;
+    await null;
+    deliverServiceIntent(options);
+  },
+  async stop() {
+    await null;
+    system.service = null;
+  },
+  stayAwake: length => void (system.awakeFor = length),
+  addListener: () => {},
+  removeListeners: () => {},
 };
 
+/** expo-secure-store's native module. A locked phone gives only what was saved for that. */
 export const secureStore = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
-  getItemAsync: async name => system.keychain.get(name) ?? null,
-  async setItemAsync(name, value) {
-    if (!/^[\w.-]+$/.test(name) || value.length > 2048)
-      throw new Error('Invalid key or value');
-    system.keychain.set(name, value);
+  async getValueWithKeyAsync(name) {
+    const isHidden = system.isLocked && !system.keptForLocked.has(name);
+    if (isHidden && system.keychain.has(name))
+      throw new Error('User interaction is not allowed');
+    return system.keychain.get(name) ?? null;
   },
-  deleteItemAsync: async name => void system.keychain.delete(name),
+  async setValueWithKeyAsync(value, name, {keychainAccessible}) {
+    if (value.length > 2048) throw new Error('The value is too long');
+    system.keychain.set(name, value);
+    if (keychainAccessible === 'afterFirstUnlock')
+      system.keptForLocked.add(name);
+  },
+  deleteValueWithKeyAsync: async name => void system.keychain.delete(name),
+};
+
+/** expo-location's native module. With no `position`, it never finds one. */
+export const location = {
+  requestForegroundPermissionsAsync: async () => ({granted: system.isWilling}),
+  getCurrentPositionAsync: () =>
+    new Promise(found => system.position && found({coords: system.position})),
 };
 
 export const taskManager = {
@@ -75,26 +121,4 @@ export const backgroundTask = {
 export const localization = {
   getCalendars: () => [{timeZone: system.zone, uses24hourClock: false}],
   getLocales: () => [{languageTag: 'en-US', regionCode: 'US'}],
-};
-
-export const fileSystem = {
-  Paths: {document: 'file:///documents'},
-  File: class {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    get exists() {
-      return system.files.has(this.uri);
-    }
-    delete() {
-      if (!system.files.delete(this.uri)) throw new Error('No such file');
-    }
-    async copy(destination) {
-      if (destination.exists) throw new Error('The destination exists');
-      system.files.set(destination.uri, system.files.get(this.uri));
-    }
-    async arrayBuffer() {
-      return system.files.get(this.uri);
-    }
-  },
 };
