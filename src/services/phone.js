@@ -77,19 +77,21 @@ export class Phone {
         id,
         version: copy.version,
       }));
-      const {circles, newsVersion} = await this.#askForNews(known, signal);
+      const news = await this.#askForNews(known, signal);
       // A circle may be missing only because a restore lost it, or this user's place in it.
-      const restored = await this.#putBack(
-        this.#held.filter(({id}) => has(known, id) && !has(circles, id)),
+      const wasLost = await this.#putBack(
+        this.#held.filter(({id}) => has(known, id) && !has(news.circles, id)),
       );
-      const current = [...circles, ...restored];
+      const {circles, newsVersion} = wasLost
+        ? await this.#askForNews(known)
+        : news;
       await this.#arranging.runExclusive(
-        () => account.user?.id === userId && this.#follow(current, known),
+        () => account.user?.id === userId && this.#follow(circles, known),
       );
       const isBehind = ({id, copy}) =>
         copy.hasQueue ||
         copy.state.get().isFull ||
-        current.some(
+        circles.some(
           circle => circle.id === id && circle.version !== copy.version,
         );
       await Promise.all(
@@ -155,7 +157,7 @@ export class Phone {
   }
 
   async #turnTo(chosenId) {
-    await this.account.note({chosenId});
+    await this.account.save({chosenId});
     await this.refresh();
   }
 
@@ -200,18 +202,17 @@ export class Phone {
     if (account.user?.id !== user.id) return news;
     await noteUndelivered(account, news, clock.now());
     if (news.seal)
-      await account.note({sealedUser: {user: news.user, seal: news.seal}});
+      await account.save({sealedUser: {user: news.user, seal: news.seal}});
     return news;
   }
 
-  /** Resolves to those that the server had lost. */
+  /** Resolves to whether the server had lost anything of these. */
   async #putBack(missing) {
     const wasLost = ({copy}) =>
       copy.putBack().catch(error => {
         if (error.code !== 'notFound') throw error;
       });
-    const lost = await Promise.all(missing.map(wasLost));
-    return missing.filter((one, index) => lost[index]);
+    return (await Promise.all(missing.map(wasLost))).includes(true);
   }
 
   async #sync({id, copy}) {
@@ -220,7 +221,7 @@ export class Phone {
     if (!isForgotten) return;
     // Access had not run out after all.
     this.#showSeniors();
-    await this.account.note({leftCircleOf: null});
+    await this.account.save({leftCircleOf: null});
     await this.account.dismissWarning(`unsent/${id}`);
   }
 
@@ -235,7 +236,7 @@ export class Phone {
         .map(({id}) => this.#openSenior(id, {isExpected: false})),
     );
     if (gone.length + added.length === 0) return;
-    if (added.length > 0) await this.account.note({leftCircleOf: null});
+    if (added.length > 0) await this.account.save({leftCircleOf: null});
     for (const one of gone)
       if (!one.copy.isForgotten) await this.#tellOfEnd(one);
     this.#held = [...this.#held, ...added];
@@ -249,7 +250,7 @@ export class Phone {
     }
     this.#held = this.#held.filter(one => !gone.includes(one));
     this.#showSeniors();
-    await this.account.note({seniorIds: this.#held.map(({id}) => id)});
+    await this.account.save({seniorIds: this.#held.map(({id}) => id)});
   }
 
   #showSeniors() {
@@ -269,7 +270,7 @@ export class Phone {
       ownerUserId === account.user.id &&
       SENIOR(household.members[ownerUserId] ?? {});
     return Promise.all([
-      !wasOwn && account.note({leftCircleOf: name ?? null}),
+      !wasOwn && account.save({leftCircleOf: name ?? null}),
       lines.length > 0 &&
         account.warn(warningOf(`unsent/${id}`, 'unsent', {name, lines})),
     ]);

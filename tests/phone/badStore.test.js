@@ -1,5 +1,7 @@
 import {test} from 'node:test';
 import {expect} from 'expect';
+import {LIMITS} from '../../domain/limits.js';
+import {FORMAT, MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
 import {openStorage} from '../../src/services/storage.js';
 import {upgradeStorage} from '../../src/services/upgradeStorage.js';
 import {boxedFamily, createFamily} from '../support/family.js';
@@ -149,4 +151,27 @@ test('signing out works with a full store', async () => {
   await rose.app.signOut();
   await rose.restart();
   expect(rose.app.account.user).toBe(null);
+});
+
+test('a household at the limits is too long for a row, and opens offline', async () => {
+  const {rose, add} = await createFamily();
+  for (let index = 0; index < LIMITS.currentMedicines; index++)
+    await add(`m${index}`);
+  const at = rose.now();
+  const reading = {type: 'pulse', value1: 70, at, note: '薬'.repeat(400)};
+  for (let first = 0; first < LIMITS.readings; first += MOST_WRITES_AT_ONCE) {
+    const writes = Array.from({length: MOST_WRITES_AT_ONCE}, (_, index) => {
+      const id = `r${first + index}`;
+      return {id, type: 'saveReading', at, entryId: id, reading};
+    });
+    await rose.app.account.call('sync', rose.senior.id, {
+      format: FORMAT,
+      writes,
+    });
+  }
+  await rose.sync();
+  const json = JSON.stringify(rose.household);
+  expect(Buffer.byteLength(json)).toBeGreaterThan(2 ** 21);
+  await rose.restart();
+  expect(JSON.stringify(rose.household) === json).toBe(true);
 });

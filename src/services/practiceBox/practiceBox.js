@@ -1,4 +1,4 @@
-import {openStorage} from '../storage.js';
+import {ignoreFull, openStorage} from '../storage.js';
 import {createSignal} from '../signal.js';
 import {Hardware} from './hardware.js';
 import {Room} from './room.js';
@@ -20,7 +20,9 @@ export function createPracticeBox({asyncStorage, now}) {
   });
 
   const save = () =>
-    storage.save('state', {box: box.data, room: room.state.get()});
+    storage
+      .save('state', {box: box.data, room: room.state.get()})
+      .catch(ignoreFull);
 
   function changed(changes) {
     state.update({changes: state.get().changes + 1, ...changes});

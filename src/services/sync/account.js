@@ -46,8 +46,7 @@ export class Account {
     const stored = await this.storage.read('state');
     const spare = await this.storage.read('spare');
     this.state.update(stored ?? spare ?? {});
-    if (Boolean(stored) !== Boolean(spare))
-      await this.#store().catch(ignoreFull);
+    if (Boolean(stored) !== Boolean(spare)) await this.#store();
   }
 
   /** Twice, since nothing else on the phone can be read without it. */
@@ -55,31 +54,29 @@ export class Account {
     const state = this.state.get();
     return Promise.all(
       ['spare', 'state'].map(key => this.storage.save(key, state)),
-    );
+    ).catch(ignoreFull);
   }
 
-  save(changes) {
+  /** Changes hold at once, and for as long as the app runs if there is no room to store them. */
+  async save(changes) {
     const before = this.state.get();
     const isNew = ([key, value]) =>
       JSON.stringify(value) !== JSON.stringify(before[key]);
     this.state.update(
       Object.fromEntries(Object.entries(changes).filter(isNew)),
     );
-    return this.state.get() === before ? undefined : this.#store();
+    if (this.state.get() !== before) await this.#store();
   }
 
-  /** As `save`, for what is of use even if the phone has no room to keep it. */
-  async note(changes) {
-    await this.save(changes)?.catch(ignoreFull);
-  }
+  note = this.save;
 
   warn(warning) {
     const warnings = [...this.#warningsBut(warning.id), warning];
-    return this.note({warnings: warnings.slice(-MOST_WARNINGS)});
+    return this.save({warnings: warnings.slice(-MOST_WARNINGS)});
   }
 
   dismissWarning(id) {
-    return this.note({warnings: this.#warningsBut(id)});
+    return this.save({warnings: this.#warningsBut(id)});
   }
 
   #warningsBut(id) {
@@ -113,7 +110,7 @@ export class Account {
     await this.secrets.save('token', token);
     this.#token = token;
     // Signing in again after an expiry keeps what this phone had.
-    await this.note(
+    await this.save(
       this.user ? {} : {user, signedInAt: this.now(), practiceBox},
     );
   }
@@ -130,7 +127,7 @@ export class Account {
     const {unsent} = this.state.get();
     if (!unsent) return;
     await this.call('savePreferences', unsent);
-    if (this.state.get().unsent === unsent) await this.note({unsent: null});
+    if (this.state.get().unsent === unsent) await this.save({unsent: null});
   }
 
   /** Fetches the notices about bookings, and settings made on another phone, if there may be new ones. */
@@ -140,7 +137,7 @@ export class Account {
     const {items} = await this.call('bookingNotices');
     const {user: latest} = await this.call('me');
     if (this.user?.id !== user.id) return;
-    await this.note({
+    await this.save({
       newsVersion,
       user: {...latest, ...this.state.get().unsent},
       bookingNotices: items.filter(({at}) => at >= since),
