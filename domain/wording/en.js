@@ -56,7 +56,7 @@ export default {
     area: 'Please choose an area.',
     geohash: 'An area is a geohash of exactly 5 characters.',
     services: 'Choose at least one service.',
-    currency: 'Type a three-letter currency code, such as USD or EUR.',
+    currency: 'This is not a currency’s code. Type one such as USD or EUR.',
     rate: 'Type an hourly rate from 0.01 to {{most}}.',
     invitation: 'An invitation code has 8 letters and digits.',
   },

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {BOOKINGS_UPGRADE} from '../care/upgrade.js';
 import {DELIVERY_TABLES} from './deliveryTables.js';
 import {toFormat2} from './toFormat2.js';
 
@@ -156,6 +157,7 @@ export const migrations = {
   '002-prescriptions': {up: toFormat2},
   '003-safeguards': statements(`
     ${DELIVERY_TABLES};
+    ${BOOKINGS_UPGRADE};
 
     -- Tells what was deleted from what a restore has lost.
     create table deleted_ids (id text primary key);

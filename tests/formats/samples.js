@@ -23,7 +23,7 @@ export const fromArchive = name => folder =>
 
 /** A server's rows, in the tables that `migration` leaves. */
 export const fromRows = (name, migration) => async folder => {
-  const pool = await openEmbeddedPool(folder);
+  const pool = await openEmbeddedPool(folder, {});
   const db = new Kysely({dialect: new PostgresDialect({pool})});
   const provider = {getMigrations: async () => migrations};
   await new Migrator({db, provider}).migrateTo(migration);

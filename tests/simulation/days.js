@@ -16,7 +16,7 @@ import {easePain, planHabits} from './people/habits.js';
 import {setUp} from './setUp.js';
 import {World} from './world.js';
 
-const REMINDERS_READ = 8;
+const REMINDERS_READ = 16;
 
 /** Each is [times a day, what happens]. */
 const DOINGS = {

@@ -2,7 +2,6 @@ import {HOUR, MINUTE, when} from './calendar.js';
 import {dosesOf, lidOf, outingFor, ringsAt, takenOf} from './story.js';
 
 const AHEAD = 30 * MINUTE;
-const FEWEST_REPEATS = 3;
 
 function amountInWords(amount, unit) {
   const number = `${Math.floor(amount) || ''}${amount % 1 ? '½' : ''}`;
@@ -28,7 +27,7 @@ function expectedRings(story, now) {
           const repeats = [20, 40].map(minutes => dose.due + minutes * MINUTE);
           return [first, ...repeats.filter(at => at > first)]
             .filter(at => at > now && at <= now + AHEAD)
-            .map(at => ({at, medicine, dose, isRepeat: at > first}));
+            .map(at => ({at, medicine, dose}));
         }),
     );
 }
@@ -56,17 +55,13 @@ export function judgeReminders(
     .filter(({at}) => at <= now() + AHEAD)
     .flatMap(({at, body}) => body.split('\n').map(text => ({at, text})));
   const rings = expectedRings(story, now());
-  // A phone holds only so many reminders, so later repeats wait for its next plan.
-  const lastRepeat = [
-    ...new Set(rings.filter(one => one.isRepeat).map(({at}) => at)),
-  ].sort()[FEWEST_REPEATS - 1];
   for (const ring of rings) {
-    const {at, medicine, isRepeat} = ring;
+    const {at, medicine} = ring;
     const index = lines.findIndex(
       line => line.at === at && line.text.startsWith(medicine.name),
     );
     const [line] = index < 0 ? [] : lines.splice(index, 1);
-    if (!line && isRepeat && at > lastRepeat) continue;
+
     const fault = line ? faultInLine(line.text, ring) : 'is missing';
     if (fault)
       fail(
