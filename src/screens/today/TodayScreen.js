@@ -18,8 +18,10 @@ import {RoundFooter} from '../../components/today/RoundButton';
 import SyncCards from '../../components/today/SyncCards';
 import Text from '../../components/ui/Text';
 import {useLook} from '../../context/LookProvider';
+import {useRuntime} from '../../context/RuntimeProvider';
 import {Deferred, useSenior} from '../../context/SeniorProvider';
 import {useIsAtBox} from '../../hooks/useIsAtBox';
+import {useSignal} from '../../hooks/useSignal';
 
 function FirstCards() {
   const {isOwn} = useSenior();
@@ -40,6 +42,8 @@ function FirstCards() {
 
 export default function TodayScreen() {
   const {isCramped} = useLook();
+  // Coming from a reminder, it starts afresh: at the top, where the dose is.
+  const {count} = useSignal(useRuntime().reminders.visits);
   const header = (
     <>
       <SeniorSwitcher isNamed />
@@ -48,6 +52,7 @@ export default function TodayScreen() {
   );
   return (
     <SeniorScreen
+      key={count}
       title={<Greeting />}
       subtitle={!isCramped && <TheirDay />}
       header={header}
