@@ -1,5 +1,5 @@
 import {readDoseId} from './doses/schedule.js';
-import {isRecorded, medicineDoses} from './doses/timeline.js';
+import {DOSE_HORIZON, isRecorded, medicineDoses} from './doses/timeline.js';
 import {lookUp} from './household.js';
 import {CLOCK_TOLERANCE, DAY, instantOf, nearestTo} from './time.js';
 
@@ -43,7 +43,7 @@ export function atTrueTime(household, write, {shift, heardAt, now}) {
   const named = readDoseId(write.doseId ?? '');
   if (!named?.day) return next;
   const dose = isExplained && doseMeant(household, named, shift);
-  if (!dose) return null;
+  if (!dose || dose.dueAt > now + DOSE_HORIZON) return null;
   const wouldBeIgnored =
     write.type === 'reportDose' && dose.id !== write.doseId && isRecorded(dose);
   return wouldBeIgnored ? null : {...next, doseId: dose.id};
