@@ -1,16 +1,23 @@
 import pino from 'pino';
 
-// The database quotes the value that it could not take.
-const PRIVATE = /"[^\n]*"|\S+@[\w.-]+(?![\w/.-])|\+\d{6,}/g;
+const CONTACT = /\S+@[\w.-]+(?![\w/.-])|\+\d{6,}/g;
+const QUOTED = /".*"/gs;
 
-// An error's other fields can hold a row, an address or a message's text.
-const serializers = {
-  error: ({code, stack}) => ({code, stack: stack?.replace(PRIVATE, '…')}),
-};
+// The database's errors of class 22, and JSON's, quote the value that was bad.
+const quotesData = ({code, name}) => /^22/.test(code) || name === 'SyntaxError';
 
-/** The log is dropped, and the server goes on, if it cannot be written. */
+/** An error's other fields can hold a row, an address or a message's text. */
+export function errorForLog(error) {
+  const stack = (error.stack ?? '').replace(CONTACT, '…');
+  return {
+    code: error.code,
+    stack: quotesData(error) ? stack.replace(QUOTED, '…') : stack,
+  };
+}
+
+/** If the log cannot be written, the server goes on without it. */
 export function createLog(level) {
   const out = pino.destination({sync: true, maxLength: 2 ** 20});
   out.on('error', () => {});
-  return pino({level, serializers}, out);
+  return pino({level, serializers: {error: errorForLog}}, out);
 }

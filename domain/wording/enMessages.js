@@ -15,7 +15,7 @@ export default {
   },
   server: {
     failed: 'The server failed. Please try again.',
-    full: 'The server cannot store anything just now: its disk is full or read-only. Please try again later.',
+    full: 'The server cannot store anything just now. Its disk may be full. Please try again later.',
   },
   warning: {
     messagesDelayed: {

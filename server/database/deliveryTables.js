@@ -9,7 +9,8 @@ export const DELIVERY_TABLES = `
   update messages set channel = 'phone'
     where user_id in (select id from users where email is null);
   drop index messages_send_at_idx;
-  create index on messages (channel, (tries > 0), send_at);
+  create index on messages (channel, send_at) where tries = 0;
+  create index on messages (channel, send_at) where tries > 0;
 
   create table recipients (
     user_id text primary key references users on delete cascade,

@@ -33,9 +33,11 @@ class Client extends pg.Client {
 }
 
 // The database keeps the deadline too, or the locks of a lost connection would stay.
-function setDeadlines(client) {
+// JIT can spend a second on a statement that takes a millisecond.
+function setUpSession(client) {
   const deadline = Number(client.connectionParameters.query_timeout);
   return client.query(`
+    set jit = off;
     set statement_timeout = ${deadline};
     set idle_in_transaction_session_timeout = ${2 * deadline}`);
 }
@@ -50,7 +52,7 @@ export function openPostgresPool(connectionString, {types, log, isPatient}) {
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: DEADLINE,
-    ...(!isPatient && {query_timeout: DEADLINE, onConnect: setDeadlines}),
+    ...(!isPatient && {query_timeout: DEADLINE, onConnect: setUpSession}),
   })
     .on('connect', client => client.on('error', onError))
     .on('error', onError);

@@ -3,9 +3,11 @@ import {SECOND} from '../../domain/time.js';
 
 const DISK_FULL = '53100';
 const READ_ONLY = '25006';
+export const DISK_FAULT = '58030';
 
-/** Whether the database refused to write for lack of room, or of the right to. */
-export const isStorageFull = ({code}) => [DISK_FULL, READ_ONLY].includes(code);
+/** Whether the database refused because it cannot write to its disk. */
+export const isStorageFull = ({code}) =>
+  [DISK_FULL, READ_ONLY, DISK_FAULT].includes(code);
 
 // A new table needs new room on the disk, which a change to a row may not.
 const WRITE_SOMETHING = sql`create temp table probe on commit drop as select 1`;

@@ -30,23 +30,24 @@ export const queueMessages = (db, messages, now) =>
     now,
   ]);
 
-const CLAIM = `
+// The limit is hidden in a query, so that the planner walks the index even if it
+// thinks that the table is still empty.
+const dueIn = ({name, channel, isRetry, room}) => `(
+  select user_id, '${name}' as name from messages
+  where channel = '${channel}' and tries ${isRetry ? '>' : '='} 0 and send_at <= $1
+    and user_id <> all($2)
+    and coalesce((select busy_until <= $1 from recipients where user_id = messages.user_id), true)
+  order by send_at limit (select ${room}))`;
+
+const claimIn = lanes => `
   with due as materialized (
-    select distinct on (user_id) user_id, lane.name
-    from json_to_recordset($1) as lane (name text, channel text, "isRetry" boolean, room int),
-      lateral (
-        select user_id from messages,
-          lateral (select from users where id = user_id for no key update skip locked) person
-        where channel = lane.channel and (tries > 0) = "isRetry" and send_at <= $2
-          and user_id <> all($3)
-          and coalesce((select busy_until <= $2 from recipients where user_id = messages.user_id), true)
-        order by send_at limit room
-      ) message
-    order by user_id, "isRetry"
+    select distinct on (user_id) * from (${lanes.map(dueIn).join(' union all ')}) message,
+      lateral (select from users where id = user_id for no key update skip locked) person
+    order by user_id, name
   ), claimed as (
-    insert into recipients (user_id, busy_until) select user_id, $2 + ${LEASE} from due
+    insert into recipients (user_id, busy_until) select user_id, $1 + ${LEASE} from due
     on conflict (user_id) do update set busy_until = excluded.busy_until
-    where recipients.busy_until <= $2
+    where recipients.busy_until <= $1
     returning user_id, paces
   ) select user_id, paces, name as lane from claimed join due using (user_id)`;
 
@@ -63,11 +64,7 @@ const LOAD = `
 
 /** Takes up to `room` people for each lane who have a message due, with their messages. */
 export async function claimRecipients(db, lanes, busyIds, now) {
-  const claimed = await runSql(db, CLAIM, [
-    JSON.stringify(lanes),
-    now,
-    busyIds,
-  ]);
+  const claimed = await runSql(db, claimIn(lanes), [now, busyIds]);
   if (claimed.length === 0) return [];
   const rows = await runSql(db, LOAD, [claimed.map(({userId}) => userId)]);
   return claimed.map(person => {

@@ -21,6 +21,7 @@ const STATUS = {
   pauseTooLong: 400,
   pauseBackwards: 400,
   badPhoto: 400,
+  darkPhoto: 400,
   bookingLength: 400,
   bookingTooSoon: 400,
   bookingTooFar: 400,

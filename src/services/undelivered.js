@@ -12,5 +12,5 @@ export async function noteUndelivered(account, {user, undelivered}, now) {
   else if (!known.delayedAt) await warn('messagesDelayed');
   if (lostAt !== known.lostAt && lostAt > now - PHONE_HISTORY.notices)
     await warn('messageLost');
-  await account.note({undelivered});
+  await account.save({undelivered});
 }

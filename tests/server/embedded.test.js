@@ -42,6 +42,8 @@ describe(
         /Another server is using the data/,
       );
 
+      // What a write past a file-size limit sends must not end it.
+      process.kill(server.pid, 'SIGXFSZ');
       await addMedicine(rose);
       await server.stop('SIGKILL');
       server = await spawnServer(folder.env);
