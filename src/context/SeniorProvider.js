@@ -16,9 +16,12 @@ const NOBODY = createSignal({
 });
 
 const Senior = createContext(null);
+// Its own context, since React redraws all readers of one that changed further up.
+const DeferredSenior = createContext(null);
+const Source = createContext(Senior);
 
 /** The senior on show: {household, zone, now, copy, box, manages, …}. */
-export const useSenior = () => useContext(Senior);
+export const useSenior = () => useContext(useContext(Source));
 
 export function SeniorProvider({children}) {
   const {now} = useRuntime();
@@ -46,5 +49,9 @@ export function Deferred({children}) {
   const current = useSenior();
   const deferred = useDeferredValue(current);
   const value = deferred.id === current.id ? deferred : current;
-  return <Senior value={value}>{children}</Senior>;
+  return (
+    <Source value={DeferredSenior}>
+      <DeferredSenior value={value}>{children}</DeferredSenior>
+    </Source>
+  );
 }

@@ -1,27 +1,27 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useLook} from '../../context/LookProvider';
 
 /** Always goes with words, so screen readers skip it. */
-export default function Icon({name, color, size = 24}) {
+const Icon = memo(function Icon({name, color, size = 24}) {
   const {colors, textScale} = useLook();
   const side = Math.round(size * Math.min(textScale, 1.3));
   return (
-    <View
+    <MaterialDesignIcons
       aria-hidden
-      className="items-center justify-center"
-      style={{width: side, height: side}}>
-      <MaterialDesignIcons
-        name={name}
-        size={side}
-        color={color ?? colors.info.ink}
-      />
-    </View>
+      name={name}
+      size={side}
+      color={color ?? colors.info.ink}
+      style={{width: side, height: side, lineHeight: side, flexShrink: 0}}
+    />
   );
-}
+});
+
+export default Icon;
 
 /** Left out where the words need its room. */
-export function IconCircle({name, tone = 'info'}) {
+export const IconCircle = memo(function IconCircle({name, tone = 'info'}) {
   const {colors, isCramped} = useLook();
   if (isCramped) return null;
   return (
@@ -31,4 +31,4 @@ export function IconCircle({name, tone = 'info'}) {
       <Icon name={name} color={colors[tone].ink} />
     </View>
   );
-}
+});

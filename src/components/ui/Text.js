@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText} from 'react-native';
 import {useLook} from '../../context/LookProvider';
 import {TYPE} from '../../theme/sizes';
@@ -20,14 +21,7 @@ export function useTextStyle(variant) {
   return {fontSize, fontWeight: weight, lineHeight: Math.round(fontSize * 1.3)};
 }
 
-export default function Text({
-  variant = 'body',
-  muted,
-  color,
-  style,
-  children,
-  ...rest
-}) {
+function Text({variant = 'body', muted, color, style, children, ...rest}) {
   const {colors, isCramped} = useLook();
   const type = useTextStyle(variant);
   const level = HEADING_LEVELS[variant];
@@ -44,3 +38,6 @@ export default function Text({
     </NativeText>
   );
 }
+
+// Any change to a household draws its screens again, and few of their words change.
+export default memo(Text);
