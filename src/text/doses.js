@@ -100,6 +100,8 @@ export default {
   doctor: {
     title: 'Medicines of {{name}}',
     made: 'Made on {{date}}. Times are {{place}} time.',
+    offline:
+      'The phone had no connection, so this page has only the last {{count}} days, and may lack recent changes made on other phones.',
     list: 'Present list',
     record: 'The last {{count}} days',
     medicine: 'Medicine',

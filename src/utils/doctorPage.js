@@ -1,5 +1,10 @@
 import escape from 'escape-html';
-import {isExtra, isTaken, stateOf} from '../../domain/doses/timeline';
+import {
+  DAYS_TO_CORRECT,
+  isExtra,
+  isTaken,
+  stateOf,
+} from '../../domain/doses/timeline';
 import {
   asItStands,
   currentMedicines,
@@ -54,8 +59,12 @@ function recordRow(doses, now) {
   ];
 }
 
-/** One plain page to print: the present list, and what was recorded in `doses`. */
-export function doctorPage(household, doses, now) {
+/**
+ * One plain page to print: the present list, and what was recorded in `doses`.
+ * With `isOffline`, those are only the days that the phone keeps.
+ */
+export function doctorPage(household, doses, now, {isOffline}) {
+  const days = isOffline ? DAYS_TO_CORRECT + 1 : DAYS_FOR_DOCTOR;
   const {name, birthYear, conditions, emergencyNote, timezone} =
     household.profile;
   const title = say('doctor.title', {name});
@@ -83,6 +92,7 @@ export function doctorPage(household, doses, now) {
       date: fullDateText(localDay(now, timezone)),
       place: zoneText(timezone),
     }),
+    ...(isOffline ? [say('doctor.offline', {count: days})] : []),
     ...Object.entries({birthYear, conditions, emergencyNote})
       .filter(([, value]) => value)
       .map(([key, value]) => `${say(`field.${key}`)}: ${value}`),
@@ -94,7 +104,7 @@ export function doctorPage(household, doses, now) {
     tag('h2', say('doctor.list')),
     table(['medicine', 'dosing', 'instructions'], list),
     ...pauses.map(line => tag('p', line)),
-    tag('h2', say('doctor.record', {count: DAYS_FOR_DOCTOR})),
+    tag('h2', say('doctor.record', {count: days})),
     table(
       ['medicine', 'taken', 'late', 'skipped', 'missed', 'extra'],
       byMedicine(doses).map(own => recordRow(own, now)),

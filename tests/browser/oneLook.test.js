@@ -121,7 +121,7 @@ test('the switcher marks another senior’s trouble', async () => {
   await tom.sees(/8:00 not recorded/, 'status');
 });
 
-test('History goes back past what the phone keeps, and the doctor’s page has 30 days', async () => {
+test('History goes back past what the phone keeps, and the doctor’s page has 30 days, or 15 offline', async () => {
   const account = await stage.senior();
   await addMedicine(account, {name: '<b>Digoxin</b>'});
   await stage.jumpTo('08:05');
@@ -135,12 +135,15 @@ test('History goes back past what the phone keeps, and the doctor’s page has 3
   await rose.sees('<b>Digoxin</b> · 1 pill · Taken', 'history-day');
   expect(await rose.control('Earlier').count()).toBe(0);
 
-  const [download] = await Promise.all([
-    rose.page.waitForEvent('download'),
-    rose.tap('Share with the doctor'),
-  ]);
   const sheet = await rose.context.newPage();
-  await sheet.setContent(await readFile(await download.path(), 'utf8'));
+  async function share() {
+    const [download] = await Promise.all([
+      rose.page.waitForEvent('download'),
+      rose.tap('Share with the doctor'),
+    ]);
+    await sheet.setContent(await readFile(await download.path(), 'utf8'));
+  }
+  await share();
   const row = sheet.getByRole('row').filter({hasText: '<b>Digoxin</b>'});
   expect(await row.first().innerText()).toMatch(/1 pill at 0?8:00/);
   expect(await row.last().getByRole('cell').allInnerTexts()).toEqual([
@@ -151,4 +154,10 @@ test('History goes back past what the phone keeps, and the doctor’s page has 3
     expect.stringMatching(/^26 \(…, 22 Feb/),
     '0',
   ]);
+
+  await rose.context.setOffline(true);
+  await share();
+  expect(await sheet.locator('body').innerText()).toMatch(
+    /had no connection.*1 pill at 0?8:00.*The last 15 days.*\s14 \(…/s,
+  );
 });

@@ -24,9 +24,12 @@ export default function ShareButton() {
       today,
       now,
     );
-    const {items} = await account.call('allDoses', id, range);
+    // A waiting room may have no signal, and the page then says what it lacks.
+    const older = await account.call('allDoses', id, range).catch(error => {
+      if (!error.isAxiosError) throw error;
+    });
     await sharePage(
-      doctorPage(household, merge(items), now),
+      doctorPage(household, merge(older?.items), now, {isOffline: !older}),
       t('history.share'),
     );
   }
