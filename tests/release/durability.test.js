@@ -11,7 +11,7 @@ import {createDice} from '../support/dice.js';
 import {eventually} from '../support/eventually.js';
 import {spawnServer} from '../support/process.js';
 
-const ROUNDS = 50;
+const ROUNDS = process.env.FOR_RELEASE ? 50 : 3;
 const STOCK = 1000;
 const TIMES = Array.from({length: 12}, (_, index) => `${2 * index}`);
 

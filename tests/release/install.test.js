@@ -17,7 +17,10 @@ const SOURCES = {
       folder,
       run(`npm pack --silent --pack-destination ${folder}`).split('\n').at(-1),
     ),
-  'a git URL': () => `git+${pathToFileURL(process.cwd())}`,
+  // It installs and builds everything again, which takes minutes.
+  ...(process.env.FOR_RELEASE && {
+    'a git URL': () => `git+${pathToFileURL(process.cwd())}`,
+  }),
 };
 
 for (const [name, sourceIn] of Object.entries(SOURCES)) {

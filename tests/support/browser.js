@@ -243,7 +243,8 @@ export function stageForTests(serverOptions) {
     people = [];
     for (const [index, {page, context}] of leaving.entries()) {
       const name = test.name.replace(/\W+/g, '-').slice(0, 60);
-      await page.screenshot({path: `test-output/last/${name}-${index}.png`});
+      if (!test.passed)
+        await page.screenshot({path: `test-output/last/${name}-${index}.png`});
       await context.close();
     }
     expect(leaving.flatMap(({problems}) => problems)).toEqual([]);

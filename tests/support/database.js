@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import pg from 'pg';
+import {copyEmptyDatabase} from './emptyDatabase.js';
 
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
@@ -21,7 +22,11 @@ export const usesRealPostgres = Boolean(TEST_DATABASE_URL);
 
 /** Empty storage for a server: in TEST_DATABASE_URL's cluster, or embedded. */
 export async function createStorage() {
-  if (!usesRealPostgres) return createFolder();
+  if (!usesRealPostgres) {
+    const folder = createFolder();
+    await copyEmptyDatabase(folder.env.DATA_DIR);
+    return folder;
+  }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
   return {

@@ -83,15 +83,35 @@ function measure() {
 /** Small controls, and text that is tiny, clipped or overlapping. */
 export const layoutFaults = page => page.evaluate(measure);
 
-export async function axeFaults(page, {highContrast}) {
+/** Resolves once three frames in a row have changed nothing on the page. */
+export const settled = page =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    let stillFrames = 0;
+    const observer = new MutationObserver(() => (stillFrames = 0));
+    observer.observe(document, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
+    while (stillFrames++ < 3) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  });
+
+/** With `runOnly`, only that one of axe's rules. */
+export async function axeFaults(page, {highContrast, runOnly}) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
   // axe lets large text get by with less contrast. These screens do not.
   const ratio = {expected: highContrast ? 7 : 4.5};
-  const {violations} = await page.evaluate(expected => {
-    const options = {contrastRatio: {normal: expected, large: expected}};
-    window.axe.configure({checks: [{id: 'color-contrast', options}]});
-    return window.axe.run({resultTypes: ['violations']});
-  }, ratio);
+  const {violations} = await page.evaluate(
+    ([expected, rules]) => {
+      const options = {contrastRatio: {normal: expected, large: expected}};
+      window.axe.configure({checks: [{id: 'color-contrast', options}]});
+      return window.axe.run({resultTypes: ['violations'], ...rules});
+    },
+    [ratio, runOnly && {runOnly}],
+  );
   return violations.flatMap(({id, nodes}) =>
     nodes.map(
       ({html, failureSummary}) =>
