@@ -16,7 +16,7 @@ async function make() {
   const {runPglite} = await import('../../server/database/pglite.js');
   const draft = `${KEPT}-${randomUUID()}`;
   fs.mkdirSync(draft, {recursive: true});
-  await (await runPglite(draft)).close();
+  await (await runPglite(draft, {log: console})).close();
   try {
     fs.renameSync(draft, KEPT);
   } catch (error) {
