@@ -3,8 +3,7 @@ import {
   bookingNoticeText,
   bookingTitle,
 } from '../../domain/wording/bookings.js';
-import {insertMessagesFrom} from '../delivery/outbox.js';
-import {runSql} from '../database/runSql.js';
+import {queueMessages} from '../delivery/outbox.js';
 
 /** Wakes these users' open apps, which then fetch what they show. */
 export const bumpNews = (trx, userIds) =>
@@ -41,7 +40,7 @@ export async function tellOfBooking(trx, booking, change, sides, at) {
     const text = bookingNoticeText({...booking, title});
     return sides[side]
       .filter(userId => userId !== by?.id)
-      .map(userId => ({userId, text}));
+      .map(userId => ({userId, side, text}));
   });
   if (told.length === 0) return;
   const id = noticeId(bookingId, state);
@@ -66,12 +65,11 @@ export async function tellOfBooking(trx, booking, change, sides, at) {
       })),
     )
     .execute();
-  const messages = JSON.stringify(
-    told.map(({userId: recipient, text}) => ({recipient, ...text})),
-  );
-  await runSql(
-    trx,
-    insertMessagesFrom('(select $1::jsonb as messages) given', '$2'),
-    [messages, at],
-  );
+  const messages = told.map(({userId: recipient, side, text}) => ({
+    recipient,
+    ...text,
+    topics: [bookingId],
+    ...(side === 'circle' && {seniorId: booking.seniorId}),
+  }));
+  await queueMessages(trx, messages, at);
 }

@@ -1,5 +1,6 @@
 import {promisify} from 'node:util';
 import express from 'express';
+import {isBlack} from '../../domain/input/photo.js';
 import {Refusal} from '../../domain/refusal.js';
 
 const SIDE = 256;
@@ -15,14 +16,17 @@ export async function photoOfCall({request, response}) {
   sharp.unblock({
     operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer'],
   });
+  let jpeg;
   try {
-    const jpeg = await sharp(request.body, {limitInputPixels: 50_000_000})
+    jpeg = await sharp(request.body, {limitInputPixels: 50_000_000})
       .autoOrient()
       .resize(SIDE, SIDE)
       .jpeg({quality: 70})
       .toBuffer();
-    return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
   } catch {
     throw new Refusal('badPhoto');
   }
+  if (isBlack(await sharp(jpeg).ensureAlpha().raw().toBuffer()))
+    throw new Refusal('darkPhoto');
+  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }

@@ -40,6 +40,7 @@ test('acceptance 9: a caretaker is listed only once the console has approved the
   await carla.page.waitForFunction(
     () => document.querySelector('video')?.readyState === 4,
   );
+  expect((await carla.page.locator('video').boundingBox()).height).toBe(280);
   await carla.tap('Take the photo');
   await carla.control('Open the camera').waitFor();
   const about = {
@@ -94,6 +95,12 @@ test('acceptance 9: a caretaker is listed only once the console has approved the
     .part('caretaker')
     .locator('img[src^="data:image/jpeg"]')
     .waitFor({state: 'attached'});
+
+  await chief.page.getByRole('link', {name: 'Approved'}).click();
+  await chief.text('Suspend…').click();
+  await chief.sees('Suspend Mona? Their open bookings are cancelled');
+  await chief.tap('Yes, suspend and cancel bookings');
+  await carla.sees('Families cannot find you');
 });
 
 test('acceptance 10: four hours at 20 are 80.00, and acceptance shows on both phones', async () => {

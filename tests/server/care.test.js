@@ -330,6 +330,8 @@ test('a photo is made small and loses its location, and anything else is refused
     (await upload(svg)).status,
     (await upload(Buffer.alloc(11_000_000))).status,
   ]).toEqual([400, 413]);
+  const black = await sharp(original).linear(0, 0).jpeg().toBuffer();
+  expect((await (await upload(black)).json()).error.code).toBe('darkPhoto');
 });
 
 test('only an entry’s author can change it, however old it is', async () => {

@@ -14,11 +14,13 @@ export default function EntryRow({entry, editor, children, ...row}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {user} = useAccount();
-  const {zone, now} = useSenior();
+  const {household, zone, now} = useSenior();
+  const name =
+    household.members[entry.authorId]?.displayName ?? entry.authorName;
   const when = capitalised(momentText(entry.at, zone, now));
   return (
     <Row
-      detail={t('log.by', {when, name: entry.authorName})}
+      detail={t('log.by', {when, name})}
       onPress={
         entry.authorId === user?.id
           ? () => navigate(editor, {entry})

@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
 import {caretakerProfile} from '../../../domain/input/care';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useEntry} from '../../hooks/useEntry';
@@ -12,6 +13,9 @@ import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Steps from '../ui/Steps';
 import {STEPS} from './profileFields';
+
+// Only a photo taken in this form is sent.
+const profileForm = caretakerProfile.extend({newPhoto: z.string().nullable()});
 
 const blankProfile = () => ({
   bio: '',
@@ -34,20 +38,19 @@ export default function ProfileSteps({caretaker}) {
   const [index, setIndex] = useState(0);
   const [isSaved, setSaved] = useState(false);
   const entry = useEntry(
-    caretakerProfile,
+    profileForm,
     {...(caretaker ?? blankProfile()), newPhoto: null},
-    async profile => {
-      const hasPhoto = await keptPhoto.uri();
+    async ({newPhoto, ...profile}) => {
       // The screen changes only once the photo is in too, so a failure shows here.
-      await (hasPhoto
+      await (newPhoto
         ? account.call('saveCaretaker', profile)
         : change('saveCaretaker', profile));
-      if (hasPhoto) await change('uploadPhoto', await keptPhoto.bytes());
-      await keptPhoto.drop();
+      if (newPhoto) await change('uploadPhoto', await keptPhoto.bytes());
       setSaved(true);
     },
   );
   const {form} = entry;
+  useEffect(() => () => void keptPhoto.drop(), []);
   const {name, fields, Fields} = STEPS[index];
   const next = async () =>
     (await form.trigger(fields, {shouldFocus: true})) && setIndex(index + 1);
