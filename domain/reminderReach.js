@@ -34,16 +34,20 @@ const areEnding = (household, reminders, now) =>
     nextDose(household, medicine, Math.max(now, reminders.until + 1)),
   );
 
+// A relative's own copy of the reminders is nobody else's worry.
+const isReliedOn = (household, member) =>
+  SENIOR(member) || !hasOwnAccount(household);
+
 function announce(household, userId, now) {
   const member = household.members[userId];
   if (!member) return household;
   const {reminders} = member;
   const isWarned = areEnding(household, reminders, now);
   if (isWarned === reminders.isWarned) return household;
-  // A relative's own copy of the reminders is nobody else's worry.
-  const isReliedOn = SENIOR(member) || !hasOwnAccount(household);
   const hears = one =>
-    one.id === userId ? isWarned : isReliedOn && SENIOR_AND_FAMILY(one);
+    one.id === userId
+      ? isWarned
+      : isReliedOn(household, member) && SENIOR_AND_FAMILY(one);
   return addNotice(
     put(household, 'members', {...member, reminders: {...reminders, isWarned}}),
     hears,
@@ -59,13 +63,13 @@ function announce(household, userId, now) {
   );
 }
 
-/** The latest warning that a member has had of each other phone, while it holds. */
-export const standingWarnings = (household, readerId) =>
+/** The warning, while it holds, for each phone that the senior relies on. */
+export const standingWarnings = household =>
   Object.values(household.members)
-    .filter(({id, reminders}) => id !== readerId && reminders?.isWarned)
+    .filter(one => one.reminders?.isWarned && isReliedOn(household, one))
     .flatMap(
       ({id}) =>
-        noticesFor(household, readerId).find(
+        noticesFor(household, id).find(
           ({kind, userId}) => kind === 'remindersEnding' && userId === id,
         ) ?? [],
     );

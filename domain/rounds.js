@@ -9,6 +9,7 @@ import {
 } from './doses/timeline.js';
 import {dosesToTake} from './doses/today.js';
 import {isCorrected, isDanger} from './notices.js';
+import {standingWarnings} from './reminderReach.js';
 import {DAY} from './time.js';
 
 // People take medicines in rounds: the doses that are due at one moment.
@@ -75,6 +76,8 @@ export function worryAbout(household, now) {
   );
   if (missed.length > 0)
     return {kind: 'missed', round: roundsOf(missed).at(-1)};
+  const [ending] = standingWarnings(household);
+  if (ending) return {kind: 'notice', notice: ending};
   if (!household.box) return null;
   const [question] = openQuestions(household, now);
   if (question) return {kind: 'question', question};

@@ -1,7 +1,7 @@
 import {test} from 'node:test';
 import {expect} from 'expect';
-import {standingWarnings} from '../../domain/reminderReach.js';
 import {review} from '../../domain/review.js';
+import {worryAbout} from '../../domain/rounds.js';
 import {Home} from '../support/home.js';
 
 /** Runs the review at a time, and returns the warnings so far. */
@@ -25,14 +25,15 @@ test('two days before a phone’s reminders end, both are told once, and family 
   expect(warningsAt(home, '05:59', 28)).toEqual([]);
   expect(warningsAt(home, '06:00', 28)).toEqual([warning]);
   expect(warningsAt(home, '06:00', 31)).toEqual([warning]);
-  const standing = id => standingWarnings(home.household, id).length;
-  expect([standing('rose'), standing('tom')]).toEqual([0, 1]);
+  // Of a moment before any dose was missed, so that nothing else is a worry.
+  const worry = () => worryAbout(home.household, home.at('06:00'));
+  expect(worry().notice.kind).toBe('remindersEnding');
   home.write('noteReminders', {until: home.at('06:00', 61)});
   expect(warningsAt(home, '06:01', 31)).toEqual([
     warning,
     {to: ['tom'], isMended: true},
   ]);
-  expect(standing('tom')).toBe(0);
+  expect(worry()).toBeNull();
 });
 
 test('a phone that holds two days’ reminders is warned of halfway', () => {

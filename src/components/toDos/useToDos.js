@@ -2,8 +2,11 @@ import {useTranslation} from 'react-i18next';
 
 import {stockNeed} from '../../../domain/medicines/forecast';
 import {asItStands} from '../../../domain/medicines/prescriptions';
+import {standingWarnings} from '../../../domain/reminderReach';
+import {noticeText} from '../../../domain/wording/notices';
 
 import {useSenior} from '../../context/SeniorProvider';
+import {useAccount} from '../../hooks/useAccount';
 import {useBoxToDos} from '../../hooks/useBoxToDos';
 import {useNoticeToDos} from '../../hooks/useNoticeToDos';
 import {useOutingToDos} from '../../hooks/useOutingToDos';
@@ -43,10 +46,23 @@ function useStockToDos() {
   });
 }
 
+/** Another member's phone that has not planned more reminders. */
+function useReminderToDos() {
+  const {household} = useSenior();
+  const {user} = useAccount();
+  return standingWarnings(household)
+    .filter(({userId}) => userId !== user?.id)
+    .map(notice => {
+      const {title, body: text} = noticeText(notice, household.profile);
+      return {id: notice.id, icon: 'bell-off', tone: 'bad', title, text};
+    });
+}
+
 /** Everything that needs doing, but not this minute. The worst comes first. */
 export function useToDos() {
   const all = [
     ...useNoticeToDos(),
+    ...useReminderToDos(),
     ...useBoxToDos(),
     ...useStockToDos(),
     ...useOutingToDos().filter(({isOver}) => isOver),

@@ -1,7 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {standingWarnings} from '../../../domain/reminderReach';
 import {remindsByDefault} from '../../../domain/reminders';
-import {noticeText} from '../../../domain/wording/notices';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
@@ -57,24 +55,11 @@ function MuteSwitchNote() {
   );
 }
 
-/** Another member's phone that has not planned more reminders. */
-function EndingReminders() {
-  const {household} = useSenior();
-  const {user} = useAccount();
-  return standingWarnings(household, user?.id).map(notice => {
-    const {title, body} = noticeText(notice, household.profile);
-    return (
-      <Callout key={notice.id} icon="bell-off" title={title} text={body} />
-    );
-  });
-}
-
 export default function ReminderProblem() {
   return (
     <>
       <SettingsProblem />
       <MuteSwitchNote />
-      <EndingReminders />
     </>
   );
 }
