@@ -89,11 +89,21 @@ test('the main job runs on the phone’s own modules, from sign-in to an opening
     false,
     Platform.OS === 'android',
   ]);
-  await tap('Back');
 
   await pass(5 * 60_000);
   notifications.deliver();
   expect([box.isRinging(3), notifications.presented.size]).toEqual([true, 1]);
+
+  // A tap on the reminder leads from the box's screen to the dose.
+  expect(screen.queryByTestId('doses-now')).toBeNull();
+  await act(() => notifications.tap());
+  await pass(300);
+  expect(screen.getByTestId('doses-now')).toBeVisible();
+  expect(screen.queryByText('Back')).toBeNull();
+  expect(system.serviceStarts).toBe(Platform.OS === 'android' ? 1 : 0);
+  await pass(20 * 60_000);
+  notifications.deliver();
+  expect(notifications.presented.size).toBe(1);
 
   // Away and back: the link must come up again by itself.
   await act(async () => room.state.update({isNear: false}));

@@ -13,6 +13,12 @@ function recordAt(household, key) {
   return {kind, id, data: data ?? null};
 }
 
+/** A whole copy does not list what was removed, so these outlast it. */
+export const removalsIn = (seals = {}) =>
+  Object.fromEntries(
+    Object.entries(seals).filter(([, [, , isRemoved]]) => isRemoved),
+  );
+
 /** A removal from history is kept as long as doses are, and any other for good. */
 export function withSeals(before, changes, household, now) {
   const seals = {...before};

@@ -8,7 +8,7 @@ import {
 import {DAY} from '../../../domain/time.js';
 import {isSame} from '../../../domain/versions.js';
 import {ignoreFull} from '../storage.js';
-import {withSeals} from './seals.js';
+import {removalsIn, withSeals} from './seals.js';
 
 const MOST_REFUSALS = 50;
 
@@ -52,7 +52,12 @@ export function withReply(before, reply, batch, sentAt) {
     version,
     seal,
     household,
-    seals: withSeals(base.seals, changes, household, sentAt),
+    seals: withSeals(
+      isWhole ? removalsIn(before.seals) : before.seals,
+      changes,
+      household,
+      sentAt,
+    ),
     place: batch.at(-1)?.place ?? before.place,
     refusals: [...before.refusals, ...refused].slice(-MOST_REFUSALS),
   };
