@@ -31,7 +31,7 @@ import {DAY, HOUR, MINUTE} from './time.js';
 // whenever `nextReviewAt` comes, and finds nothing to do a second time.
 
 const LOOK_BACK = 6 * HOUR;
-// An older miss can no longer be put right, and looking for one has no bound.
+// How far back a late write can make a miss. An older one can no longer be put right.
 const OLDEST_MISS = (DAYS_TO_CORRECT + 1) * DAY;
 const BOX_BEHIND_WARNING = HOUR;
 const DELIVERY_GRACE = MINUTE;
@@ -128,12 +128,6 @@ const accessEndings = household =>
       run: next => remove(next, 'members', id),
     }));
 
-/** Recording a dose that nobody was told about cannot give the review work. */
-export const mayNeedReview = (household, writes) =>
-  writes.some(({type}) => type !== 'reportDose') ||
-  (writes.length > 0 &&
-    Object.values(household.doses).some(dose => dose.alertedIds));
-
 /** Family is never alerted about a dose that fell before the server knew of it. */
 const wasExpected = (household, dose) =>
   wasKnownInTime(household.medicines[dose.medicineId], dose) &&
@@ -153,18 +147,19 @@ function isScheduled(household, {id, medicineId, day}) {
 }
 
 /**
- * `since` is the earliest moment that may have changed or gone unreviewed. `outage`
- * is a time when the server was down, since which the senior's phone has not synced.
+ * `since` is the earliest moment that may have changed or gone unreviewed, and `dueAt`
+ * is when this review was due. `outage` is a time when the server was down, since
+ * which the senior's phone has not synced.
  */
 export function review(start, context) {
-  const {now} = context;
+  const {now, dueAt = now} = context;
   // First, since a verdict on such a lid can raise a warning of its own.
   const lids = lidsLeftOpen(start);
   const household = runDue(start, lids, now);
   const from = context.since - LOOK_BACK;
   const doses = dosesBetween(
     household,
-    Math.max(from, now - OLDEST_MISS),
+    Math.max(from, Math.min(now, dueAt) - OLDEST_MISS),
     now + DOSE_HORIZON,
   );
   const open = doses.filter(dose => !isRecorded(dose) && !dose.alertedIds);

@@ -63,12 +63,11 @@ export function startJobs(services) {
     }
   }
 
-  const reviewBatch = createReviewer(services);
+  const {reviewBatch, reviewLarge} = createReviewer(services, signal);
   const courier = createCourier(services);
   const running = [
-    // Two, so that one judges a batch while the database stores the other's.
     repeat(SECOND, reviewBatch),
-    repeat(SECOND, reviewBatch),
+    repeat(SECOND, reviewLarge),
     repeat(SECOND, courier.deliver).then(() => attempt(courier.finish)),
     repeat(SECOND, expireRequests),
     repeat(SECOND / 5, services.watcher.check),

@@ -4,6 +4,7 @@ import QuickLRU from 'quick-lru';
 import {Refusal} from '../../domain/refusal.js';
 import {DAY, MINUTE} from '../../domain/time.js';
 import {runSql} from '../database/runSql.js';
+import {isStorageFull} from '../database/space.js';
 import {batched} from '../database/batching.js';
 import {toUser} from './users.js';
 
@@ -64,7 +65,9 @@ export async function createSessions({db, secret, now}) {
           .updateTable('sessions')
           .set({seenAt: now()})
           .where('hash', '=', session)
-          .execute();
+          .execute()
+          // Reading goes on when the disk is full.
+          .catch(error => isStorageFull(error) || Promise.reject(error));
       }
       return {user: toUser(row), session};
     },

@@ -1,108 +1,116 @@
-import {readBatch, settleBatch} from '../../domain/authority.js';
-import {requireAccess} from '../../domain/circle.js';
+import {changesBetween, withChanges} from '../../domain/household.js';
 import {Refusal} from '../../domain/refusal.js';
-import {mayNeedReview, review} from '../../domain/review.js';
-import {createStore, updateOf} from './store.js';
+import {MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
+import {judgeAside} from './aside.js';
+import judge, {householdOf} from './judging.js';
+import {hasIssued, storeIn, updateOf} from './store.js';
+import {LARGE_HOUSEHOLD} from './turns.js';
 
-async function loadSenior(store, id, scope) {
-  const senior = await store.load({id, ...scope});
+const LOG_OF_WRITE = {saveReading: 'readings', saveMilestone: 'milestones'};
+
+async function loadSenior(store, scope) {
+  const senior = await store.load(scope);
   if (!senior) throw new Refusal('notFound');
   return senior;
 }
 
-/** The household after its timed work, with when that is next needed. */
-export const reviewed = (
-  {reviewAt, phoneHeardAt},
-  household,
-  {now, since = now},
-) => review(household, {now, since: Math.min(since, reviewAt), phoneHeardAt});
-
 /** Returns null if the household changed meanwhile. */
-async function attempt(store, seniorId, {now, ...scope}, change) {
-  const senior = await loadSenior(store, seniorId, {since: now, ...scope});
-  const changed = change(senior);
-  const outcome =
-    changed.isRoutine && senior.reviewAt > now
-      ? {...changed, nextReviewAt: senior.reviewAt}
-      : {
-          ...changed,
-          ...reviewed(senior, changed.household, {now, since: scope.since}),
-        };
-  const update = updateOf(senior, outcome, now);
+async function attempt(store, scope, outcomeFor) {
+  const senior = await loadSenior(store, scope);
+  const outcome = await outcomeFor(senior);
+  const update = updateOf(senior, outcome, scope.now);
   if (update.isNeeded && !(await store.save(update))) return null;
   return {
     ...outcome,
+    loadedVersion: senior.version,
     version: update.version,
     skippedVersions: update.skipped_versions,
   };
 }
 
-async function attemptInTurn(trx, seniorId, ...rest) {
+async function attemptUnderLock(trx, scope, outcomeFor) {
   await trx
     .selectFrom('seniors')
     .select('id')
-    .where('id', '=', seniorId)
+    .where('id', '=', scope.id)
     .forUpdate()
     .execute();
-  return attempt(createStore(trx), seniorId, ...rest);
+  return attempt(storeIn(trx), scope, outcomeFor);
 }
 
 /** Changes a household as part of a larger transaction. */
-export const changeHousehold = (trx, seniorId, now, change) =>
-  attemptInTurn(trx, seniorId, {now}, ({household}) => ({
-    household: change(household),
-  }));
+export const changeHousehold = (trx, id, now, change) =>
+  attemptUnderLock(trx, {id, now}, async senior => {
+    const before = householdOf(senior);
+    const changes = changesBetween(before, change(before));
+    const isLarge = senior.records.length > LARGE_HOUSEHOLD;
+    const job = {task: 'review', senior, now, changes};
+    const {value} = await (isLarge ? judgeAside : judge)(job);
+    return {...value, household: withChanges(before, value.changes)};
+  });
 
-/** Applies writes in order, each once, however often they are sent. */
+/**
+ * Applies writes in order, each once, however often they are sent. With a `view`,
+ * the answer has what it has `shown`. `sync` is given for a phone's queue.
+ */
 export async function applyWrites({db, store}, request) {
-  const {seniorId, actorId, writes, now, fingerprint = null} = request;
-  const batch = readBatch(writes, now);
-  const scope = {
-    now,
-    since: batch.since,
-    ids: batch.ids,
-    writeIds: writes.map(({id}) => id),
-  };
+  const {seniorId: id, actorId, writes, now, fingerprint = null} = request;
+  const {view, sync} = request;
+  const account = store.accountOf(actorId);
+  // An older app does not say, but fills each batch except the last.
+  const hasMore = sync?.hasMore ?? writes.length === MOST_WRITES_AT_ONCE;
+  // A server that cannot store can still say what it holds.
+  await store.noteAlive(now).catch(error => {
+    if (writes.length > 0) throw error;
+  });
 
-  // These come every few minutes and can safely be repeated, so are not logged.
-  const signsOfLife = new Set(
-    batch.entries
-      .filter(({write}) => write?.events?.every(({ev}) => ev === 'status'))
-      .map(({id}) => id),
-  );
-
-  function settle({household: before, settled: rows}) {
-    requireAccess(before, actorId, now);
-    if (rows.some(row => row.fingerprint !== fingerprint))
-      throw new Refusal('keyReused');
-    const settled = new Map(rows.map(({id, refusal}) => [id, refusal]));
-    const {household, results, fresh} = settleBatch(before, batch, {
-      settled,
-      actorId,
+  return account.inTurn('writing', async () => {
+    const size = JSON.stringify(writes).length;
+    const batch = await account.judge({task: 'read', writes, now}, size);
+    const scope = {
+      id,
       now,
-    });
-    return {
-      household,
-      results,
-      isRoutine: !mayNeedReview(before, writes),
-      writes: [...fresh]
-        .filter(([id]) => !signsOfLife.has(id))
-        .map(([id, refusal]) => ({id, fingerprint, refusal})),
+      since: batch.since,
+      ids: batch.ids,
+      writeIds: writes.map(write => write.id),
+      logs: [
+        ...new Set(
+          batch.entries.flatMap(({write}) => LOG_OF_WRITE[write?.type] ?? []),
+        ),
+      ],
     };
-  }
-
-  // Two writers rarely meet, so a lock is taken only after losing to one.
-  return (
-    (await attempt(store, seniorId, scope, settle)) ??
-    db.transaction().execute(trx => attemptInTurn(trx, seniorId, scope, settle))
-  );
+    async function outcomeFor(senior) {
+      const outcome = await account.judge(
+        {
+          ...{task: 'write', senior, batch, actorId, now, fingerprint, view},
+          sync: sync && {hasMore},
+        },
+        size,
+      );
+      // Only now, since a stranger must not learn that the household exists.
+      if (sync?.putsBack && !hasIssued(senior, sync.knownVersion))
+        throw new Refusal('restored');
+      return outcome;
+    }
+    // Two servers rarely meet at a household, so a lock is taken only after losing.
+    return store.atHousehold(
+      id,
+      async () =>
+        (await attempt(store, scope, outcomeFor)) ??
+        db
+          .transaction()
+          .execute(trx => attemptUnderLock(trx, scope, outcomeFor)),
+    );
+  });
 }
 
-export async function readHousehold(
-  store,
-  {seniorId, actorId, now, manages, ...scope},
-) {
-  const {household} = await loadSenior(store, seniorId, scope);
-  requireAccess(household, actorId, now, {manages});
-  return household;
+/** One of views.js, by default the household itself. */
+export function readHousehold(store, request) {
+  const {seniorId: id, actorId, now, manages, since, until} = request;
+  const {view = {name: 'household'}} = request;
+  const account = store.accountOf(actorId);
+  return account.inTurn('reading', async () => {
+    const senior = await loadSenior(store, {id, now, since, until});
+    return account.judge({task: 'view', senior, actorId, now, manages, view});
+  });
 }

@@ -1,13 +1,12 @@
 import {CONTEXT_NEEDED} from '../../domain/authority.js';
-import {
-  EMPTY_HOUSEHOLD,
-  changesBetween,
-  instantOfRecord,
-  withChanges,
-} from '../../domain/household.js';
+import {PHONE_HISTORY, instantOfRecord} from '../../domain/household.js';
+import {isSame} from '../../domain/versions.js';
 import {runSql} from '../database/runSql.js';
 import {batched} from '../database/batching.js';
-import {insertMessagesFrom, messagesForNewNotices} from '../delivery/outbox.js';
+import {insertMessagesFrom} from '../delivery/outbox.js';
+import {MOST_OLD_RECORDS, RECENT} from './judging.js';
+import {createTurns} from './turns.js';
+import {createUptime} from './uptime.js';
 
 // A household's records are rows of JSON. Each carries the household's version
 // when it last changed, and a removed record stays as a row with no data. Every
@@ -32,6 +31,12 @@ export const hasIssued = ({version, skippedVersions}, known) =>
   known <= version &&
   !skippedVersions.some(([before, after]) => before < known && known < after);
 
+// No rule looks at other entries of a log than the one that it writes, except to count them.
+const LOGS = ['readings', 'milestones'];
+
+const HISTORY = `select kind, id, data from records
+  where senior_id = senior.id and kind <> all('{${LOGS}}')`;
+
 // Each "lateral … limit 1" looks up one key. Given a list, the planner reads a
 // household's whole history if most households are new.
 const LOAD = `-- prepared
@@ -39,13 +44,13 @@ const LOAD = `-- prepared
     (select max(seen_at) from records member, sessions
       where member.senior_id = senior.id and kind = 'members'
         and data ->> 'role' = 'self' and user_id = member.id) as phone_heard_at,
-    (select json_agg(record) from (
+    (select coalesce(json_agg(record), '[]')::text from (
       select kind, id, data from records
         where senior_id = senior.id and at is null and data is not null
-      union all select kind, id, data from records
-        where senior_id = senior.id
-          and at between least(since, review_at) - ${CONTEXT_NEEDED}
-            and coalesce(until, ${Number.MAX_SAFE_INTEGER})
+      union all ${HISTORY}
+        and at between greatest(first, recent) and coalesce(until, ${Number.MAX_SAFE_INTEGER})
+      union all (${HISTORY} and first < recent and at >= first and at < recent
+        limit ${MOST_OLD_RECORDS})
       union all select kind, id, data from (select kind, id, data, at from records
         where senior_id = senior.id and kind in ('pauses', 'outings') and until is not null offset 0
       ) pause where at > until
@@ -53,20 +58,31 @@ const LOAD = `-- prepared
         unnest('{${NAMED_KINDS}}'::text[]) wanted_kind,
         lateral (select kind, id, data from records where senior_id = senior.id
           and kind = wanted_kind and id = wanted and data is not null limit 1) named
+      ${LOGS.map(
+        kind => `union all select kind, id, data from records
+          where '${kind}' = any(logs) and senior_id = senior.id and kind = '${kind}'
+            and at >= now - ${PHONE_HISTORY[kind]}`,
+      ).join(' ')}
     ) record) as records,
     (select json_agg(write) from unnest("writeIds") wanted, lateral (
       select * from writes where senior_id = senior.id and id = wanted limit 1
     ) write) as settled
-  from json_to_recordset($1) as asked (place int, id text, since bigint,
-      until bigint, ids text[], "writeIds" text[]),
-    lateral (select * from seniors where id = asked.id limit 1) senior`;
+  from json_to_recordset($1) as asked (place int, id text, now bigint, since bigint,
+      until bigint, ids text[], "writeIds" text[], logs text[]),
+    lateral (select * from seniors where id = asked.id limit 1) senior,
+    lateral (select
+      least(now, since, review_at, (postponed ->> 'since')::bigint) - ${CONTEXT_NEEDED} as first,
+      case when until is null then now - ${RECENT} else 0 end as recent
+    ) span`;
 
 // It waits for no lock, so that two batches cannot deadlock.
 const SAVE = `-- prepared
   with saved as (
-    update seniors set version = new.version, review_at = new.review_at, skipped_versions = new.skipped_versions
+    update seniors set version = new.version, review_at = new.review_at, skipped_versions = new.skipped_versions,
+      size = new.size, postponed = new.postponed
     from jsonb_to_recordset($2) as new (place int, id text, loaded bigint, version bigint,
-      review_at bigint, skipped_versions jsonb, now bigint, records jsonb, writes jsonb, messages jsonb)
+      review_at bigint, skipped_versions jsonb, size int, postponed jsonb,
+      now bigint, records jsonb, writes jsonb, messages jsonb)
     where seniors.id = any(array(
         select id from seniors where id = any($1) for no key update skip locked
       )) and seniors.id = new.id and seniors.version = loaded
@@ -89,26 +105,24 @@ const numbered = list =>
   JSON.stringify(list.map((one, place) => ({place, ...one})));
 
 /**
- * For each {id, since, until, ids, writeIds}: what rules need to judge the time
- * from `since` to `until`, with the records in `ids`, and what became of any of
- * `writeIds` before. Null if there is no such senior.
+ * For each {id, now, since, until, ids, writeIds, logs}: what rules need to judge the
+ * time from `since` to `until`, with the records in `ids` and the kinds in `logs`, and
+ * what became of any of `writeIds` before. Null if there is no such senior. Its
+ * `records` stay text, for the thread that judges them to parse.
  */
 export async function loadSeniors(db, scopes) {
   const seniors = scopes.map(() => null);
   for (const row of await runSql(db, LOAD, [numbered(scopes)])) {
-    const {place, records, settled, ...senior} = row;
-    seniors[place] = {
-      ...senior,
-      household: withChanges(EMPTY_HOUSEHOLD, records ?? []),
-      settled: settled ?? [],
-    };
+    const {place, settled, ...senior} = row;
+    seniors[place] = {...senior, settled: settled ?? []};
   }
   return seniors;
 }
 
-/** What saveSeniors needs to turn a loaded senior into `household`. */
-export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
-  const changes = changesBetween(senior.household, household);
+/** What saveSeniors needs to store an outcome from judging.js. */
+export function updateOf(senior, outcome, now) {
+  const {changes, nextReviewAt, postponed, messages, writes = []} = outcome;
+  const size = senior.records.length + JSON.stringify(changes).length;
   const version =
     changes.length > 0 ? Math.max(senior.version + 1, now) : senior.version;
   const spansRestart =
@@ -118,7 +132,8 @@ export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
   const isNeeded =
     changes.length + writes.length > 0 ||
     senior.reviewAt <= now ||
-    nextReviewAt < senior.reviewAt;
+    nextReviewAt < senior.reviewAt ||
+    !isSame(postponed, senior.postponed);
   return {
     isNeeded,
     now,
@@ -126,6 +141,9 @@ export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
     loaded: senior.version,
     version,
     review_at: nextReviewAt,
+    postponed,
+    // At least what its next review will load.
+    size: postponed ? Math.max(size, senior.size) : size,
     skipped_versions: spansRestart
       ? [...senior.skippedVersions, [senior.version, version]].slice(
           -MOST_SKIPS_KEPT,
@@ -136,7 +154,7 @@ export function updateOf(senior, {household, nextReviewAt, writes = []}, now) {
       at: change.data && instantOfRecord(change),
     })),
     writes,
-    messages: messagesForNewNotices(senior.household, household),
+    messages,
   };
 }
 
@@ -149,7 +167,14 @@ export async function saveSeniors(db, updates) {
 }
 
 /** Loads and saves one household at a time, on a database or in a transaction. */
-export const createStore = db => ({
+export const storeIn = db => ({
   load: batched(scopes => loadSeniors(db, scopes)),
   save: batched(updates => saveSeniors(db, updates)),
+});
+
+/** A server's way to its households. */
+export const createStore = db => ({
+  ...storeIn(db),
+  ...createTurns(),
+  noteAlive: createUptime(db),
 });

@@ -12,11 +12,12 @@ export function idOfCall({request, user}, {secret}) {
   return key ? secret.hash(user.id, key).slice(0, 32) : randomUUID();
 }
 
-/** Applies one write for a REST route, and returns the household after it. */
-export async function writeForCall(call, services, seniorId, fields) {
+/** Applies one write for a REST route, and returns a view of the household after it. */
+export async function writeForCall(call, services, seniorId, fields, view) {
   const {now, secret} = services;
   const {method, path} = call.request;
-  const {household, results} = await applyWrites(services, {
+  const {shown, results} = await applyWrites(services, {
+    view: view ?? {name: 'household'},
     seniorId,
     actorId: call.user.id,
     now: now(),
@@ -27,7 +28,7 @@ export async function writeForCall(call, services, seniorId, fields) {
   });
   const [{refusal}] = results;
   if (refusal) throw Refusal.fromJSON(refusal);
-  return household;
+  return shown;
 }
 
 export const householdOfCall = ({params, user}, {store, now}, scope) =>
@@ -52,10 +53,10 @@ export async function seniorOfMedicine({user}, {db}, medicineId = '') {
 }
 
 /** As writeForCall, for a route whose id is a medicine's. */
-export async function writeForMedicine(call, services, fields) {
+export async function writeForMedicine(call, services, fields, view) {
   const medicineId = call.params.id;
   const seniorId = await seniorOfMedicine(call, services, medicineId);
-  return writeForCall(call, services, seniorId, {medicineId, ...fields});
+  return writeForCall(call, services, seniorId, {medicineId, ...fields}, view);
 }
 
 export const paging = z.object({

@@ -1,26 +1,20 @@
 import * as z from 'zod';
 import {boxEvents, boxName} from '../../domain/box/messages.js';
-import {Refusal} from '../../domain/refusal.js';
 import {householdOfCall, writeForCall} from '../http/calls.js';
-import {boxResource} from '../http/resources.js';
 
 const pairing = z.object({id: boxName, firmware: boxName});
 
-async function boxAfter(write, call, services) {
-  const household = await writeForCall(call, services, call.params.id, write);
-  return boxResource(household, services.now());
-}
+const view = {name: 'box'};
+
+const boxAfter = (write, call, services) =>
+  writeForCall(call, services, call.params.id, write, view);
 
 export const boxRoutes = [
   {
     method: 'get',
     path: '/seniors/:id/box',
     summary: 'The box, as last confirmed',
-    async answer(call, services) {
-      const household = await householdOfCall(call, services);
-      if (!household.box) throw new Refusal('notFound');
-      return boxResource(household, services.now());
-    },
+    answer: (call, services) => householdOfCall(call, services, {view}),
   },
   {
     method: 'put',

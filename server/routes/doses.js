@@ -2,11 +2,7 @@ import * as z from 'zod';
 import {CONTEXT_NEEDED} from '../../domain/authority.js';
 import {extraDoseId} from '../../domain/doses/extras.js';
 import {readDoseId} from '../../domain/doses/schedule.js';
-import {
-  DOSE_HORIZON,
-  allDosesBetween,
-  findDose,
-} from '../../domain/doses/timeline.js';
+import {DOSE_HORIZON} from '../../domain/doses/timeline.js';
 import {amount} from '../../domain/input/amount.js';
 import {instant} from '../../domain/input/fields.js';
 import {Refusal} from '../../domain/refusal.js';
@@ -21,10 +17,11 @@ import {
   writeForCall,
   writeForMedicine,
 } from '../http/calls.js';
-import {doseResource} from '../http/resources.js';
 
 const MOST_DAYS = 400;
 const PAGE = 1000;
+// A page is filled from this much history at a time.
+const STRETCH = 20 * DAY;
 
 const range = paging.extend({from: queryInstant, to: queryInstant}).partial();
 const report = z.object({
@@ -49,13 +46,16 @@ export const doseRoutes = [
         throw new Refusal('rangeTooLong', {most: MOST_DAYS});
       }
       const after = call.query.cursor ?? {at: from, id: ''};
-      const since = Math.max(from, after.at);
-      const scope = {since, until: end + CONTEXT_NEEDED};
-      const household = await householdOfCall(call, services, scope);
-      const items = allDosesBetween(household, since, end)
-        .filter(({dueAt, id}) => dueAt > after.at || id > after.id)
-        .slice(0, PAGE + 1)
-        .map(dose => doseResource(household, dose, now));
+      const items = [];
+      let since = Math.max(from, after.at);
+      do {
+        const to = Math.min(since + STRETCH, end);
+        const most = PAGE + 1 - items.length;
+        const view = {name: 'doses', from: since, to, after, most};
+        const scope = {since, until: to + CONTEXT_NEEDED, view};
+        items.push(...(await householdOfCall(call, services, scope)));
+        since = to;
+      } while (since < end && items.length <= PAGE);
       return pageOf(items, PAGE, ({dueAt}) => dueAt);
     },
   },
@@ -70,9 +70,8 @@ export const doseRoutes = [
       const seniorId = await seniorOfMedicine(call, services, medicineId);
       const {state, at = services.now()} = call.body;
       const write = {type: 'reportDose', doseId, state, at};
-      const household = await writeForCall(call, services, seniorId, write);
-      const dose = findDose(household, doseId);
-      return doseResource(household, dose, services.now());
+      const view = {name: 'dose', id: doseId};
+      return writeForCall(call, services, seniorId, write, view);
     },
   },
   {
@@ -83,14 +82,13 @@ export const doseRoutes = [
     status: 201,
     async answer(call, services) {
       const id = idOfCall(call, services);
-      const household = await writeForMedicine(call, services, {
-        id,
-        type: 'takeExtraDose',
-        takenAt: call.body.at,
-        amount: call.body.amount,
-      });
-      const dose = findDose(household, extraDoseId(call.params.id, id));
-      return doseResource(household, dose, services.now());
+      const {at: takenAt, amount} = call.body;
+      return writeForMedicine(
+        call,
+        services,
+        {id, type: 'takeExtraDose', takenAt, amount},
+        {name: 'dose', id: extraDoseId(call.params.id, id)},
+      );
     },
   },
 ];

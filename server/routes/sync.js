@@ -8,8 +8,7 @@ import {instant, recordId} from '../../domain/input/fields.js';
 import {FORMAT, MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
 import {askToUpdate} from '../accounts/oldApps.js';
 import {applyWrites} from '../households/changing.js';
-import {changesSince} from '../households/records.js';
-import {hasIssued} from '../households/store.js';
+import {changesFor} from '../households/records.js';
 import {versionsOf} from '../households/watching.js';
 import {queryInstant} from '../http/calls.js';
 import {sealOfRecord, sealOfUser, sealOfVersion} from '../seals.js';
@@ -57,33 +56,28 @@ export const syncRoutes = [
     body: syncRequest,
     isBulky: true,
     async answer({user, params: {id: seniorId}, body}, services) {
-      const {db, now, secret} = services;
+      const {now, secret} = services;
       const {format, knownVersion: known, writes, hasMore, putsBack} = body;
       if (format < FORMAT) await askToUpdate(services, user);
       requireFormat(format);
       requireRightClock(body.sentAt, now());
       const sync = {knownVersion: known, hasMore, putsBack};
       const request = {seniorId, actorId: user.id, writes, now: now(), sync};
-      const {version, skippedVersions, results} = await applyWrites(
+      const outcome = await applyWrites(services, request);
+      const {version, changes, isWhole} = await changesFor(
         services,
         request,
-      );
-      const from = hasIssued({version, skippedVersions}, known) ? known : 0;
-      const changes = await changesSince(db, seniorId, from, now());
-      // Someone else may have written since, and that is in the changes too.
-      const latest = changes.reduce(
-        (most, one) => Math.max(most, one.version),
-        version,
+        outcome,
       );
       return {
-        version: latest,
-        seal: sealOfVersion(secret, seniorId, user.id, latest),
-        results,
+        version,
+        seal: sealOfVersion(secret, seniorId, user.id, version),
+        results: outcome.results,
         changes: changes.map(change => ({
           ...change,
           seal: sealOfRecord(secret, seniorId, change),
         })),
-        isWhole: from === 0,
+        isWhole,
       };
     },
   },

@@ -35,7 +35,13 @@ test('among new households, no query reads an old one’s whole history', async 
       await runSql(trx, statement, [id]);
     const total = async () => (await runSql(trx, ROWS_READ, []))[0].count;
     const {now} = server.clock;
-    const scope = {id, since: now(), ids: ['a', 'b'], writeIds: ['7', 'new']};
+    const scope = {
+      id,
+      now: now(),
+      logs: ['readings'],
+      ids: ['a', 'b'],
+      writeIds: ['7', 'new'],
+    };
     const queries = {
       load: () => loadSeniors(trx, [scope]),
       firstSync: () => changesSince(trx, id, 0, now()),

@@ -1,0 +1,18 @@
+import {Piscina} from 'piscina';
+import {MINUTE} from '../../domain/time.js';
+
+// A thread starts when it is first needed, and one that runs out of time or memory
+// fails only its own task. There are two, and a caller has one write at a time.
+const threads = new Piscina({
+  filename: new URL('judging.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 2,
+  idleTimeout: MINUTE,
+  resourceLimits: {maxOldGenerationSizeMb: 512},
+});
+
+/** As `judge`, on another thread than the one that answers requests. */
+export const judgeAside = (job, ...signals) =>
+  threads.run(job, {
+    signal: AbortSignal.any([AbortSignal.timeout(MINUTE), ...signals]),
+  });
