@@ -111,8 +111,9 @@ test('family’s phone rings as its switch says after the senior joins, and for 
   const later = await addFamily(stage.server, maker, {displayName: 'Sue'});
   const [tom, sue] = [await stage.arrive(maker), await stage.arrive(later)];
   const ringSwitch = 'Ring this phone for Mum’s doses';
-  for (const person of [tom, sue]) await person.tap('Settings');
+  await sue.tap('Settings');
   await sue.tap(ringSwitch);
+  await sue.tap('Today');
   await (await stage.senior()).post('/invites/accept', {code: maker.code});
   const at = Date.parse('2027-02-01T09:00+01:00');
   await sendWrites(maker, stage.server.clock.now(), {
@@ -120,6 +121,10 @@ test('family’s phone rings as its switch says after the senior joins, and for 
     entryId: 'a',
     appointment: {title: 'Eyes', kind: 'check', remindMin: 60, at},
   });
+  for (const person of [tom, sue]) {
+    await person.sees('Eyes', 'today');
+    await person.tap('Settings');
+  }
   await stage.jumpTo('08:00:01');
   await sue.sees(/appointment today at 0?9:00/i);
   await tom.sees(/0?8:00 medicine/);
