@@ -2,10 +2,10 @@ import {sql} from 'kysely';
 import {PHONE_HISTORY, instantOfRecord} from '../../domain/household.js';
 import {Refusal} from '../../domain/refusal.js';
 import {withLostRecords} from '../../domain/restore/puttingBack.js';
-import {MINUTE} from '../../domain/time.js';
 import {say} from '../../domain/wording/say.js';
 import {deletedAmong} from '../accounts/puttingBack.js';
 import {isSameSeal, sealOfRecord, sealOfVersion} from '../seals.js';
+import {postponement} from './postponing.js';
 
 // Records go back under their old versions, so that a phone with newer ones can
 // still replace them. Other phones would not hear of such records, so the
@@ -30,10 +30,25 @@ function skipping({skippedVersions}, range, version) {
   return [...lost, range, [from, version, FETCH_WHOLE]];
 }
 
+/** The review waits for the phone's queue, and then goes over the lost time again. */
+function reviewAfter(senior, lostAfter, actorId, now) {
+  const since = Math.min(
+    senior.reviewAt,
+    senior.postponed?.since ?? now,
+    Math.max(lostAfter, now - PHONE_HISTORY.doses),
+  );
+  const {postponed = null} = postponement(
+    senior,
+    {since, now},
+    {actorId, hasMore: true},
+  );
+  return {postponed, reviewAt: postponed?.until ?? since};
+}
+
 const lockedSenior = (trx, id) =>
   trx
     .selectFrom('seniors')
-    .select(['version', 'skippedVersions', 'reviewAt'])
+    .select(['version', 'skippedVersions', 'reviewAt', 'postponed'])
     .where('id', '=', id)
     .forUpdate()
     .executeTakeFirst();
@@ -90,7 +105,7 @@ async function store(trx, seniorId, sealed, options) {
  * since the caller's own place in the circle may be among what was lost.
  */
 export function putBack({db, secret, now}, seniorId, user, request) {
-  const {knownVersion: known, seal, records, hasMore} = request;
+  const {knownVersion: known, seal, records} = request;
   if (!isSameSeal(seal, sealOfVersion(secret, seniorId, user.id, known)))
     throw new Refusal('notFound');
   const sealed = records.filter(record =>
@@ -121,13 +136,13 @@ export function putBack({db, secret, now}, seniorId, user, request) {
     });
     // Above any record's, or a phone that is sent one meanwhile would count as up to date.
     const version = newVersion + 1;
-    const since = Math.max(lostAfter, now() - PHONE_HISTORY.doses);
     await trx
       .updateTable('seniors')
       .set({
         version,
         skippedVersions: JSON.stringify(skipping(senior, range, version)),
-        reviewAt: hasMore ? now() + MINUTE : Math.min(senior.reviewAt, since),
+        size: sql`size + ${JSON.stringify(sealed).length}`,
+        ...reviewAfter(senior, lostAfter, user.id, now()),
       })
       .where('id', '=', seniorId)
       .execute();

@@ -31,7 +31,6 @@ export const puttingBackRoutes = [
       knownVersion: z.int(),
       seal,
       records: z.array(sealedRecord).max(5000),
-      hasMore: z.boolean().optional(),
     }),
     answer: ({user, params, body}, services) =>
       putBack(services, params.id, user, body),

@@ -68,8 +68,6 @@ export class Account {
     if (this.state.get() !== before) await this.#store();
   }
 
-  note = this.save;
-
   warn(warning) {
     const warnings = [...this.#warningsBut(warning.id), warning];
     return this.save({warnings: warnings.slice(-MOST_WARNINGS)});

@@ -14,13 +14,8 @@ export async function putBack(copy, send, now) {
   const {lostAfter} = await send({knownVersion, seal, records: []});
   if (lostAfter === null) return null;
   const lines = [];
-  const lists = sealedRecords(copy, lostAfter);
-  for (const records of lists) {
-    const hasMore = records !== lists.at(-1);
-    lines.push(
-      ...(await send({knownVersion, seal, records, hasMore})).problems,
-    );
-  }
+  for (const records of sealedRecords(copy, lostAfter))
+    lines.push(...(await send({knownVersion, seal, records})).problems);
   // Versions are made from the time.
   const startedAt = Object.values(household.medicines).map(
     ({prescriptions}) => prescriptions[0].fromAt,
