@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import {test} from 'node:test';
 import {expect} from 'expect';
 import {HOUR} from '../../domain/time.js';
+import {createHttpApi} from '../../src/services/api/httpApi.js';
 import {
   addFamily,
   addMedicine,
@@ -14,6 +15,7 @@ import {
 } from '../support/client.js';
 import {createFolder, createStorage} from '../support/database.js';
 import {eventually} from '../support/eventually.js';
+import {Handset} from '../support/handset.js';
 import {openMailbox} from '../support/mailbox.js';
 import {spawnServer} from '../support/process.js';
 import {codeIn, startTestServer} from '../support/server.js';
@@ -121,7 +123,7 @@ const BACKUPS = {
 };
 
 for (const [name, [create, backUp, restore]] of Object.entries(BACKUPS)) {
-  test(`a backup restores, and a phone that was ahead of it starts afresh: ${name}`, async t => {
+  test(`a backup restores, and a phone that was ahead of it puts back the rest: ${name}`, async t => {
     const [old, fresh, backups] = [
       await create(),
       await create(),
@@ -148,15 +150,30 @@ for (const [name, [create, backUp, restore]] of Object.entries(BACKUPS)) {
     server = await spawnServer(old.env);
     await addMedicine(rose(), {name: 'Lost'});
     const {version} = await sync(0);
+    const api = createHttpApi(server.url);
+    const phone = new Handset({name: 'p', server: api, now: Date.now});
+    await phone.secrets.save('token', account.token);
+    await phone.start();
+    await phone.app.account.save({user: account.user});
+    await phone.sync();
     await server.stop();
 
     execSync(restore(fresh.env, file));
-    server = await spawnServer(fresh.env);
+    server = await spawnServer({...fresh.env, PORT: new URL(server.url).port});
     await addMedicine(rose(), {name: 'After'});
     const {isWhole, changes} = await sync(version);
-    const names = changes
-      .filter(({kind}) => kind === 'medicines')
-      .map(({data}) => data.prescriptions[0].name);
-    expect([isWhole, names.sort()]).toEqual([true, ['After', 'Before']]);
+    const namesOf = medicines =>
+      medicines.map(({prescriptions}) => prescriptions[0].name).sort();
+    const medicinesIn = records =>
+      records.flatMap(({kind, data}) => (kind === 'medicines' ? data : []));
+    expect([isWhole, namesOf(medicinesIn(changes))]).toEqual([
+      true,
+      ['After', 'Before'],
+    ]);
+
+    await phone.sync();
+    const onPhone = Object.values(phone.household.medicines);
+    for (const medicines of [onPhone, medicinesIn((await sync(0)).changes)])
+      expect(namesOf(medicines)).toEqual(['After', 'Before', 'Lost']);
   });
 }
