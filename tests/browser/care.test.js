@@ -146,12 +146,12 @@ test('acceptance 11: a caretaker’s milestone is refused 25 hours after the boo
   await carla.tap('Save');
   await carla.sees('by Carla', 'milestones');
 
-  // Offline, so that the form is still open when the time has run out.
+  // Even offline, the form closes when the time has run out.
   await startMilestone('Climbed the stairs');
   await carla.context.setOffline(true);
   await stage.jumpTo('16:00', 1);
-  await carla.tap('Save');
-  await carla.sees('Your booking ended more than 24 hours ago');
+  await carla.sees('You are no longer in Rose’s care circle');
+  expect(await carla.control(/^(Save|Write in the log)$/).count()).toBe(0);
   const at = stage.server.clock.now();
   const write = {
     type: 'saveMilestone',
@@ -160,8 +160,6 @@ test('acceptance 11: a caretaker’s milestone is refused 25 hours after the boo
   };
   const {status} = await sendWrites({...account, home: senior.home}, at, write);
   expect([403, 404]).toContain(status);
-  await carla.context.setOffline(false);
-  await carla.sees('You are no longer in Rose’s care circle');
 });
 
 test('the marketplace asks for a connection, and an account can be deleted', async () => {
