@@ -2,12 +2,14 @@
 // slow ones that draw random cases, so the score is the same each time.
 module.exports = {
   mutate: ['domain/box/*.js', 'domain/doses/*.js', 'domain/medicines/*.js'],
+  // Stryker's own parser plugins clash with those of the app's Babel preset.
+  mutator: {plugins: []},
   testRunner: 'mocha',
   mochaOptions: {
     require: ['tests/domain/underMocha.cjs'],
     spec: [
       'tests/domain/!(time|prescriptions|care|input|packets).test.js',
-      'tests/phone/@(box|cases).test.js',
+      'tests/phone/@(box|cases|otherPhones).test.js',
       'tests/domain/packets.test.js',
     ],
     grep: '^(?!opening and saving any|edits never rewrite|windows hold|the box joins|random bytes|a full box gets an alert once)',

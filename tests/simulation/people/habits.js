@@ -165,7 +165,7 @@ const habitsOf = dice => ({
     [
       4,
       dice.pick([
-        turn => turn.open(-1),
+        turn => turn.open(-1, undefined, true),
         ({world, medicineId}) => putSurplusBack(world, medicineId),
       ]),
     ],
