@@ -1,8 +1,6 @@
 import {MINUTE} from '../../domain/time.js';
 import {runSql} from '../database/runSql.js';
 
-export {messagesForNewNotices} from './messages.js';
-
 // `messages` holds what waits to be sent. A person's row in `recipients` holds
 // their allowances, and lets one process at a time send to them.
 

@@ -53,7 +53,10 @@ const handlerFor = (route, services) => async (request, response) => {
   const call = {...caller, params, query, body, request, response};
   const reply = await route.answer(call, services);
   response.set('Cache-Control', 'no-store');
-  response.status(route.status ?? 200).json(reply);
+  response.status(route.status ?? 200);
+  // A route with much to say writes its own JSON, a little at a time.
+  if (Buffer.isBuffer(reply)) response.type('json').send(reply);
+  else response.json(reply);
 };
 
 export function createApp(services) {
