@@ -36,6 +36,7 @@ export default {
       locked: 'Locked',
       unlocked: 'Unlocked',
       released: 'Open for its dose',
+      marked: 'Still open, but marked as taken',
       handling: 'Open for a refill',
       flat: 'Unlocked: battery flat',
       unknown: 'Lock not confirmed',
@@ -185,7 +186,8 @@ export default {
     },
     takeAlong: {
       label: 'Take doses along',
-      line: 'Lid {{no}}: take {{amount}} of {{name}}.',
+      line: 'Lid {{no}}: pack {{amount}} of {{name}}.',
+      others: 'Also pack, from outside the box: {{list}}.',
       done: 'I have them',
     },
     putBack: {
