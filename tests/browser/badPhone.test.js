@@ -1,0 +1,35 @@
+import {test} from 'node:test';
+import {expect} from 'expect';
+import {DAY} from '../../domain/time.js';
+import {stageForTests} from '../support/browser.js';
+import {addMedicine, listOf} from '../support/client.js';
+import {eventually} from '../support/eventually.js';
+
+const stage = stageForTests();
+
+test('a phone with a damaged copy and a wrong clock records the right dose, and empties with its account', async () => {
+  const account = await stage.senior();
+  await addMedicine(account);
+  const rose = await stage.arrive(account);
+  await stage.jumpTo('08:02');
+  await rose.control('I took it').waitFor();
+  await rose.context.clock.setSystemTime(stage.server.clock.now() + DAY);
+  await rose.page.reload();
+  await rose.sees(/It is really Monday.* at 0?8:0/);
+  await rose.tap('I took it');
+  await eventually(async () => {
+    const [today, tomorrow] = await listOf(account, 'doses');
+    expect([today.state, tomorrow.state]).toEqual(['taken', 'pending']);
+  });
+
+  await rose.page.evaluate(
+    key => localStorage.setItem(key, localStorage.getItem(key).slice(0, 99)),
+    `v2/senior/${account.seniorId}/copy`,
+  );
+  await rose.page.reload();
+  await rose.sees('All done for now');
+
+  await account.delete('/me');
+  await rose.sees('This account was deleted');
+  await rose.control('Send me a code').waitFor();
+});
