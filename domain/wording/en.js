@@ -89,8 +89,6 @@ export default {
     noInformation: 'Information unavailable',
     notAllowed: 'Your role in this care circle does not allow this.',
     signedOut: 'Please sign in again.',
-    wrongCode:
-      'That code is wrong or has expired. Check it, or ask for a new one.',
     profileNeeded: 'Choose a role, and give your name and time zone.',
     wrongInvitation:
       'That invitation code is wrong, used or expired. Ask for a new one.',
