@@ -1,7 +1,10 @@
 import {medicineIn} from '../../domain/box/compartments';
+import {dosesBetween, isRecorded} from '../../domain/doses/timeline';
+import {dosesToTake} from '../../domain/doses/today';
 import {leftoverIn} from '../../domain/medicines/occupants';
 import {asItStands, latestOf} from '../../domain/medicines/prescriptions';
 import {amountText, nameText} from '../../domain/wording/amounts';
+import {listText} from '../../domain/wording/prescription';
 import {say} from '../../domain/wording/say';
 
 // For each way of handling pills that ends in one tap: the `lines` that say what
@@ -18,6 +21,18 @@ function itemLines(household, items, key, now) {
       amount: amountText({amount, unit: medicine.unit}),
     });
   });
+}
+
+/** Insulin, drops and the like fall due on an outing too. */
+function linesForOthers(household, until, now) {
+  const names = [
+    ...dosesToTake(household, now),
+    ...dosesBetween(household, now, until),
+  ]
+    .filter(dose => !dose.compartment && !isRecorded(dose))
+    .map(nameText);
+  const list = listText([...new Set(names)]);
+  return list ? [say('handling.takeAlong.others', {list})] : [];
 }
 
 const PLANS = {
@@ -50,7 +65,10 @@ const PLANS = {
     write: ['endHandling', {lids}],
   }),
   takeAlong: (household, {outingId, until, items}, now) => ({
-    lines: itemLines(household, items, 'takeAlong', now),
+    lines: [
+      ...itemLines(household, items, 'takeAlong', now),
+      ...linesForOthers(household, until, now),
+    ],
     write: ['takeAlong', {outingId, until, items}],
   }),
   putBack: (household, {outingId, items}, now) => ({

@@ -1,4 +1,4 @@
-import {nextRelease} from '../../domain/box/locks';
+import {doseToRelease, nextRelease} from '../../domain/box/locks';
 import {localDay, weekdayOf} from '../../domain/time';
 import {shortDateText, timeText, weekdayText} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
@@ -25,6 +25,9 @@ function briefly(at, zone, now) {
 
 /** A lock as the box has confirmed it, and when it next opens by itself. */
 export function lockText(household, {no, lock}, now) {
+  const dose = lock === 'released' && doseToRelease(household, no, now);
+  // It waits for someone who tapped first, and must not invite a second dose.
+  if (dose?.report && !dose.openedAt) return say('box.lock.marked');
   const next =
     lock === 'locked' &&
     !household.box.basic &&

@@ -56,7 +56,8 @@ test('a round is taken along in at most 4 taps, the box stays silent, and the re
   await rose.tap('Away');
   await rose.tap(/^Until today at 20:00/);
   await rose.tap('Refill: unlock');
-  await rose.sees('Lid 6: take 2 pills of Warfarin');
+  await rose.sees('Lid 6: pack 2 pills of Warfarin');
+  await rose.sees('Also pack, from outside the box: Vitamin B12.');
   await rose.takeFromBox(2, 1);
   await rose.takeFromBox(3, 1);
   await rose.takeFromBox(6, 2);

@@ -46,6 +46,14 @@ test('seven lids fit one screen, as does a round of five, which takes one tap', 
       (await listOf(account, 'doses')).filter(({state}) => state === 'taken'),
     ).toHaveLength(5),
   );
+
+  await rose.tap('Pill box');
+  await rose.tap('Lock all');
+  await rose.sees('Still open, but marked as taken', 'compartment-2');
+  // Those pills never came out, so several counts now differ.
+  await stage.jumpTo('13:00');
+  await rose.sees('does not match, and 1 more', 'to-do');
+  expect(await bottomOf(rose.part('compartment-6'))).toBeLessThan(844);
 });
 
 test('rows tick themselves as lids open', async () => {

@@ -54,7 +54,7 @@ export const TOURS = {
     {sees: 'No pill came out', look: 'today'}, /^20:00/, {look: 'dose'}, 'Close',
     /things? to do/, {look: 'toDo'}, 'Back',
     /^Tomorrow from/, {look: 'tomorrow'}, 'Back',
-    'Away', 'Until another time', {look: 'away'}, /^Until today at 23:59/, 'Refill: unlock', {sees: 'take 1 pill', look: 'takeAlong'}, 'Back',
+    'Away', 'Until another time', {look: 'away'}, /^Until today at 23:59/, 'Refill: unlock', {sees: 'pack 1 pill', look: 'takeAlong'}, 'Back',
     'Medicines', {look: 'medicines'},
     /^Metformin/, {look: 'medicine'}, 'Info', {sees: 'Lowers blood sugar', look: 'info'}, 'Back',
     'Add medicine', /^How often/, {look: 'repeats'}, 'Some days of the week', 'Save medicine', {sees: 'Something above', look: 'editor'},

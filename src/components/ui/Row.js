@@ -4,6 +4,8 @@ import Icon, {IconCircle} from './Icon';
 import Text from './Text';
 import Touch from './Touch';
 
+const TELLING_TONES = ['good', 'warn', 'bad'];
+
 /** A row of a list: icon, title and detail. With `onPress` it leads on. */
 export default function Row({
   icon,
@@ -16,13 +18,17 @@ export default function Row({
   ...touch
 }) {
   const {colors, isCramped} = useLook();
-  // With no room for an arrow, the title's colour says that it leads on.
-  const isLink = isCramped && touch.onPress;
+  // With no room for the icon or an arrow, the title's colour stands in for them.
+  const titleTone =
+    isCramped &&
+    (TELLING_TONES.includes(tone) ? tone : touch.onPress && 'info');
   const content = (
     <View className="flex-row items-center gap-3 py-1">
       {lead || (icon && <IconCircle name={icon} tone={tone} />)}
       <View className="flex-1">
-        <Text variant="strong" color={isLink ? colors.info.ink : undefined}>
+        <Text
+          variant="strong"
+          color={titleTone ? colors[titleTone].ink : undefined}>
           {title}
         </Text>
         {Boolean(detail) && <Text muted>{detail}</Text>}

@@ -7,14 +7,13 @@ import BoxStatus from '../../components/box/BoxStatus';
 import HistoryCard from '../../components/box/HistoryCard';
 import LidRow from '../../components/box/LidRow';
 import LockAllButton from '../../components/box/LockAllButton';
-import ToDoCards from '../../components/toDos/ToDoCards';
+import BoxToDos from '../../components/toDos/BoxToDos';
 import Button, {ButtonRow} from '../../components/ui/Button';
 import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useSenior} from '../../context/SeniorProvider';
 import {useBoxStatus} from '../../hooks/useBoxStatus';
-import {useBoxToDos} from '../../hooks/useBoxToDos';
 import {useWhose} from '../../hooks/useWhose';
 import {LOCK_LOOKS} from '../../utils/lidText';
 
@@ -66,7 +65,7 @@ export default function BoxScreen({navigation, route}) {
         </Callout>
       )}
       <BoxStatus />
-      <ToDoCards toDos={useBoxToDos()} />
+      <BoxToDos />
       {views.length > 0 && (
         <Card isList>
           <BoxPicture label={t('box.picture')} cellOf={cellOf} />

@@ -5,13 +5,12 @@ import PassedDosesCard from '../../components/doses/PassedDosesCard';
 import DoubleQuestions from '../../components/medicines/DoubleQuestions';
 import MedicineRow from '../../components/medicines/MedicineRow';
 import PauseCards from '../../components/pauses/PauseCards';
-import ToDoCards from '../../components/toDos/ToDoCards';
+import BoxToDos from '../../components/toDos/BoxToDos';
 import SyncCards from '../../components/today/SyncCards';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useSenior} from '../../context/SeniorProvider';
-import {useBoxToDos} from '../../hooks/useBoxToDos';
 import {useWhose} from '../../hooks/useWhose';
 
 const rowsOf = medicines =>
@@ -40,7 +39,7 @@ export default function MedicinesScreen({navigation}) {
       <SyncCards />
       <DoubleQuestions />
       <PauseCards />
-      <ToDoCards toDos={useBoxToDos()} />
+      <BoxToDos />
       <PassedDosesCard />
       {current.length > 0 && <Card testID="current">{rowsOf(current)}</Card>}
       {current.length > 0 && (
