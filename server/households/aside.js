@@ -8,6 +8,8 @@ const threads = new Piscina({
   minThreads: 0,
   maxThreads: 2,
   idleTimeout: MINUTE,
+  // Where processors are few, requests come first.
+  niceIncrement: 5,
   resourceLimits: {maxOldGenerationSizeMb: 512},
 });
 

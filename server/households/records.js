@@ -1,11 +1,9 @@
 import {sql} from 'kysely';
 import {PHONE_HISTORY} from '../../domain/household.js';
-import {NAMED_KINDS, hasIssued} from './store.js';
+import {NAMED_KINDS} from './store.js';
 
 // A phone that is further behind than this is sent a whole copy, which is bounded.
-const MOST_CHANGES = 10_000;
-
-const SHORTEST_HISTORY = Math.min(...Object.values(PHONE_HISTORY));
+export const MOST_CHANGES = 10_000;
 
 /** What a phone at `version` lacks, leaving out history that it would not keep. */
 export function changesSince(db, seniorId, version, now) {
@@ -13,7 +11,7 @@ export function changesSince(db, seniorId, version, now) {
     .selectFrom('records')
     .select(['kind', 'id', 'data', 'version'])
     .where('seniorId', '=', seniorId);
-  const shortest = SHORTEST_HISTORY;
+  const shortest = Math.min(...Object.values(PHONE_HISTORY));
   if (version > 0) {
     // An edit can move an entry out of the phone's history; it must hear that.
     const isKept = sql`(at is null or at >= ${now - shortest} or kind = any(${NAMED_KINDS}))`;
@@ -38,29 +36,6 @@ export function changesSince(db, seniorId, version, now) {
     )
     .unionAll(ours.where('at', 'is', null).where('data', 'is not', null))
     .execute();
-}
-
-async function lackedAt(known, {db, now}, seniorId, outcome) {
-  const {loadedVersion, version, changes} = outcome;
-  if (known === 0 || !hasIssued(outcome, known)) return null;
-  if (known === loadedVersion) return changes.map(one => ({...one, version}));
-  const lacked = await changesSince(db, seniorId, known, now());
-  return lacked.length < MOST_CHANGES ? lacked : null;
-}
-
-/** The reply to a phone after applyWrites gave `outcome`. */
-export async function changesFor(services, request, outcome) {
-  const {db, store, now} = services;
-  const {seniorId, actorId, sync} = request;
-  const lacked = await lackedAt(sync.knownVersion, services, seniorId, outcome);
-  const changes = lacked ?? (await changesSince(db, seniorId, 0, now()));
-  store.accountOf(actorId).moved(JSON.stringify(changes).length);
-  // Someone else may have written since, and that is in the changes too.
-  const version = changes.reduce(
-    (most, one) => Math.max(most, one.version),
-    outcome.version,
-  );
-  return {version, changes, isWhole: !lacked};
 }
 
 /** The households whose circles hold these users, as a query to refine. */

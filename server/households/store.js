@@ -5,7 +5,7 @@ import {runSql} from '../database/runSql.js';
 import {batched} from '../database/batching.js';
 import {insertMessagesFrom} from '../delivery/outbox.js';
 import {MOST_OLD_RECORDS, RECENT} from './judging.js';
-import {createTurns} from './turns.js';
+import {LARGE_HOUSEHOLD, createTurns} from './turns.js';
 import {createUptime} from './uptime.js';
 
 // A household's records are rows of JSON. Each carries the household's version
@@ -44,7 +44,8 @@ const LOAD = `-- prepared
     (select max(seen_at) from records member, sessions
       where member.senior_id = senior.id and kind = 'members'
         and data ->> 'role' = 'self' and user_id = member.id) as phone_heard_at,
-    (select coalesce(json_agg(record), '[]')::text from (
+    case when "onlySmall" and size > ${LARGE_HOUSEHOLD} then null
+    else (select coalesce(json_agg(record), '[]')::text from (
       select kind, id, data from records
         where senior_id = senior.id and at is null and data is not null
       union all ${HISTORY}
@@ -63,12 +64,12 @@ const LOAD = `-- prepared
           where '${kind}' = any(logs) and senior_id = senior.id and kind = '${kind}'
             and at >= now - ${PHONE_HISTORY[kind]}`,
       ).join(' ')}
-    ) record) as records,
+    ) record) end as records,
     (select json_agg(write) from unnest("writeIds") wanted, lateral (
       select * from writes where senior_id = senior.id and id = wanted limit 1
     ) write) as settled
   from json_to_recordset($1) as asked (place int, id text, now bigint, since bigint,
-      until bigint, ids text[], "writeIds" text[], logs text[]),
+      until bigint, ids text[], "writeIds" text[], logs text[], "onlySmall" boolean),
     lateral (select * from seniors where id = asked.id limit 1) senior,
     lateral (select
       least(now, since, review_at, (postponed ->> 'since')::bigint) - ${CONTEXT_NEEDED} as first,
@@ -166,11 +167,28 @@ export async function saveSeniors(db, updates) {
   return updates.map((update, place) => saved.has(place));
 }
 
-/** Loads and saves one household at a time, on a database or in a transaction. */
-export const storeIn = db => ({
-  load: batched(scopes => loadSeniors(db, scopes)),
-  save: batched(updates => saveSeniors(db, updates)),
-});
+/**
+ * Loads and saves one household at a time, on a database or in a transaction.
+ * Small ones that come together share a statement, which a large one would hold up.
+ */
+export function storeIn(db) {
+  const loadSmall = batched(scopes => loadSeniors(db, scopes));
+  const saveSmall = batched(updates => saveSeniors(db, updates));
+  return {
+    async load(scope) {
+      const {now, since = now, logs = []} = scope;
+      if (since >= now - CONTEXT_NEEDED && logs.length === 0) {
+        const senior = await loadSmall({...scope, onlySmall: true});
+        if (senior?.records !== null) return senior;
+      }
+      return (await loadSeniors(db, [scope]))[0];
+    },
+    save: async update =>
+      update.size > LARGE_HOUSEHOLD
+        ? (await saveSeniors(db, [update]))[0]
+        : saveSmall(update),
+  };
+}
 
 /** A server's way to its households. */
 export const createStore = db => ({

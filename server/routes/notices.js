@@ -12,11 +12,14 @@ async function householdNotices(call, services) {
     .select('profile.data as profile')
     .where('profile.kind', '=', 'profile')
     .where(sql`records.data -> 'to' ? ${call.user.id}`);
-  const rows = await newestRows(notices, call, PAGE, [
-    'records.at',
-    'records.id',
-  ]);
-  return rows.map(({profile, data}) => noticeResource(profile, data));
+  const account = services.store.accountOf(call.user.id);
+  return account.inTurn('reading', async () => {
+    const order = ['records.at', 'records.id'];
+    const rows = await newestRows(notices, call, PAGE, order);
+    // One notice can list hundreds of doses.
+    account.moved(JSON.stringify(rows).length);
+    return rows.map(({profile, data}) => noticeResource(profile, data));
+  });
 }
 
 async function bookingNotices(call, {db}) {

@@ -8,10 +8,10 @@ import {instant, recordId} from '../../domain/input/fields.js';
 import {FORMAT, MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
 import {askToUpdate} from '../accounts/oldApps.js';
 import {applyWrites} from '../households/changing.js';
-import {changesFor} from '../households/records.js';
+import {syncReply} from '../households/syncReply.js';
 import {versionsOf} from '../households/watching.js';
 import {queryInstant} from '../http/calls.js';
-import {sealOfRecord, sealOfUser, sealOfVersion} from '../seals.js';
+import {sealOfUser} from '../seals.js';
 import {puttingBackRoutes} from './puttingBack.js';
 
 const syncRequest = z.object({
@@ -56,7 +56,7 @@ export const syncRoutes = [
     body: syncRequest,
     isBulky: true,
     async answer({user, params: {id: seniorId}, body}, services) {
-      const {now, secret} = services;
+      const {now} = services;
       const {format, knownVersion: known, writes, hasMore, putsBack} = body;
       if (format < FORMAT) await askToUpdate(services, user);
       requireFormat(format);
@@ -64,21 +64,7 @@ export const syncRoutes = [
       const sync = {knownVersion: known, hasMore, putsBack};
       const request = {seniorId, actorId: user.id, writes, now: now(), sync};
       const outcome = await applyWrites(services, request);
-      const {version, changes, isWhole} = await changesFor(
-        services,
-        request,
-        outcome,
-      );
-      return {
-        version,
-        seal: sealOfVersion(secret, seniorId, user.id, version),
-        results: outcome.results,
-        changes: changes.map(change => ({
-          ...change,
-          seal: sealOfRecord(secret, seniorId, change),
-        })),
-        isWhole,
-      };
+      return syncReply(services, request, outcome);
     },
   },
   ...puttingBackRoutes,
