@@ -252,6 +252,8 @@ export default {
       undone:
         '{{name}}, {{amount}}, on {{due}}: that record was a mistake, and was taken back.',
     },
+    round: '{{list}}, due {{due}}: nothing recorded.',
+    inRound: '{{name}} ({{amount}})',
     earlier_one: 'And 1 earlier dose.',
     earlier_other: 'And {{count}} earlier doses.',
     heard: {

@@ -1,19 +1,31 @@
 import {amountText, nameText} from './amounts.js';
 import {momentText, zoneText} from './clock.js';
+import {listText} from './prescription.js';
 import {say} from './say.js';
 
 const MOST_DOSES_LISTED = 8;
 
+const inWords = (dose, zone) => ({
+  name: nameText(dose),
+  amount: amountText(dose),
+  due: momentText(dose.dueAt, zone),
+  acted: dose.actedAt && momentText(dose.actedAt, zone),
+});
+
+/** A line for each dose, except that those missed in one round share one. */
 function doseLines(doses, zone) {
-  const lines = doses.slice(-MOST_DOSES_LISTED).map(dose =>
-    say(`notice.dose.${dose.outcome}`, {
-      name: nameText(dose),
-      amount: amountText(dose),
-      due: momentText(dose.dueAt, zone),
-      acted: dose.actedAt && momentText(dose.actedAt, zone),
-    }),
-  );
-  const count = doses.length - lines.length;
+  const listed = doses.slice(-MOST_DOSES_LISTED);
+  const lines = listed.flatMap(dose => {
+    const round = listed.filter(
+      ({outcome, dueAt}) => outcome === 'missed' && dueAt === dose.dueAt,
+    );
+    if (round.length < 2 || !round.includes(dose))
+      return say(`notice.dose.${dose.outcome}`, inWords(dose, zone));
+    if (dose !== round[0]) return [];
+    const names = round.map(one => say('notice.inRound', inWords(one, zone)));
+    return say('notice.round', {...inWords(dose, zone), list: listText(names)});
+  });
+  const count = doses.length - listed.length;
   return count > 0 ? [...lines, say('notice.earlier', {count})] : lines;
 }
 
