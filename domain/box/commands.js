@@ -110,15 +110,14 @@ function refillLightSlot(household, compartment, held, now) {
 
 function countSlot(household, compartment, held, now, phone) {
   const {no: c, countRev: rev} = compartment;
-  const slot = `count${c}`;
+
   if (
-    rev <= heldIn(held, slot).rev ||
     isLidOpen(household, c, now) ||
     hasUnheardPlan(household, compartment, held, now, phone)
   )
     return [];
   return {
-    slot,
+    slot: `count${c}`,
     rev,
     message: {op: 'setCount', c, n: expectedCount(household, c, now)},
   };

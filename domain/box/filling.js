@@ -40,7 +40,7 @@ function moveLeftover(household, medicine, {from, to}, context) {
     move: null,
     emptiedAt: at,
   });
-  if (!to) return emptied;
+
   const moved = put(emptied, 'medicines', leftIn(medicine, to, context));
   const told = reviseSlot(
     reviseSlot(moved, from, 'planRev', rev),

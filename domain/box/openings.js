@@ -83,7 +83,7 @@ const EFFECTS = {
     return warnIfTooMuch(next, dose.id, context);
   },
   confirms(household, {at}, {dose, out}, context) {
-    if (out === null && dose.openedAt && !isShort(dose)) return household;
+    if (dose.openedAt && !isShort(dose)) return household;
     const opened = changeDose(
       household,
       dose,

@@ -174,9 +174,7 @@ export function windowOf(household, {medicineId, dueAt}) {
     medicine,
     dueAt - around,
     dueAt + around,
-  )
-    .filter(other => other.dueAt !== dueAt)
-    .map(other => (other.dueAt + dueAt) / 2);
+  ).map(other => (other.dueAt + dueAt) / 2);
   return {
     opensAt: Math.max(
       dueAt - WINDOW_LEAD,
@@ -195,10 +193,7 @@ export const doseInWindow = (household, medicine, at) =>
     medicine,
     at - WINDOW_LONGEST,
     at + WINDOW_LEAD + 1,
-  ).find(dose => {
-    const {opensAt, closesAt} = windowOf(household, dose);
-    return opensAt <= at && at < closesAt;
-  });
+  ).find(dose => at < windowOf(household, dose).closesAt);
 
 /** A prescription's doses on a day, with those of its first day that came before it. */
 export const recordableOn = (medicineId, prescription, day) =>

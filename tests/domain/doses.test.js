@@ -88,7 +88,7 @@ test('doses missed together make one notice to family, with no name in its title
   const {title, body} = noticeText(notices[0], home.household.profile);
   expect(title).toBe('Rose may have missed 2 doses');
   expect(body).toMatch(
-    /Digoxin.*\nWarfarin.*\nTheir phone has not been heard from/,
+    /Digoxin.* and Warfarin.*\nTheir phone has not been heard from/,
   );
 });
 

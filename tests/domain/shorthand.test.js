@@ -309,3 +309,31 @@ test('other writes that cannot be done say why, and where', () => {
     cases.map(([work]) => refusalOf(() => work(homeWith({compartment: 3})))),
   ).toEqual(cases.map(([, expected]) => expected));
 });
+
+test('a reply that is sent back with only its pillsPerDose changed gets that amount', () => {
+  const amountAfter = echo => {
+    const home = new Home().add('a', {});
+    const {schedules} = home.medicine('a');
+    home.edit('a', {pillsPerDose: 2, ...echo(schedules)});
+    return home
+      .medicine('a')
+      .schedules.map(({times, amount}) => `${times} ${amount}`);
+  };
+  const later = one => ({...one, times: ['09:00']});
+  expect(
+    [
+      amountAfter(([schedule]) => ({schedule})),
+      amountAfter(schedules => ({schedules})),
+      amountAfter(schedules => ({schedules, schedule: schedules[0]})),
+      amountAfter(schedules => ({schedules, schedule: later(schedules[0])})),
+      amountAfter(([schedule]) => ({schedule: {...schedule, amount: 3}})),
+    ].flat(),
+  ).toEqual(['08:00 2', '08:00 2', '08:00 2', '09:00 2', '08:00 3']);
+});
+
+test('new limits replace the old, and keep the amount', () => {
+  const home = new Home().add('a', {asNeeded: {gapHours: 4, amount: 2}});
+  expect(
+    home.edit('a', {asNeeded: {gapHours: 6}}).medicine('a').asNeeded,
+  ).toMatchObject({gapHours: 6, amount: 2});
+});
