@@ -66,6 +66,8 @@ export function startJobs(services) {
   const {reviewBatch, reviewLarge} = createReviewer(services, signal);
   const courier = createCourier(services);
   const running = [
+    // Two, so that one judges a batch while the database stores the other's.
+    repeat(SECOND, reviewBatch),
     repeat(SECOND, reviewBatch),
     repeat(SECOND, reviewLarge),
     repeat(SECOND, courier.deliver).then(() => attempt(courier.finish)),
