@@ -1,4 +1,4 @@
-import {isTaken} from '../doses/timeline.js';
+import {isExtra, takenDoses} from '../doses/timeline.js';
 import {latestOf} from '../medicines/prescriptions.js';
 import {FAMILY, addNotice} from '../notices.js';
 import {
@@ -11,13 +11,25 @@ import {isBeingHandled} from './handling.js';
 import {doseToRelease} from './locks.js';
 import {isLidOpen} from './openings.js';
 import {amountsAt, isTakenInPieces} from './pieces.js';
+import {TAP_THEN_OPEN} from './verdicts.js';
 
-/** The stock in pieces, plus a dose that was marked taken but still lies in the box. */
+/** The stock in pieces, plus any dose that was marked taken but still lies in the box. */
 export function expectedCount(household, no, at) {
-  const dose = doseToRelease(household, no, at);
-  const isInside = dose && isTaken(dose) && !dose.openedAt;
-  const stock = medicineIn(household, no)?.stock ?? 0;
-  return Math.ceil(stock + (isInside ? dose.deduction.amount : 0));
+  const medicine = medicineIn(household, no);
+  const released = doseToRelease(household, no, at);
+  const inside = takenDoses(household, medicine?.id).filter(
+    dose =>
+      !dose.openedAt &&
+      (isExtra(dose)
+        ? at - dose.report.at <= TAP_THEN_OPEN
+        : dose.id === released?.id),
+  );
+  return Math.ceil(
+    inside.reduce(
+      (sum, {deduction}) => sum + deduction.amount,
+      medicine?.stock ?? 0,
+    ),
+  );
 }
 
 export const isCountWaiting = (box, no) =>

@@ -171,3 +171,17 @@ test('a dose that was put down to its former lid claims no lock of its present o
     'unknown',
   ]);
 });
+
+test('a count that waits for the box allows for an as-needed pill that was tapped and is still inside', () => {
+  const home = twoLids({asNeeded: {gapHours: 4}}).go('09:00');
+  home.write('countLid', {no: 1, medicineId: 'a', amount: 20});
+  home.go('10:00').write('takeExtraDose', {medicineId: 'a'});
+  const countAt = time =>
+    home
+      .go(time)
+      .commands()
+      .find(({slot}) => slot === 'count1').message.n;
+  expect(['10:10', '10:10:01'].map(countAt)).toEqual([20, 19]);
+  home.go('10:01').open(1, {out: 1});
+  expect(countAt('10:02')).toBe(19);
+});
