@@ -110,6 +110,10 @@ test('after three missed days Today is within two screens, and family’s alerts
   await tom.control('Call Rose').waitFor();
   await tom.openToDos();
   expect(await tom.part('notice').count()).toBe(1);
+  await tom.sees(
+    /\(.+\), .+ and .+\), due .+8:00.*: nothing recorded/,
+    'notice',
+  );
   await tom.tap('OK');
   await tom.sees('Nothing is waiting');
   await tom.tap('Back');
