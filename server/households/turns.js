@@ -19,7 +19,7 @@ const MOST_WAITING = 100;
 // Each cost is paid off as time passes. An account may owe `allowed` ms.
 const JUDGING = {owedPerMs: 100, allowed: 50 * SECOND, most: HOUR};
 const MOVING = {
-  freeBytes: 32 * 1024,
+  freeBytes: LARGE_HOUSEHOLD,
   owedPerByte: 1 / 1000,
   allowed: 5 * SECOND,
   most: 10 * SECOND,

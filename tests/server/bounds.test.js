@@ -198,7 +198,7 @@ test('an account that has moved many bytes waits behind others, and cannot pile 
   const order = [];
   const take = name =>
     accountOf(name).inTurn('reading', () => order.push(name));
-  accountOf('busy').moved(5_500_000);
+  accountOf('busy').moved(5_600_000);
   const waiting = Array.from({length: 100}, () => take('busy'));
   await expect(take('busy')).rejects.toMatchObject({code: 'tooFast'});
   await take('other');
