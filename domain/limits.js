@@ -1,4 +1,5 @@
 import {plannedOn} from './doses/schedule.js';
+import {isExtra} from './doses/timeline.js';
 import {
   PHONE_HISTORY,
   instantOfRecord,
@@ -34,12 +35,17 @@ export const LIMITS = {
 /** How many records of a kind can be dated on one day. Doses count beyond the schedule. */
 export const DAILY_LIMITS = {
   doses: 100,
-  openings: 300,
   moves: 100,
   pauses: 50,
   outings: 50,
   appointments: 50,
 };
+
+/**
+ * Of a day's openings, and of the extra doses that they made, only the latest are kept.
+ * None is refused: the box would offer it for ever, and hold back all that follow.
+ */
+export const MOST_OPENINGS = 300;
 
 /** Of any 24 hours, only the latest are kept. All of them are sent. */
 export const MOST_NOTICES = 200;
@@ -121,42 +127,65 @@ function requireRoom(before, after, context) {
   }
 }
 
-function countByDay(household, kind) {
-  const counts = new Map();
+function byDay(household, kind) {
+  const days = new Map();
   for (const data of Object.values(household[kind])) {
     const day = Math.floor(instantOfRecord({kind, data}) / DAY);
-    counts.set(day, (counts.get(day) ?? 0) + 1);
+    if (!days.has(day)) days.set(day, []);
+    days.get(day).push(data);
   }
-  return counts;
+  return days;
 }
 
-/** A scheduled dose can always be recorded, however many others the day has. */
-function addsUnscheduled(before, after, day, most) {
-  const [old, count] = [before, after].map(
-    ({doses, medicines}) =>
-      Object.values(doses).filter(
-        ({id, medicineId, dueAt, day: ownDay}) =>
-          Math.floor(dueAt / DAY) === day &&
-          medicines[medicineId] &&
-          !plannedOn(medicines[medicineId], ownDay).some(one => one.id === id),
-      ).length,
+const isFromBox = dose => dose.report?.source === 'box';
+
+/** A dose that is scheduled, or that the box saw, can always be recorded. */
+const isLimitedDose = ({medicines}, dose) =>
+  !isFromBox(dose) &&
+  medicines[dose.medicineId] &&
+  !plannedOn(medicines[dose.medicineId], dose.day).some(
+    ({id}) => id === dose.id,
   );
-  return count > most && count > old;
-}
 
 function requireRoomEachDay(before, after) {
   for (const [kind, most] of Object.entries(DAILY_LIMITS)) {
     if (before[kind] === after[kind]) continue;
-    for (const [day, count] of countByDay(after, kind)) {
-      const isBeyond =
-        count > most &&
-        count > (countByDay(before, kind).get(day) ?? 0) &&
-        (kind !== 'doses' || addsUnscheduled(before, after, day, most));
-      if (isBeyond)
+    const countOf = (household, records = []) =>
+      records.filter(one => kind !== 'doses' || isLimitedDose(household, one))
+        .length;
+    for (const [day, records] of byDay(after, kind)) {
+      if (records.length <= most) continue;
+      const held = countOf(after, records);
+      if (held > most && held > countOf(before, byDay(before, kind).get(day)))
         throw new Refusal('tooMany', {most, context: `${kind}Daily`});
     }
   }
 }
+
+/** The changes that remove all but the `most` latest of some records. */
+const allButLatest = (most, kind, records) =>
+  records
+    .map(data => ({id: data.id, at: instantOfRecord({kind, data})}))
+    .sort((a, b) => b.at - a.at)
+    .slice(most)
+    .map(({id}) => ({kind, id, data: null}));
+
+const without = (household, removals) =>
+  removals.length > 0 ? withChanges(household, removals) : household;
+
+const withoutSurplusOpenings = household =>
+  without(household, [
+    ...[...byDay(household, 'openings').values()].flatMap(openings =>
+      allButLatest(MOST_OPENINGS, 'openings', openings),
+    ),
+    ...[...byDay(household, 'doses').values()].flatMap(doses =>
+      allButLatest(
+        MOST_OPENINGS,
+        'doses',
+        doses.filter(isExtra).filter(isFromBox),
+      ),
+    ),
+  ]);
 
 /**
  * Refuses a change that takes a household past a limit. One that is already past
@@ -165,15 +194,16 @@ function requireRoomEachDay(before, after) {
 export function requireWithinLimits(before, after, context) {
   requireRoom(before, after, context);
   requireRoomEachDay(before, after);
-  return after;
+  return before.openings === after.openings
+    ? after
+    : withoutSurplusOpenings(after);
 }
 
 export function withoutSurplusNotices(household, now) {
-  const surplus = Object.values(household.notices)
-    .filter(({at}) => at > now - DAY)
-    .sort((a, b) => b.at - a.at)
-    .slice(MOST_NOTICES)
-    .filter(({at}) => at < now)
-    .map(({id}) => ({kind: 'notices', id, data: null}));
-  return surplus.length > 0 ? withChanges(household, surplus) : household;
+  const day = Object.values(household.notices).filter(({at}) => at > now - DAY);
+  const isEarlier = ({id}) => household.notices[id].at < now;
+  return without(
+    household,
+    allButLatest(MOST_NOTICES, 'notices', day).filter(isEarlier),
+  );
 }

@@ -19,8 +19,6 @@ export default {
       'The pill box told of more than {{most}} settings. Unpair it, and pair it again.',
     tooMany_dosesDaily:
       'The limit of {{most}} extra doses in one day has been reached.',
-    tooMany_openingsDaily:
-      'The pill box told of more than {{most}} openings in one day, so these were not recorded. Check its lids, and mark doses in the app.',
     tooMany_movesDaily:
       'The limit of {{most}} refills and counts in one day has been reached.',
     tooMany_pausesDaily:

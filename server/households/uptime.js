@@ -5,6 +5,9 @@ import {LONGEST_WAIT_AFTER_OUTAGE} from './postponing.js';
 const NOTED_EVERY = MINUTE;
 const SHORTEST_OUTAGE = 5 * MINUTE;
 
+// So that no statement meets its deadline.
+const MOST_AT_ONCE = 10_000;
+
 // An outage within the wait for an earlier one makes one long outage.
 const POSTPONE = `
   update seniors set review_at = $3, postponed = jsonb_build_object(
@@ -13,7 +16,9 @@ const POSTPONE = `
     'outage', jsonb_build_object(
       'from', coalesce((postponed #>> '{outage,from}')::bigint, $1::bigint),
       'until', $2::bigint))
-  where review_at < $3`;
+  where id = any(array(select id from seniors where review_at < $3 limit ${MOST_AT_ONCE}))
+    and review_at < $3
+  returning 1`;
 
 /**
  * Notes each minute that some server is at work. One that starts, or gets its
@@ -33,7 +38,7 @@ export function createUptime(db) {
       const gap = now - aliveAt;
       if (isBack && aliveAt > 0 && gap > SHORTEST_OUTAGE) {
         const until = now + Math.min(gap, LONGEST_WAIT_AFTER_OUTAGE);
-        await runSql(trx, POSTPONE, [aliveAt, now, until]);
+        while ((await runSql(trx, POSTPONE, [aliveAt, now, until])).length > 0);
       }
       await runSql(trx, 'update uptime set alive_at = $1', [now]);
     });

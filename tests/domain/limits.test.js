@@ -1,7 +1,12 @@
 import {test} from 'node:test';
 import {expect} from 'expect';
 import {put, withChanges} from '../../domain/household.js';
-import {DAILY_LIMITS, LIMITS, MOST_NOTICES} from '../../domain/limits.js';
+import {
+  DAILY_LIMITS,
+  LIMITS,
+  MOST_NOTICES,
+  MOST_OPENINGS,
+} from '../../domain/limits.js';
 import {review} from '../../domain/review.js';
 import {DAY, HOUR, SECOND, toSeconds} from '../../domain/time.js';
 import {Home} from '../support/home.js';
@@ -134,13 +139,6 @@ const GROWING = {
     DAILY_LIMITS.doses,
     () => ['takeExtraDose', {medicineId: 'm'}],
   ],
-  'openings in one day': [
-    DAILY_LIMITS.openings,
-    (n, now) => [
-      'hearBoxEvents',
-      {events: [{ev: 'opened', c: 7, t: toSeconds(now) - n}]},
-    ],
-  ],
   'refills and counts in one day': [
     DAILY_LIMITS.moves,
     () => ['moveStock', {medicineId: 'm', kind: 'refill', amount: 1}],
@@ -201,6 +199,29 @@ test('what a box confirms cannot grow without end', () => {
       ),
     });
   expect(fill(confirm)).toEqual(refusedAfter(20, '1000 settings'));
+});
+
+test('a lid that rattles all morning is never refused, and its next dose is recorded', () => {
+  const home = new Home();
+  add(home, 'm', {times: ['20'], compartment: 1, stock: 2000});
+  home.write('pairBox', {serial: 'B1', firmware: '1', counts: true});
+  for (let hour = 7; hour < 12; hour++) {
+    const t = toSeconds(home.go(`${hour}:00`.padStart(5, '0')).now);
+    const events = Array.from({length: 80}, (_, n) => ({
+      ev: 'opened',
+      c: 1,
+      t: t - 30 * n,
+      out: 1,
+    }));
+    home.write('hearBoxEvents', {events});
+  }
+  expect(home.go('20:00').open(1, {out: 1}).verdict).toBe('dose');
+  const {openings, doses, medicines} = home.household;
+  expect([openings, doses].map(all => Object.keys(all).length)).toEqual([
+    MOST_OPENINGS,
+    MOST_OPENINGS + 1,
+  ]);
+  expect(medicines.m.stock).toBe(2000 - 401);
 });
 
 test('of a day’s notices, the latest are kept', () => {

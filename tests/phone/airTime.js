@@ -6,9 +6,9 @@ const DATE = '2027-03-15';
 
 /**
  * A paired box that counts, with the discharge list and its seven locks waiting
- * on the server. `transmit` gives each packet, either way, its turn on the air.
+ * on the server.
  */
-export async function boxToProgram(transmit = deliver => deliver()) {
+export async function boxToProgram() {
   const {rose, box, addTom, near} = await createFamily({
     date: DATE,
     model: 'counts',
@@ -18,14 +18,11 @@ export async function boxToProgram(transmit = deliver => deliver()) {
   rose.room.connect = ({onPacket, onClose}) => {
     const {write, close} = connect({
       onClose,
-      onPacket: packet => (
-        packets.notifications++,
-        transmit(() => onPacket(packet))
-      ),
+      onPacket: packet => (packets.notifications++, onPacket(packet)),
     });
     return {
       close,
-      write: packet => (packets.writes++, transmit(() => write(packet))),
+      write: packet => (packets.writes++, write(packet)),
     };
   };
   rose.senior.box.replyWithin = 10_000;
