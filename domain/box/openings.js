@@ -33,11 +33,14 @@ export function isNews(household, event, heardAt) {
   return !known || (known.out === null && event.out !== undefined);
 }
 
-/** While a lid is open, the box knows more than the app, and is left alone. */
-export const isLidOpen = ({openings}, no, now) =>
+/** While a lid is open, the box knows more than the app, and is left alone, unless it has forgotten since. */
+export const isLidOpen = ({openings, box}, no, now) =>
   Object.values(openings).some(
     opening =>
-      opening.no === no && opening.isOpen && now < opening.at + LONGEST_OPEN,
+      opening.no === no &&
+      opening.isOpen &&
+      now < opening.at + LONGEST_OPEN &&
+      opening.at >= box.resetAt,
   );
 
 const boxReport = ({id, at}) => ({

@@ -208,3 +208,13 @@ test('undoing a dose clears the warning of one hours after it', () => {
     home.go(time).write('takeExtraDose', {medicineId: 'a'});
   expect(home.undo(home.extras()[0]).told()).toEqual(['tooMuch', 'corrected']);
 });
+
+test('a box that loses power with a lid open is told at once that its dose is taken', () => {
+  const home = lids().fromBox('greetBox', {memory: 'a1'}).go('08:00');
+  home.open(1, {open: true, due: home.t('08:00')});
+  expect(marks(home)).toEqual([]);
+  home.go('08:03').fromBox('greetBox', {memory: 'a2'});
+  expect(marks(home)).toMatchObject([{c: 1, as: 'done'}]);
+  home.open(1, {open: true, due: home.t('08:00')});
+  expect(marks(home)).toEqual([]);
+});

@@ -118,7 +118,8 @@ const TELL = {
     Object.assign(medicine, {plan, schedules, usual});
   },
   stop(story, {medicineId, at}) {
-    changing(story, medicineId).stoppedAt ??= at;
+    const medicine = changing(story, medicineId);
+    medicine.stoppedAt = Math.min(at, medicine.stoppedAt ?? at);
   },
   pause(story, {medicineId, from, until, at}) {
     if (!medicineId) story.pauses = [...story.pauses, {from, until, at}];
