@@ -45,10 +45,6 @@ export function createReviewer({db, store, now, log}, stopping) {
         const seniorId = senior.id;
         log.error({error, seniorId}, 'a household could not be reviewed');
       }
-      log.error(
-        {error, seniorId: senior.id},
-        'a household could not be reviewed',
-      );
       return {took: 0, updates: []};
     }
   }
