@@ -84,8 +84,8 @@ async function furnish() {
     },
   );
   const caretaker = await addCaretaker(server, staff);
-  await bookAndAccept(server, senior, caretaker, 50, 54);
-  await book(server, senior, caretaker, 74, 78);
+  await bookAndAccept(server, senior, caretaker, 4, 8);
+  await book(server, senior, caretaker, 26, 30);
   return {
     senior,
     family,

@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {DAY} from '../../domain/time.js';
+import {signUp} from './client.js';
 
 /**
  * Walks steps: a name to tap, [label, text] to type, {sees} to wait for, or
@@ -27,6 +29,20 @@ async function askForCode(person) {
 const typeCode = person =>
   person.type('6-digit code', person.server.codeFor(person.contact));
 
+/** The code of a second profile, which a relative has made for this senior. */
+async function typeInvitation(person) {
+  const maker = await signUp(person.server, 'family');
+  const profile = {name: 'Mum', timezone: 'Europe/Berlin'};
+  const {id} = (await maker.post('/seniors', profile)).body;
+  const {body} = await maker.post(`/seniors/${id}/invites`, {role: 'self'});
+  await person.type('Invitation code', body.code);
+}
+
+async function setClockWrong({context, page, server}) {
+  await context.clock.setSystemTime(server.clock.now() + DAY);
+  await page.reload();
+}
+
 const openLid = no => person => person.openLid(no);
 const openAndClose = no => person => person.takeFromBox(no, 0);
 
@@ -51,7 +67,7 @@ export const TOURS = {
     openLid(5), {look: 'lid'}, 'Unlock', {sees: 'It opens for its next dose', look: 'tooEarly'}, 'Cancel', 'Close',
     'Forget this box', {look: 'forget'}, 'Cancel',
     'Show the practice box', openAndClose(3), 'Back', {sees: 'has a question', look: 'banner'}, 'Back',
-    {sees: 'No pill came out', look: 'today'}, /^20:00/, {look: 'dose'}, 'Close',
+    {sees: 'No pill came out'}, {sees: 'Carla', look: 'today'}, /^20:00/, {look: 'dose'}, 'Close',
     /things? to do/, {look: 'toDo'}, 'Back',
     /^Tomorrow from/, {look: 'tomorrow'}, 'Back',
     'Away', 'Until another time', {look: 'away'}, /^Until today at 23:59/, 'Refill: unlock', {sees: 'pack 1 pill', look: 'takeAlong'}, 'Back',
@@ -75,17 +91,23 @@ export const TOURS = {
     'Care', {look: 'care'},
     /Berlin/, ['City or postcode', 'springfield'], 'Find', {sees: 'Illinois', look: 'area'}, 'Cancel',
     'Recovery', 'Search', {sees: 'Verified', look: 'results'},
-    'View Carla', {look: 'caretaker'}, 'Request booking', {look: 'review'}, 'Back', 'Back', 'Back',
+    'View Carla', {look: 'caretaker'}, 'Request booking', {sees: 'already a booking', look: 'review'}, 'Back', 'Back', 'Back',
     'Bookings', {sees: 'Upcoming', look: 'bookings'}, /Accepted/, {sees: 'Contact', look: 'booking'}, 'Back', 'Back',
-    'Care circle', {look: 'circle'}, 'Invite a family member', {sees: 'Tell them this code', look: 'invitation'}, 'Close', 'Back',
+    'Care circle', {look: 'circle'}, 'Invite a family member', {sees: 'Tell them this code', look: 'invitation'}, 'Close',
+    'Remove Tom', {look: 'remove'}, 'Cancel',
+    'Join with a code', typeInvitation, 'Next', {sees: 'Are you Mum?', look: 'offer'},
+    'Yes, I am Mum', {look: 'keep'}, /^Keep the one from/, {look: 'keepInvited'}, 'Cancel', 'Back', 'Back',
     'Settings', {look: 'settings'}, 'Sign out', {look: 'signOut'}, 'Cancel',
+    'Change my name', {look: 'name'}, 'Cancel',
     /Rose’s profile/, {look: 'profile'}, /Tap to change/, ['Country or large city', 'sydney'], {sees: 'Australia', look: 'zones'},
     /Sydney, Australia/, 'Save profile', {sees: 'Move at once', look: 'move'},
   ]),
   family: tour([
     /^Albert/, {sees: 'in Chicago', look: 'emptyToday'},
+    'Care', 'Care circle', 'Delete Albert’s profile', {look: 'deleteProfile'}, 'Cancel', 'Back', 'Today',
     /^Rose/, {sees: 'may have missed', look: 'today'},
     'Pill box', {look: 'box'},
+    setClockWrong, {sees: 'It is really', look: 'wrongClock'},
   ]),
   caretaker: tour([
     {sees: '1 new request', look: 'home'},
