@@ -5,11 +5,14 @@ import {NAMED_KINDS} from './store.js';
 // A phone that is further behind than this is sent a whole copy, which is bounded.
 export const MOST_CHANGES = 10_000;
 
-/** What a phone at `version` lacks, leaving out history that it would not keep. */
+/**
+ * What a phone at `version` lacks, leaving out history that it would not keep.
+ * Each record's data is left as `json`, to be parsed a few at a time.
+ */
 export function changesSince(db, seniorId, version, now) {
   const ours = db
     .selectFrom('records')
-    .select(['kind', 'id', 'data', 'version'])
+    .select(['kind', 'id', 'version', sql`data::text`.as('json')])
     .where('seniorId', '=', seniorId);
   const shortest = Math.min(...Object.values(PHONE_HISTORY));
   if (version > 0) {

@@ -19,7 +19,8 @@ async function lackedAt(known, {db, now}, seniorId, outcome) {
 async function sealedTexts(secret, seniorId, changes) {
   const texts = [];
   let sliceEnd = performance.now() + SLICE;
-  for (const change of changes) {
+  for (const {json, data = JSON.parse(json), ...record} of changes) {
+    const change = {...record, data};
     const seal = sealOfRecord(secret, seniorId, change);
     texts.push(JSON.stringify({...change, seal}, toWire));
     if (performance.now() < sliceEnd) continue;
