@@ -218,3 +218,93 @@ test('a box that loses power with a lid open is told at once that its dose is ta
   home.open(1, {open: true, due: home.t('08:00')});
   expect(marks(home)).toEqual([]);
 });
+
+test('a late tap does not repeat the warning of an opening that is not its own', () => {
+  const home = lids(NEEDED);
+  for (const time of ['10:20', '10:40']) home.go(time).open(1, {out: 1});
+  home
+    .go('12:00')
+    .write('takeExtraDose', {medicineId: 'a', at: home.at('10:25')});
+  expect(home.told()).toEqual(['tooMuch', 'tooMuch']);
+});
+
+test('a late undo passes over an opening outside any window', () => {
+  const home = lids().go('08:01').skip();
+  const [{id: doseId, report}] = home.doses();
+  home.go('14:00').open(1, {out: 1});
+  home.write('undoReport', {doseId, reportId: report.id, at: home.at('08:03')});
+  expect([verdicts(home), home.told()]).toEqual([['extra'], ['tooMuch']]);
+});
+
+test('a dose that was confirmed by an answer keeps that time when a later opening is judged away', () => {
+  const home = lids({pillsPerDose: 2}, {}, 'full').go('07:00');
+  home.open(1);
+  home
+    .answer('yes')
+    .go('07:01')
+    .open(1, {due: home.t('08:00')});
+  expect(verdicts(home)).toEqual(['unclear', 'confirms']);
+  move(move(home, 1, 3, '07:00:30'), 2, 1, '07:00:30', 'b');
+  expect(home.doses()[0].openedAt).toBe(home.at('07:00'));
+});
+
+test('a Yes records the very dose that was asked about, also one that has since moved', () => {
+  const home = lids({}, {}, 'full').go('06:30');
+  home.open(1);
+  const [question] = home.asked();
+  home.reschedule('a', {times: ['09:00']}).answer('yes', question);
+  expect(home.doses()[0]).toMatchObject({
+    time: '08:00',
+    report: {state: 'taken'},
+  });
+});
+
+test('a box that rang at a time which has since moved a little is taken at its word', () => {
+  const home = lids()
+    .go('06:30')
+    .reschedule('a', {times: ['10:00']})
+    .go('08:00');
+  expect(home.open(1, {out: 1, due: home.t('08:00')}).doseId).toMatch(/_0800$/);
+});
+
+test('a move that is heard after a later edit and stop leaves the pills where it put them', () => {
+  const home = lids().go('09:00').edit('a', {pillsPerDose: 2});
+  home.go('10:00').edit('a', {active: false}).go('11:00');
+  move(home, 1, 3, '07:00');
+  expect([1, 3].map(no => home.view(no).leftover?.name)).toEqual([
+    undefined,
+    'a',
+  ]);
+  expect([home.medicine('a').active, home.doses()[0]]).toMatchObject([
+    false,
+    {compartment: 3, amount: 1},
+  ]);
+});
+
+test('a basic box is given no time before its first day or first dose', () => {
+  const times = home =>
+    home.commands().find(({slot}) => slot === 'plan1')?.message.times;
+  const later = new Home()
+    .add('a', {compartment: 1, startDate: '2027-02-02'})
+    .withBox('basic')
+    .go('12:00');
+  const waiting = lids({}, {}, 'basic');
+  waiting.reschedule(
+    'a',
+    {times: ['09:00']},
+    {firstDoseAt: waiting.at('09:00', 1)},
+  );
+  expect([times(later), times(waiting), times(waiting.go('12:00'))]).toEqual([
+    [],
+    [],
+    ['09:00'],
+  ]);
+});
+
+test('a count does not allow for a tapped dose whose window has closed', () => {
+  const home = lids().write('countLid', {no: 1, medicineId: 'a', amount: 20});
+  home.go('08:00').take().go('13:00');
+  expect(home.commands().find(({slot}) => slot === 'count1').message.n).toBe(
+    19,
+  );
+});
