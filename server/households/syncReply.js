@@ -1,11 +1,16 @@
-import {setTimeout as pause} from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as pause,
+} from 'node:timers/promises';
 import {toWire} from '../../domain/wire.js';
 import {sealOfRecord, sealOfVersion} from '../seals.js';
 import {MOST_CHANGES, changesSince} from './records.js';
 import {hasIssued} from './store.js';
 
-/** A long reply is sealed for this many milliseconds at a time, and rests as long. */
+/** A reply is sealed for this many milliseconds at a time. */
 const SLICE = 1;
+/** Beyond an ordinary whole copy, it rests between slices too. */
+const MANY_CHANGES = 1000;
 
 /** What a phone at version `known` lacks, or null if it needs a whole copy. */
 async function lackedAt(known, {db, now}, seniorId, outcome) {
@@ -24,7 +29,7 @@ async function sealedTexts(secret, seniorId, changes) {
     const seal = sealOfRecord(secret, seniorId, change);
     texts.push(JSON.stringify({...change, seal}, toWire));
     if (performance.now() < sliceEnd) continue;
-    await pause(SLICE);
+    await (changes.length > MANY_CHANGES ? pause(SLICE) : nextTurn());
     sliceEnd = performance.now() + SLICE;
   }
   return texts;
