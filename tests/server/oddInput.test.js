@@ -1,6 +1,8 @@
+import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {expect} from 'expect';
 import {toSeconds} from '../../domain/time.js';
+import {FORMAT} from '../../domain/writes.js';
 import {
   PROFILE,
   addCaretaker,
@@ -9,7 +11,7 @@ import {
   openConsole,
   seniorAt,
 } from '../support/care.js';
-import {addMedicine, listOf, sendWrites} from '../support/client.js';
+import {addMedicine, listOf} from '../support/client.js';
 import {startTestServer} from '../support/server.js';
 
 const ODD = [
@@ -277,9 +279,16 @@ test('no queued write gives a 500, which would block a phone’s queue for ever'
     {type: 'editAppointment', entryId: 'a', changes: {at, place: 'B'}},
     {type: 'deleteEntry', kind: 'readings', entryId: 'a'},
   ];
-  for (const good of writes) {
-    expect(
-      await failuresOf(write => sendWrites(rose, at, write), good),
-    ).toEqual([]);
+  // As a phone does, it asks only for what has changed.
+  let knownVersion = 0;
+  async function send(write) {
+    const reply = await rose.post(`${rose.home}/sync`, {
+      format: FORMAT,
+      knownVersion,
+      writes: [{id: randomUUID(), at, ...write}],
+    });
+    knownVersion = reply.body.version ?? knownVersion;
+    return reply;
   }
+  for (const good of writes) expect(await failuresOf(send, good)).toEqual([]);
 });
