@@ -1,6 +1,6 @@
 import {after, before, beforeEach, test} from 'node:test';
 import {expect} from 'expect';
-import {DAY, HOUR, MINUTE} from '../../domain/time.js';
+import {HOUR, MINUTE} from '../../domain/time.js';
 import {addFamily, addMedicine, listOf, signUp} from '../support/client.js';
 import {eventually} from '../support/eventually.js';
 import {MONDAY_MORNING, startTestServer} from '../support/server.js';
