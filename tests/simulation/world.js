@@ -80,6 +80,7 @@ export class World {
       const reply = await api.sync(token, seniorId, request);
       this.trace?.(name, 'syncs', request.writes.length);
       judge.hearsay.seeExchange(name, request.writes, reply.results);
+      judge.seeBatch(name, request);
       if (request.writes.length > 0)
         await this.lookAtServer({hasChanged: true});
       return reply;

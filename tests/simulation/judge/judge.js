@@ -1,7 +1,7 @@
 import {judgeBasicContact} from './basicBox.js';
 import {judgeAlert} from './box.js';
 import {BoxMemory} from './boxMemory.js';
-import {when} from './calendar.js';
+import {MINUTE, when} from './calendar.js';
 import {Coverage} from './coverage.js';
 import {Family} from './family.js';
 import {Health} from './health.js';
@@ -18,6 +18,7 @@ export class Judge {
   health = new Health(this);
   #disturbedAt = 0;
   #judged = new WeakSet();
+  #awaited = null;
 
   fail = text => void this.violations.push(`${when(this.now())} ${text}`);
 
@@ -65,6 +66,12 @@ export class Judge {
     this.health.begin('reset');
   }
 
+  /** Family's news may wait 2 minutes for the rest of a phone's queue. */
+  seeBatch(name, {hasMore}) {
+    if (hasMore) this.#awaited = {name, until: this.now() + 2 * MINUTE};
+    else if (this.#awaited?.name === name) this.#awaited = null;
+  }
+
   /** The server has changed these records, and now holds `household`. */
   seeServer(household, changes, familyIds) {
     const notices = changes
@@ -77,7 +84,7 @@ export class Judge {
       this.family.hear(notice);
       this.health.hear(notice);
     }
-    this.family.requireAllTold();
+    if (!(this.now() < this.#awaited?.until)) this.family.requireAllTold();
     const changed = changes.map(({id, data}) => data?.medicineId ?? id);
     for (const medicine of Object.values(this.hearsay.server.medicines)) {
       if (this.#judged.has(medicine) && !changed.includes(medicine.id))
