@@ -57,7 +57,7 @@ export function changesBetween(before, after) {
   const others = [...STANDING, ...HISTORY]
     .filter(kind => before[kind] !== after[kind])
     .flatMap(kind =>
-      Object.keys({...before[kind], ...after[kind]})
+      [...new Set([...Object.keys(before[kind]), ...Object.keys(after[kind])])]
         .filter(id => before[kind][id] !== after[kind][id])
         .map(id => ({kind, id, data: after[kind][id] ?? null})),
     );

@@ -14,6 +14,7 @@ import {
   dosesOn,
   isPaused,
   isRecorded,
+  nextDose,
 } from './doses/timeline.js';
 import {remove, withChanges} from './household.js';
 import {withoutSurplusNotices} from './limits.js';
@@ -25,7 +26,7 @@ import {
   membersWho,
 } from './notices.js';
 import {reminderWarnings} from './reminderReach.js';
-import {DAY, HOUR, MINUTE} from './time.js';
+import {DAY, HOUR, MINUTE, latestDayAt} from './time.js';
 
 // The server's timed work for one household. It runs after every write and
 // whenever `nextReviewAt` comes, and finds nothing to do a second time.
@@ -160,7 +161,11 @@ export function review(start, context) {
   const doses = dosesBetween(
     household,
     Math.max(from, Math.min(now, dueAt) - OLDEST_MISS),
-    now + DOSE_HORIZON,
+    now,
+  );
+  const coming = Object.values(household.medicines).flatMap(
+    medicine =>
+      nextDose(household, medicine, now, latestDayAt(now + DOSE_HORIZON)) ?? [],
   );
   const open = doses.filter(dose => !isRecorded(dose) && !dose.alertedIds);
   const missedAt = dose => dose.dueAt + MISSED_AFTER;
@@ -183,7 +188,7 @@ export function review(start, context) {
   const corrected = tellCorrections(household, disproved, context);
   const reviewed = runDue(tellMissed(corrected, missed, context), tasks, now);
   const ahead = [
-    ...open.map(missedAt),
+    ...[...open, ...coming].map(missedAt),
     ...[...lids, ...tasks].map(({at}) => at),
   ];
   const nextReviewAt = Math.ceil(

@@ -1,4 +1,5 @@
 import {tzOffset} from '@date-fns/tz/tzOffset';
+import {remembered} from './remembered.js';
 
 // Instants are epoch milliseconds. Dates are "YYYY-MM-DD" and times "HH:mm",
 // both in the senior's zone.
@@ -34,31 +35,29 @@ export function zoneNamed(name) {
   }
 }
 
-// Asking for an offset is the slowest step in making a dose.
-const MOST_DAYS_KEPT = 1000;
-const midnightOffsets = new Map();
-
 const askOffset = (zone, at) => zoneRules.offsetOf(zone, at);
 
-function midnightOffset(zone, day) {
-  let offsets = midnightOffsets.get(zone);
-  if (!offsets || offsets.size > MOST_DAYS_KEPT)
-    midnightOffsets.set(zone, (offsets = new Map()));
-  if (!offsets.has(day)) offsets.set(day, askOffset(zone, day * DAY));
-  return offsets.get(day);
-}
+// Asking for an offset is the slowest step in making a dose.
+const midnightOffsets = remembered(zone =>
+  remembered(day => askOffset(zone, day * DAY)),
+);
 
 export function offsetAt(at, zone) {
   const day = Math.floor(at / DAY);
-  const offset = midnightOffset(zone, day);
-  return offset === midnightOffset(zone, day + 1)
-    ? offset
-    : askOffset(zone, at);
+  const offsetOn = midnightOffsets(zone);
+  const offset = offsetOn(day);
+  return offset === offsetOn(day + 1) ? offset : askOffset(zone, at);
 }
 
+/** The first and the last day that it is anywhere on Earth. */
+export const earliestDayAt = at => Math.floor((at - 12 * HOUR) / DAY);
+export const latestDayAt = at => Math.floor((at + 14 * HOUR) / DAY);
+
 /** Days since 1970-01-01: a date in a form that can be counted through. */
-export const dayOfDate = date => Date.parse(date) / DAY;
-export const dateOfDay = day => new Date(day * DAY).toISOString().slice(0, 10);
+export const dayOfDate = remembered(date => Date.parse(date) / DAY);
+export const dateOfDay = remembered(day =>
+  new Date(day * DAY).toISOString().slice(0, 10),
+);
 export const weekdayOf = day => (day + 4) % 7;
 
 export const localDay = (at, zone) =>

@@ -1,7 +1,16 @@
 import {lookUp, perRecord} from '../household.js';
 import {latestOf} from '../medicines/prescriptions.js';
 import {Refusal} from '../refusal.js';
-import {DAY, HOUR, MINUTE, instantOf, localDay, nearestTo} from '../time.js';
+import {
+  DAY,
+  HOUR,
+  MINUTE,
+  earliestDayAt,
+  instantOf,
+  latestDayAt,
+  localDay,
+  nearestTo,
+} from '../time.js';
 import {firstDayFrom} from './repeats.js';
 import {
   MISSED_AFTER,
@@ -108,8 +117,8 @@ export function dosesOn(household, medicine, day) {
 export function medicineDoses(household, medicine, from, to) {
   const doses = [];
   const addedAt = medicine.prescriptions[0].fromAt;
-  const firstDay = Math.floor(Math.max(from, addedAt - DAY) / DAY);
-  for (let day = firstDay - 1; day <= to / DAY + 1; day++) {
+  const firstDay = earliestDayAt(Math.max(from, addedAt - DAY));
+  for (let day = firstDay; day <= latestDayAt(to); day++) {
     for (const dose of dosesOn(household, medicine, day)) {
       if (dose.dueAt >= from && dose.dueAt < to) doses.push(dose);
     }
@@ -131,8 +140,8 @@ export const allDosesBetween = (household, from, to) =>
     ),
   ].sort(byTime);
 
-/** A medicine's unrecorded doses from `from` on. It may never end. */
-export function* dosesAhead(household, medicine, from) {
+/** A medicine's unrecorded doses from `from` on. Without a `lastDay`, it may never end. */
+export function* dosesAhead(household, medicine, from, lastDay = Infinity) {
   const {fromAt, firstDoseAt, active, schedules} = latestOf(medicine);
   const firstDay = Math.floor(firstDoseAt / DAY) - 1;
   // From this day on only the latest prescription counts, so its rests can be leapt.
@@ -145,16 +154,16 @@ export function* dosesAhead(household, medicine, from) {
             firstDayFrom(s, Math.max(day, firstDay)),
           ),
         );
-  let day = dayFrom(Math.floor(from / DAY) - 1);
-  for (; day < Infinity; day = dayFrom(day + 1)) {
+  let day = dayFrom(earliestDayAt(from));
+  for (; day < lastDay + 1; day = dayFrom(day + 1)) {
     for (const dose of dosesOn(household, medicine, day)) {
       if (dose.dueAt >= from && !isRecorded(dose)) yield dose;
     }
   }
 }
 
-export const nextDose = (household, medicine, from) =>
-  dosesAhead(household, medicine, from).next().value;
+export const nextDose = (household, medicine, from, lastDay) =>
+  dosesAhead(household, medicine, from, lastDay).next().value;
 
 /** A medicine's taken doses, extra ones too, the latest first. */
 export const takenDoses = (household, medicineId) =>

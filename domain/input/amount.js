@@ -31,6 +31,7 @@ const spaced = value =>
     .replace(/ ?[⁄/] ?/g, '/');
 
 function readQuantity(value) {
+  if (typeof value === 'number') return value;
   const text = PART_WORDS.reduce(
     (words, [pattern, part]) => words.replace(pattern, part),
     spaced(value),

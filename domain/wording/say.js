@@ -1,4 +1,5 @@
 import {createInstance} from 'i18next';
+import {remembered} from '../remembered.js';
 import en from './en.js';
 import care from './enCare.js';
 import circle from './enCircle.js';
@@ -31,18 +32,14 @@ for (const part of [
 }
 
 // Finding a sentence takes i18next many times longer than filling it in.
-const sentences = new Map();
+const sentenceFor = remembered((name, key, count, context) =>
+  words.t(key, {count, context, skipInterpolation: true}),
+);
 
 export function say(key, values = {}) {
   const {count, context} = values;
-  const name = `${key} ${count} ${context}`;
-  if (!sentences.has(name))
-    sentences.set(
-      name,
-      words.t(key, {count, context, skipInterpolation: true}),
-    );
   return words.services.interpolator.interpolate(
-    sentences.get(name),
+    sentenceFor(`${key} ${count} ${context}`, key, count, context),
     values,
     words.language,
     {},

@@ -1,11 +1,14 @@
 import {NavigationContainerRefContext} from '@react-navigation/native';
-import {useContext, useSyncExternalStore} from 'react';
+import {useCallback, useContext, useSyncExternalStore} from 'react';
 
 /** The name of the screen on show, for what stands outside every screen. */
 export function useRouteName() {
   const navigation = useContext(NavigationContainerRefContext);
   return useSyncExternalStore(
-    changed => navigation.addListener('state', changed),
+    useCallback(
+      changed => navigation.addListener('state', changed),
+      [navigation],
+    ),
     () => (navigation.isReady() ? navigation.getCurrentRoute().name : 'Tabs'),
   );
 }

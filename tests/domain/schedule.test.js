@@ -1,7 +1,7 @@
 import {test} from 'node:test';
 import {expect} from 'expect';
 import fc from 'fast-check';
-import {nextDose, windowOf} from '../../domain/doses/timeline.js';
+import {dosesBetween, nextDose, windowOf} from '../../domain/doses/timeline.js';
 import {formerCompartment} from '../../domain/medicines/occupants.js';
 import {toSeconds} from '../../domain/time.js';
 import {Home} from '../support/home.js';
@@ -14,6 +14,19 @@ test('days count from Sunday, and both end dates are included', () => {
   });
   const days = [...Array(17).keys()].filter(day => home.doses(day).length > 0);
   expect(days).toEqual([1, 6, 8]);
+});
+
+test('doses around midnight are found in the first and the last zone on Earth', () => {
+  for (const zone of ['Pacific/Kiritimati', 'Etc/GMT+12']) {
+    const home = new Home({zone}).add('a', {times: ['00:00', '23:59']});
+    const {household} = home;
+    for (const dueAt of [home.at('00:00', 2), home.at('23:59', 2)]) {
+      expect([
+        ...dosesBetween(household, dueAt, dueAt + 1),
+        nextDose(household, household.medicines.a, dueAt),
+      ]).toMatchObject([{dueAt}, {dueAt}]);
+    }
+  }
 });
 
 test('a course that would end before today is refused', () => {
