@@ -2,8 +2,10 @@ import {changesBetween, withChanges} from '../../domain/household.js';
 import {Refusal} from '../../domain/refusal.js';
 import {MOST_WRITES_AT_ONCE} from '../../domain/writes.js';
 import {judgeAside} from './aside.js';
-import judge, {householdOf} from './judging.js';
-import {hasIssued, storeIn, updateOf} from './store.js';
+import judge from './judging.js';
+import {householdOf} from './outcome.js';
+import {storeIn} from './store.js';
+import {hasIssued, updateOf} from './updates.js';
 import {LARGE_HOUSEHOLD} from './turns.js';
 
 const LOG_OF_WRITE = {saveReading: 'readings', saveMilestone: 'milestones'};

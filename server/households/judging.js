@@ -9,15 +9,12 @@ import {
   EMPTY_HOUSEHOLD,
   changesBetween,
   instantOfRecord,
-  withChanges,
 } from '../../domain/household.js';
 import {SENIOR} from '../../domain/notices.js';
 import {Refusal} from '../../domain/refusal.js';
-import {review} from '../../domain/review.js';
 import {DAY} from '../../domain/time.js';
 import {scopeOf} from '../../domain/writes.js';
-import {messagesForNewNotices} from '../delivery/messages.js';
-import {postponement} from './postponing.js';
+import {householdOf, outcomeOf, outcomeOfReview} from './outcome.js';
 import {VIEWS} from './views.js';
 
 // All that the server asks of the rules. Only plain data goes in and comes out,
@@ -26,9 +23,6 @@ import {VIEWS} from './views.js';
 /** A load takes all of the recent history, and at most MOST_OLD_RECORDS from before it. */
 export const RECENT = (DAYS_TO_CORRECT + 2) * DAY + CONTEXT_NEEDED;
 export const MOST_OLD_RECORDS = 15_000;
-
-export const householdOf = ({records}) =>
-  withChanges(EMPTY_HOUSEHOLD, JSON.parse(records) ?? []);
 
 /** A write is never judged on a part of the history that it is about. */
 function withinReach(batch, household, now) {
@@ -46,27 +40,6 @@ function withinReach(batch, household, now) {
       : {id, write, ...entry},
   );
   return {...batch, entries};
-}
-
-/** What must be stored to turn `before` into `changed`, with its timed work done. */
-function outcomeOf(senior, before, changed, {now, since = now}, batch) {
-  const {reviewAt, phoneHeardAt} = senior;
-  const moment = {
-    now,
-    since: Math.min(since, reviewAt, senior.postponed?.since ?? now),
-  };
-  const {postponed = null, outage} = postponement(senior, moment, batch);
-  const dueAt = Math.min(reviewAt, senior.postponed?.outage?.from ?? now);
-  const {household, nextReviewAt} = postponed
-    ? {household: changed, nextReviewAt: postponed.until}
-    : review(changed, {...moment, dueAt, phoneHeardAt, outage});
-  const outcome = {
-    nextReviewAt,
-    postponed,
-    changes: changesBetween(before, household),
-    messages: messagesForNewNotices(before, household),
-  };
-  return {household, outcome};
 }
 
 // These come every few minutes and can safely be repeated, so are not logged.
@@ -115,11 +88,7 @@ const TASKS = {
     };
   },
 
-  review({senior, now, changes = []}) {
-    const before = householdOf(senior);
-    return outcomeOf(senior, before, withChanges(before, changes), {now})
-      .outcome;
-  },
+  review: outcomeOfReview,
 
   view({senior, actorId, now, manages, view}) {
     const household = householdOf(senior);

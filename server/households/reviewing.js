@@ -1,18 +1,14 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {MINUTE} from '../../domain/time.js';
-import {judgeAside} from './aside.js';
-import judge from './judging.js';
-import {loadSeniors, saveSeniors, updateOf} from './store.js';
+import {judgeAside, reviewManyAside} from './aside.js';
+import reviewMany from './reviewMany.js';
+import {loadSeniors, savePacked, saveSeniors} from './store.js';
 import {LARGE_HOUSEHOLD} from './turns.js';
+import {updateOf} from './updates.js';
 
 // A batch ends at whichever of these comes first. It holds its households' locks.
 const MOST_HOUSEHOLDS = 200;
 const MOST_BYTES = 2 * 1024 * 1024;
-const MOST_JUDGING = 200;
-
-/** Requests get their turn after this many milliseconds of judging. */
-const SLICE = 10;
 
 /**
  * Marks missed doses and tells family, with every phone off. Large households
@@ -32,21 +28,10 @@ export function createReviewer({db, store, now, log}, stopping) {
       .where('id', '<>', sql`all(${[...failedAt.keys()]})`);
   }
 
-  async function tryReview(judgeThere, senior, at) {
-    try {
-      const {value, took} = await judgeThere(
-        {task: 'review', senior, now: at},
-        stopping,
-      );
-      return {took, updates: [updateOf(senior, value, at)]};
-    } catch (error) {
-      failedAt.set(senior.id, now());
-      if (!stopping.aborted) {
-        const seniorId = senior.id;
-        log.error({error, seniorId}, 'a household could not be reviewed');
-      }
-      return {took: 0, updates: []};
-    }
+  function noteFailure({id: seniorId, error}) {
+    failedAt.set(seniorId, now());
+    if (!stopping.aborted)
+      log.error({error, seniorId}, 'a household could not be reviewed');
   }
 
   async function reviewSmall(trx, at) {
@@ -65,18 +50,11 @@ export function createReviewer({db, store, now, log}, stopping) {
         .filter(({size}) => (bytes += size) <= MOST_BYTES)
         .map(({id}) => ({id, now: at})),
     );
-    const updates = [];
-    let [spent, sliceEnd] = [0, SLICE];
-    for (const senior of seniors) {
-      const reviewed = await tryReview(judge, senior, at);
-      updates.push(...reviewed.updates);
-      spent += reviewed.took;
-      if (spent > MOST_JUDGING) break;
-      if (spent < sliceEnd) continue;
-      sliceEnd = spent + SLICE;
-      await nextTurn();
-    }
-    await saveSeniors(trx, updates);
+    const isBacklog = due.length === MOST_HOUSEHOLDS || bytes > MOST_BYTES;
+    const reviewThere = isBacklog ? reviewManyAside : reviewMany;
+    const {toSave, failures} = await reviewThere({seniors, now: at});
+    failures.forEach(noteFailure);
+    await savePacked(trx, toSave);
     return {more: true};
   }
 
@@ -100,7 +78,15 @@ export function createReviewer({db, store, now, log}, stopping) {
         const at = now();
         const [senior] = await loadSeniors(db, [{id: due.id, now: at}]);
         if (!senior) return;
-        const {updates} = await tryReview(judgeAside, senior, at);
+        const updates = await judgeAside(
+          {task: 'review', senior, now: at},
+          stopping,
+        )
+          .then(({value}) => [updateOf(senior, value, at)])
+          .catch(error => {
+            noteFailure({id: senior.id, error});
+            return [];
+          });
         await saveSeniors(db, updates);
       });
       return {more: true};

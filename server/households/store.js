@@ -1,11 +1,11 @@
 import {CONTEXT_NEEDED} from '../../domain/authority.js';
-import {PHONE_HISTORY, instantOfRecord} from '../../domain/household.js';
-import {isSame} from '../../domain/versions.js';
+import {PHONE_HISTORY} from '../../domain/household.js';
 import {runSql} from '../database/runSql.js';
 import {batched} from '../database/batching.js';
 import {insertMessagesFrom} from '../delivery/outbox.js';
 import {MOST_OLD_RECORDS, RECENT} from './judging.js';
 import {LARGE_HOUSEHOLD, createTurns} from './turns.js';
+import {numbered, packed} from './updates.js';
 import {createUptime} from './uptime.js';
 
 // A household's records are rows of JSON. Each carries the household's version
@@ -21,15 +21,6 @@ export const NAMED_KINDS = [
   'pauses',
   'outings',
 ];
-
-// Versions are made from the time. If the server was restored from a backup, a
-// phone may hold one that was lost, which then lies in a range skipped at a restart.
-const STARTED_AT = Date.now();
-const MOST_SKIPS_KEPT = 50;
-
-export const hasIssued = ({version, skippedVersions}, known) =>
-  known <= version &&
-  !skippedVersions.some(([before, after]) => before < known && known < after);
 
 // No rule looks at other entries of a log than the one that it writes, except to count them.
 const LOGS = ['readings', 'milestones'];
@@ -102,9 +93,6 @@ const SAVE = `-- prepared
   ), messages_saved as (${insertMessagesFrom('saved', 'now')})
   select place from saved`;
 
-const numbered = list =>
-  JSON.stringify(list.map((one, place) => ({place, ...one})));
-
 /**
  * For each {id, now, since, until, ids, writeIds, logs}: what rules need to judge the
  * time from `since` to `until`, with the records in `ids` and the kinds in `logs`, and
@@ -120,49 +108,12 @@ export async function loadSeniors(db, scopes) {
   return seniors;
 }
 
-/** What saveSeniors needs to store an outcome from judging.js. */
-export function updateOf(senior, outcome, now) {
-  const {changes, nextReviewAt, postponed, messages, writes = []} = outcome;
-  const size = senior.records.length + JSON.stringify(changes).length;
-  const version =
-    changes.length > 0 ? Math.max(senior.version + 1, now) : senior.version;
-  const spansRestart =
-    senior.version > 0 &&
-    senior.version < STARTED_AT &&
-    version > senior.version;
-  const isNeeded =
-    changes.length + writes.length > 0 ||
-    senior.reviewAt <= now ||
-    nextReviewAt < senior.reviewAt ||
-    !isSame(postponed, senior.postponed);
-  return {
-    isNeeded,
-    now,
-    id: senior.id,
-    loaded: senior.version,
-    version,
-    review_at: nextReviewAt,
-    postponed,
-    // At least what its next review will load.
-    size: postponed ? Math.max(size, senior.size) : size,
-    skipped_versions: spansRestart
-      ? [...senior.skippedVersions, [senior.version, version]].slice(
-          -MOST_SKIPS_KEPT,
-        )
-      : senior.skippedVersions,
-    records: changes.map(change => ({
-      ...change,
-      at: change.data && instantOfRecord(change),
-    })),
-    writes,
-    messages,
-  };
-}
+/** Saves each household that nobody else has changed or locked. */
+export const savePacked = (db, values) => runSql(db, SAVE, values);
 
-/** Saves each household that nobody else has changed or locked. Says which. */
+/** As savePacked, and says which were saved. */
 export async function saveSeniors(db, updates) {
-  const ids = updates.map(({id}) => id);
-  const rows = await runSql(db, SAVE, [ids, numbered(updates)]);
+  const rows = await savePacked(db, packed(updates));
   const saved = new Set(rows.map(({place}) => place));
   return updates.map((update, place) => saved.has(place));
 }

@@ -5,7 +5,7 @@ import {
 import {toWire} from '../../domain/wire.js';
 import {sealOfRecord, sealOfVersion} from '../seals.js';
 import {MOST_CHANGES, changesSince} from './records.js';
-import {hasIssued} from './store.js';
+import {hasIssued} from './updates.js';
 
 /** A reply is sealed for this many milliseconds at a time. */
 const SLICE = 1;
