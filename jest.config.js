@@ -29,4 +29,5 @@ module.exports = {
   projects: ['android', 'ios'].map(project),
   // The app's test loads, and so compiles, all of the app.
   testTimeout: 400_000,
+  ...(process.env.CI && {maxWorkers: 1}),
 };

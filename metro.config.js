@@ -3,6 +3,7 @@ const {withNativeWind} = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+if (process.env.CI) config.maxWorkers = 1;
 
 module.exports = withNativeWind(config, {
   input: './global.css',
