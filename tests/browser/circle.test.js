@@ -68,6 +68,7 @@ test('family joins at sign-up, though the first code ran out, and is removed onl
   await tom.sees('Rose invites you to Rose’s care circle, as Family');
   await tom.tap('Join as Family');
   await tom.sees('Aspirin', 'today');
+  await rose.control('Remove Tom').waitFor();
 
   await rose.context.setOffline(true);
   await rose.tap('Remove Tom');

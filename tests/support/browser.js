@@ -16,7 +16,11 @@ export const launchChromium = () =>
       ])
         .toString()
         .trim(),
-    args: ['--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader'],
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+      '--enable-unsafe-swiftshader',
+    ],
   });
 
 const WIDE = {width: 1100, height: 900};
