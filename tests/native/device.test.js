@@ -74,7 +74,7 @@ test('the latest photo outlasts the camera’s cache, until it is dropped', asyn
   cached.delete();
   expect(Buffer.from(await keptPhoto.bytes()).toString()).toBe('second');
   await keptPhoto.drop();
-  expect(await keptPhoto.uri()).toBeNull();
+  await expect(keptPhoto.bytes()).rejects.toThrow();
 });
 
 test('a position leaves the phone only as its cell', async () => {

@@ -13,7 +13,6 @@ export const keptPhoto = {
     await drop();
     await new File(uri).copy(file());
   },
-  uri: async () => (file().exists ? file().uri : null),
   bytes: () => file().arrayBuffer(),
   drop,
 };

@@ -7,7 +7,6 @@ const uri = () => AsyncStorage.getItem(KEY);
 /** In a browser the camera gives a data URI, which is kept as it is. */
 export const keptPhoto = {
   keep: photo => AsyncStorage.setItem(KEY, photo),
-  uri,
   bytes: async () => toByteArray((await uri()).split(',')[1]).buffer,
   drop: () => AsyncStorage.removeItem(KEY),
 };
