@@ -2,6 +2,7 @@ import {test} from 'node:test';
 import {expect} from 'expect';
 import {compartmentView} from '../../domain/box/view.js';
 import {dosesBetween} from '../../domain/doses/timeline.js';
+import {HOUR} from '../../domain/time.js';
 import {fromArchive, openSamples} from '../formats/samples.js';
 import {shapeFaults} from '../support/shapes.js';
 
@@ -54,4 +55,24 @@ test('format 2 opens whole on the phone and the server, and its queued write sti
   await rose.sync();
   expect(rose.senior.box.state.get().isConnected).toBe(true);
   expectWhole(await serversCopy(), now());
+});
+
+test('a sealed copy and migration 003 open whole, with a visit and a queued write', async t => {
+  const {rose, now, serversCopy} = await openSamples(
+    t,
+    'phone-v2-sealed.json',
+    fromArchive('server-v3.tar.br'),
+  );
+  const stored = rose.household;
+  await rose.sync();
+  expect(rose.warnings).toEqual([]);
+  for (const household of [stored, await serversCopy()]) {
+    expectWhole(household, now());
+    expect(household.milestones.queued.title).toBe('Climbed the stairs');
+    expect(
+      Object.values(household.members).flatMap(({visits = {}}) =>
+        Object.values(visits),
+      ),
+    ).toEqual([{start: now() + 4 * HOUR, end: now() + 8 * HOUR}]);
+  }
 });
