@@ -16,7 +16,7 @@ const STOCK = 1000;
 const TIMES = Array.from({length: 12}, (_, index) => `${2 * index}`);
 
 /** Takes and undoes doses. After a failure it sends the same write again, as a phone does. */
-function createWriter(name, medicine, doses) {
+function createWriter(name, {token, home}, medicine, doses) {
   let acknowledged = 0;
   const writeNumber = n => {
     const doseId = doses[Math.floor(n / 3) % doses.length].id;
@@ -27,13 +27,19 @@ function createWriter(name, medicine, doses) {
     ][n % 3];
   };
   return {
-    medicine,
+    async stockOn(server) {
+      const medicines = await listOf(
+        {...clientOf(server, token), home},
+        'medicines',
+      );
+      return medicines.find(({id}) => id === medicine.id).stock;
+    },
     /** The stock once `more` writes beyond the acknowledged ones have landed. */
     stockAfter(more) {
       const n = acknowledged + more;
       return STOCK + Math.floor(n / 3) + [0, -2, -1][n % 3];
     },
-    async writeOnce(client, home) {
+    async writeOnce(server) {
       const writes = [
         {
           id: `${name}-${acknowledged}`,
@@ -41,7 +47,7 @@ function createWriter(name, medicine, doses) {
           ...writeNumber(acknowledged),
         },
       ];
-      const {body} = await client.post(`${home}/sync`, {
+      const {body} = await clientOf(server, token).post(`${home}/sync`, {
         format: FORMAT,
         writes,
       });
@@ -50,6 +56,23 @@ function createWriter(name, medicine, doses) {
       acknowledged += 1;
     },
   };
+}
+
+async function writersOfNewHousehold(server) {
+  const rose = await signUp(server, 'senior');
+  const writers = [];
+  for (const lane of ['a', 'b', 'c']) {
+    const medicine = await addMedicine(rose, {
+      times: TIMES,
+      stock: STOCK,
+      pillsPerDose: 2,
+    });
+    const doses = (await listOf(rose, 'doses')).filter(
+      ({medicineId}) => medicineId === medicine.id,
+    );
+    writers.push(createWriter(lane, rose, medicine, doses));
+  }
+  return writers;
 }
 
 for (const [name, create] of Object.entries({
@@ -61,27 +84,14 @@ for (const [name, create] of Object.entries({
     const dice = createDice(1);
     let server = await spawnServer(storage.env);
     t.after(() => server.stop().then(storage.drop));
-    const rose = await signUp(server, 'senior');
-    const writers = [];
-    for (const lane of ['a', 'b', 'c']) {
-      const medicine = await addMedicine(rose, {
-        times: TIMES,
-        stock: STOCK,
-        pillsPerDose: 2,
-      });
-      const doses = (await listOf(rose, 'doses')).filter(
-        ({medicineId}) => medicineId === medicine.id,
-      );
-      writers.push(createWriter(lane, medicine, doses));
-    }
-    const client = () => ({...clientOf(server, rose.token), home: rose.home});
-    const stockOf = async ({medicine}) =>
-      (await listOf(client(), 'medicines')).find(({id}) => id === medicine.id)
-        .stock;
+    const allWriters = [];
 
     for (let round = 0; round < ROUNDS; round++) {
+      // One household would reach its limit of refills in a day.
+      const writers = await writersOfNewHousehold(server);
+      allWriters.push(...writers);
       const writing = writers.map(async writer => {
-        for (const live = client(); ;) await writer.writeOnce(live, rose.home);
+        for (;;) await writer.writeOnce(server);
       });
       const ended = Promise.allSettled(writing);
       await pause(dice.between(100, 400));
@@ -95,12 +105,13 @@ for (const [name, create] of Object.entries({
       server = await spawnServer(storage.env);
       for (const writer of writers) {
         expect([writer.stockAfter(0), writer.stockAfter(1)]).toContain(
-          await stockOf(writer),
+          await writer.stockOn(server),
         );
-        await writer.writeOnce(client(), rose.home);
-        expect(await stockOf(writer)).toBe(writer.stockAfter(0));
+        await writer.writeOnce(server);
       }
     }
+    for (const writer of allWriters)
+      expect(await writer.stockOn(server)).toBe(writer.stockAfter(0));
   });
 }
 
