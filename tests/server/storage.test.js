@@ -196,7 +196,8 @@ describe('PostgreSQL', {skip: !usesRealPostgres, concurrency: 2}, () => {
       .execute(server.db)
       .catch(() => {});
     await healthIs(rose, 503);
-    await expectNothingStored(rose);
-    expect(await names(rose)).toEqual([]);
+    // A request may still be handed a connection that is being ended.
+    await eventually(() => expectNothingStored(rose));
+    expect(await eventually(() => names(rose))).toEqual([]);
   });
 });
