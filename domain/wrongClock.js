@@ -1,6 +1,7 @@
 import {readDoseId} from './doses/schedule.js';
 import {DOSE_HORIZON, isRecorded, medicineDoses} from './doses/timeline.js';
 import {lookUp} from './household.js';
+import {Refusal} from './refusal.js';
 import {CLOCK_TOLERANCE, DAY, instantOf, nearestTo} from './time.js';
 
 // A write that waits on a phone may have been made by a wrong clock. That is
@@ -11,6 +12,11 @@ const HALF_WEEK = 3.5 * DAY;
 
 export const isPossibleTime = (at, {heardAt = 0, now}) =>
   at >= heardAt - CLOCK_TOLERANCE && at <= now + CLOCK_TOLERANCE;
+
+/** A screen that was drawn before the clock went back may show tomorrow's dose as due. */
+export function requireSameClock(drawnAt, now) {
+  if (!isPossibleTime(drawnAt, {now})) throw new Refusal('timeChanged');
+}
 
 /** Times that were read off the clock move. An appointment's, say, was chosen. */
 function moved(write, shift) {

@@ -2,6 +2,8 @@ export default {
   refusal: {
     wrongClock:
       'This phone’s clock differs from the server’s, so nothing was saved yet.',
+    timeChanged:
+      'This phone’s time has just changed, so nothing was saved. Wait a moment, then look again.',
     restored:
       'The server was restored from a backup, and lacks changes that this phone holds.',
   },

@@ -1,16 +1,19 @@
+import {requireSameClock} from '../../domain/wrongClock';
 import {useShowProblem} from '../context/ProblemProvider';
 import {useSenior} from '../context/SeniorProvider';
 
 /** Makes a write, and shows the reason if it fails. Resolves to its success. */
 export function useWrite() {
-  const {copy} = useSenior();
+  const {copy, now} = useSenior();
   const showProblem = useShowProblem();
-  return (type, fields) =>
-    copy.write(type, fields).then(
-      () => true,
-      error => {
-        showProblem(error);
-        return false;
-      },
-    );
+  return async (type, fields) => {
+    try {
+      if (fields?.doseId) requireSameClock(now, copy.clock.now());
+      await copy.write(type, fields);
+      return true;
+    } catch (error) {
+      showProblem(error);
+      return false;
+    }
+  };
 }

@@ -168,9 +168,12 @@ export class Phone {
       signal,
     });
     const shift = clock.hear(news.serverAt, askedAt);
-    if (shift !== null)
-      await Promise.all(this.#held.all.map(({copy}) => copy.mendTimes(shift)));
-    await clock.check();
+    const toMend = shift === null ? [] : this.#held.all;
+    // Together, so that no screen shows the old time while storage is written.
+    await Promise.all([
+      ...toMend.map(({copy}) => copy.mendTimes(shift)),
+      clock.check(),
+    ]);
     if (account.user?.id !== user.id) return news;
     if (news.seal)
       await account.save({sealedUser: {user: news.user, seal: news.seal}});

@@ -7,6 +7,12 @@ import {eventually} from '../support/eventually.js';
 
 const stage = stageForTests();
 
+const onlyTodayIsTaken = account =>
+  eventually(async () => {
+    const [today, tomorrow] = await listOf(account, 'doses');
+    expect([today.state, tomorrow.state]).toEqual(['taken', 'pending']);
+  });
+
 test('a phone with a damaged copy and a wrong clock records the right dose, and empties with its account', async () => {
   const account = await stage.senior();
   await addMedicine(account);
@@ -17,10 +23,7 @@ test('a phone with a damaged copy and a wrong clock records the right dose, and 
   await rose.page.reload();
   await rose.sees(/It is really Monday.* at 0?8:0/);
   await rose.tap('I took it');
-  await eventually(async () => {
-    const [today, tomorrow] = await listOf(account, 'doses');
-    expect([today.state, tomorrow.state]).toEqual(['taken', 'pending']);
-  });
+  await onlyTodayIsTaken(account);
 
   await rose.page.evaluate(
     key => localStorage.setItem(key, localStorage.getItem(key).slice(0, 99)),
@@ -32,4 +35,25 @@ test('a phone with a damaged copy and a wrong clock records the right dose, and 
   await account.delete('/me');
   await rose.sees('This account was deleted');
   await rose.control('Send me a code').waitFor();
+});
+
+test('a tap on tomorrow’s dose, just as the clock is put back, records nothing and says so', async () => {
+  const account = await stage.senior();
+  await addMedicine(account);
+  const rose = await stage.arrive(account);
+  await stage.jumpTo('08:02');
+  await rose.control('I took it').waitFor();
+  await rose.context.setOffline(true);
+  await rose.context.clock.pauseAt(stage.server.clock.now() + DAY);
+  await rose.sees('Tuesday 2 February');
+  await rose.context.clock.setSystemTime(stage.server.clock.now());
+  await rose.tap('I took it');
+  await rose.context.clock.resume();
+  await rose.sees('This phone’s time has just changed');
+  await rose.tap('Close');
+  await stage.jumpTo('08:04');
+  await rose.context.setOffline(false);
+  await rose.sees('Monday 1 February');
+  await rose.tap('I took it');
+  await onlyTodayIsTaken(account);
 });
