@@ -108,6 +108,7 @@ for (const [name, create] of Object.entries({
           await writer.stockOn(server),
         );
         await writer.writeOnce(server);
+        expect(await writer.stockOn(server)).toBe(writer.stockAfter(0));
       }
     }
     for (const writer of allWriters)
