@@ -9,8 +9,9 @@ import {json} from 'node:stream/consumers';
 export async function openGateway() {
   const gateway = {texts: [], misbehave: () => false};
   const server = createServer(async (request, response) => {
-    const text = await json(request);
-    if (gateway.misbehave(text, response)) return;
+    // A sender may break off at its deadline.
+    const text = await json(request).catch(() => void response.destroy());
+    if (!text || gateway.misbehave(text, response)) return;
     gateway.texts.push(text);
     response.end();
   });

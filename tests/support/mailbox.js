@@ -13,7 +13,9 @@ export async function openMailbox(options) {
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, session, done) {
-      const {to, subject, text} = await simpleParser(stream);
+      const whole = await simpleParser(stream).catch(() => null);
+      if (!whole) return done(new Error('The message was cut short'));
+      const {to, subject, text} = whole;
       const mail = {to: to.text, subject, text};
       const responseCode = mailbox.isDown ? 451 : await mailbox.replyTo(mail);
       if (responseCode) {
