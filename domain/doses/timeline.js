@@ -143,7 +143,7 @@ export const allDosesBetween = (household, from, to) =>
 /** A medicine's unrecorded doses from `from` on. Without a `lastDay`, it may never end. */
 export function* dosesAhead(household, medicine, from, lastDay = Infinity) {
   const {fromAt, firstDoseAt, active, schedules} = latestOf(medicine);
-  const firstDay = Math.floor(firstDoseAt / DAY) - 1;
+  const firstDay = earliestDayAt(firstDoseAt);
   // From this day on only the latest prescription counts, so its rests can be leapt.
   const settledDay = fromAt / DAY + 2;
   const dayFrom = day =>

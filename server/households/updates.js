@@ -4,6 +4,7 @@ import {isSame} from '../../domain/versions.js';
 
 // Versions are made from the time. If the server was restored from a backup, a
 // phone may hold one that was lost, which then lies in a range skipped at a restart.
+// It is the process's start, so that a worker thread which loads this later agrees.
 const STARTED_AT = Date.now() - process.uptime() * SECOND;
 const MOST_SKIPS_KEPT = 50;
 

@@ -84,7 +84,8 @@ export class Judge {
       this.family.hear(notice);
       this.health.hear(notice);
     }
-    if (!(this.now() < this.#awaited?.until)) this.family.requireAllTold();
+    const isWaiting = this.#awaited && this.now() < this.#awaited.until;
+    if (!isWaiting) this.family.requireAllTold();
     const changed = changes.map(({id, data}) => data?.medicineId ?? id);
     for (const medicine of Object.values(this.hearsay.server.medicines)) {
       if (this.#judged.has(medicine) && !changed.includes(medicine.id))
