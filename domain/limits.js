@@ -153,6 +153,10 @@ function requireRoomEachDay(before, after) {
     const countOf = (household, records = []) =>
       records.filter(one => kind !== 'doses' || isLimitedDose(household, one))
         .length;
+    const changed = Object.values(after[kind]).filter(
+      one => one !== before[kind][one.id],
+    );
+    if (countOf(after, changed) === 0) continue;
     for (const [day, records] of byDay(after, kind)) {
       if (records.length <= most) continue;
       const held = countOf(after, records);
