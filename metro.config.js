@@ -3,6 +3,10 @@ const {withNativeWind} = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+// Expo's own way with imports calls a getter at each use of a constant. Babel's does not.
+config.transformer.getTransformOptions = async () => ({
+  transform: {experimentalImportSupport: false, inlineRequires: false},
+});
 if (process.env.CI) config.maxWorkers = 1;
 
 module.exports = withNativeWind(config, {
