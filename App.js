@@ -1,12 +1,11 @@
 import './global.css';
-import {I18nextProvider} from 'react-i18next';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {words} from './domain/wording/say';
 import Stage from './src/components/practice/Stage';
 import {LookProvider} from './src/context/LookProvider';
 import {ProblemProvider} from './src/context/ProblemProvider';
 import {RuntimeProvider} from './src/context/RuntimeProvider';
 import {ServerDataProvider} from './src/context/ServerDataProvider';
+import {WordsProvider} from './src/context/WordsProvider';
 import RootStack from './src/navigation/RootStack';
 import {createRuntime} from './src/services/runtime';
 
@@ -16,7 +15,7 @@ const runtime = createRuntime();
 export default function App() {
   return (
     <SafeAreaProvider>
-      <I18nextProvider i18n={words}>
+      <WordsProvider>
         <RuntimeProvider value={runtime}>
           <ServerDataProvider>
             <LookProvider>
@@ -28,7 +27,7 @@ export default function App() {
             </LookProvider>
           </ServerDataProvider>
         </RuntimeProvider>
-      </I18nextProvider>
+      </WordsProvider>
     </SafeAreaProvider>
   );
 }

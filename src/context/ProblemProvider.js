@@ -1,9 +1,9 @@
 import {createContext, useContext, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import Sheet from '../components/ui/Sheet';
 import {SheetStack} from '../components/ui/SheetStack';
 import Text from '../components/ui/Text';
 import {problemText} from '../utils/problemText';
+import {useWords} from './WordsProvider';
 
 const ShowProblem = createContext(null);
 
@@ -11,7 +11,7 @@ const ShowProblem = createContext(null);
 export const useShowProblem = () => useContext(ShowProblem);
 
 export function ProblemProvider({children}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const [problem, setProblem] = useState(null);
   const sheet = problem && (
     <Sheet title={t('problem.title')} onClose={() => setProblem(null)}>

@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {hasNoPhone} from '../../domain/box/phones';
 import {momentText} from '../../domain/wording/clock';
 import {useSenior} from '../context/SeniorProvider';
+import {useWords} from '../context/WordsProvider';
 import {useSignal} from './useSignal';
 
 /** This phone's link to the box, and the box's state as one `line`. */
 export function useBoxStatus() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, box, zone, now} = useSenior();
   const link = useSignal(box.state);
   if (!household.box) return {...link, line: t('box.none')};

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {troublesOf} from '../../domain/box/health';
 import {undeliveredChanges} from '../../domain/box/plan';
 import {compartmentView} from '../../domain/box/view';
@@ -7,6 +6,7 @@ import {quantityText} from '../../domain/wording/amounts';
 import {momentText} from '../../domain/wording/clock';
 import {troubleText} from '../../domain/wording/notices';
 import {useSenior} from '../context/SeniorProvider';
+import {useWords} from '../context/WordsProvider';
 import {useSignal} from './useSignal';
 import {useWrite} from './useWrite';
 
@@ -63,7 +63,7 @@ function ofCompartment(view, {t, write, handle}) {
 
 /** What is wrong with the box, or waits to be done at it. */
 export function useBoxToDos() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {household, box: agent, zone, now} = useSenior();
   const {pairing, isConnected} = useSignal(agent.state);

@@ -1,15 +1,15 @@
-import {useTranslation} from 'react-i18next';
 import {openQuestions} from '../../domain/box/questions';
 import {isCorrected, isDanger, noticesFor} from '../../domain/notices';
 import {noticeText} from '../../domain/wording/notices';
 import {useSenior} from '../context/SeniorProvider';
+import {useWords} from '../context/WordsProvider';
 import {questionText} from '../utils/openingText';
 import {useAccount} from './useAccount';
 import {useIsAtBox} from './useIsAtBox';
 
 /** Alerts that have not been read on this phone. All the missed doses are one. */
 export function useNoticeToDos() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {user, readNotices, remember} = useAccount();
   const {id: seniorId, household, now, isOwn} = useSenior();
   const {isPresent} = useIsAtBox();

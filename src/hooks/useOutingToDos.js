@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {openOutings} from '../../domain/box/outings';
 import {asItStands} from '../../domain/medicines/prescriptions';
 import {amountText} from '../../domain/wording/amounts';
 import {momentText} from '../../domain/wording/clock';
 import {useSenior} from '../context/SeniorProvider';
+import {useWords} from '../context/WordsProvider';
 import {useWrite} from './useWrite';
 
 /** Doses that were taken along, while they are away and until the rest is put back. */
 export function useOutingToDos() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {household, zone, now} = useSenior();
   const write = useWrite();

@@ -1,11 +1,11 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import QuestionBanner from '../components/box/QuestionBanner';
 import ReminderBanner from '../components/today/ReminderBanner';
 import {useLook} from '../context/LookProvider';
 import {SeniorProvider, useSenior} from '../context/SeniorProvider';
+import {useWords} from '../context/WordsProvider';
 import {useAccount} from '../hooks/useAccount';
 import BoxScreen from '../screens/box/BoxScreen';
 import PairingScreen from '../screens/box/PairingScreen';
@@ -112,7 +112,7 @@ function ScreensOfSenior() {
 }
 
 export default function RootStack() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const look = useLook();
   if (!useAccount().isOpen) return <StartingScreen />;
   return (

@@ -1,9 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
-import {words} from '../../domain/wording/say';
+
 import {LookProvider} from '../../src/context/LookProvider';
 import {ProblemProvider} from '../../src/context/ProblemProvider';
 import {RuntimeProvider} from '../../src/context/RuntimeProvider';
+import {WordsProvider} from '../../src/context/WordsProvider';
 import {createSignal} from '../../src/services/signal';
 import '../../src/text';
 
@@ -14,13 +14,13 @@ const runtime = {
 
 /** What a part of a screen needs around it. */
 export const Providers = ({children}) => (
-  <I18nextProvider i18n={words}>
+  <WordsProvider>
     <RuntimeProvider value={runtime}>
       <LookProvider>
         <ProblemProvider>{children}</ProblemProvider>
       </LookProvider>
     </RuntimeProvider>
-  </I18nextProvider>
+  </WordsProvider>
 );
 
 export const pass = length => act(() => jest.advanceTimersByTimeAsync(length));

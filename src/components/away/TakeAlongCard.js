@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {pillsToTakeAlong, requireOutingEnd} from '../../../domain/box/outings';
 import {outingEntry} from '../../../domain/input/doseEntries';
 import {Refusal} from '../../../domain/refusal';
@@ -8,6 +7,7 @@ import {isSame} from '../../../domain/versions';
 import {momentText} from '../../../domain/wording/clock';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useDates} from '../../hooks/useDates';
 import {useEntry} from '../../hooks/useEntry';
 import Disclosure from '../form/Disclosure';
@@ -26,7 +26,7 @@ const RETURNS = [
 ];
 
 export default function TakeAlongCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {replace} = useNavigation();
   const {newId} = useRuntime();
   const {household, zone, now} = useSenior();

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
 import MendBluetooth from './MendBluetooth';
 
 export default function BluetoothStep({link, readiness}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Card title={t(`pairing.${readiness}`)}>
       <Text>

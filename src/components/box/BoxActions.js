@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {compartmentView} from '../../../domain/box/view';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useSignal} from '../../hooks/useSignal';
 import {useWrite} from '../../hooks/useWrite';
 import PracticeBoxButton from '../practice/PracticeBoxButton';
@@ -10,7 +10,7 @@ import Callout from '../ui/Callout';
 import ConfirmButton from '../ui/Confirm';
 
 export default function BoxActions() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {household, box: agent, now} = useSenior();
   const {pairing} = useSignal(agent.state);
@@ -61,7 +61,7 @@ export default function BoxActions() {
 }
 
 export function ForgetButton() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, box: agent} = useSenior();
   const {isConnected} = useSignal(agent.state);
   const write = useWrite();

@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useBoxStatus} from '../../hooks/useBoxStatus';
 import Callout from '../ui/Callout';
 import MendBluetooth from './MendBluetooth';
 
 /** Says why changes are not reaching the box at once. */
 export default function BoxStatus() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, box} = useSenior();
   const {pairing, isConnected, problem} = useBoxStatus();
   if (!household.box || isConnected) return null;

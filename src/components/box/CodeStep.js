@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {codeEntry} from '../../../domain/input/people';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import CodeField from '../form/CodeField';
 import Submit from '../form/Submit';
@@ -9,7 +9,7 @@ import PracticeDisplay from '../practice/PracticeDisplay';
 import Card from '../ui/Card';
 
 export default function CodeStep({via, found: {deviceId}, onPaired}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {box} = useSenior();
   const [refused, setRefused] = useState(null);
   const entry = useEntry(codeEntry, {code: ''}, async ({code}) => {

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {historyLine} from '../../utils/openingText';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
@@ -9,7 +9,7 @@ const MOST_SHOWN = 12;
 const WORRYING = ['again', 'wrong', 'extra', 'unheard'];
 
 export default function HistoryCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const openings = Object.values(household.openings)
 

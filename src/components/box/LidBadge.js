@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import Text from '../ui/Text';
 
 /** A compartment's number always has its word, so that it is not read as an amount. */
 export default function LidBadge({no, tone}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {ink, tint} = useLook().colors[tone];
   return (
     <View

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {stockNeed} from '../../../domain/medicines/forecast';
 import {quantityText} from '../../../domain/wording/amounts';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {lockText, waitingText} from '../../utils/lidText';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -11,7 +11,7 @@ import LidBadge from './LidBadge';
 import LidSheet from './LidSheet';
 
 export default function LidRow({view}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors, isCramped} = useLook();
   const {household, now} = useSenior();
   const [isOpen, setOpen] = useState(false);

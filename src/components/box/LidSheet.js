@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {needsPhoneToOpen, unlockRefusal} from '../../../domain/box/locks';
 import {ringsByItself} from '../../../domain/box/view';
 import {nameText} from '../../../domain/wording/amounts';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useBoxStatus} from '../../hooks/useBoxStatus';
 import {useWrite} from '../../hooks/useWrite';
 import {LOCK_LOOKS, lockText, waitingText} from '../../utils/lidText';
@@ -17,7 +17,7 @@ import Text from '../ui/Text';
 
 /** One compartment, with all that can be done about it. */
 export default function LidSheet({view, onClose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {household, now} = useSenior();
   const {pairing, isConnected} = useBoxStatus();

@@ -1,13 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {needsPhoneToOpen, unlockedFilledLids} from '../../../domain/box/locks';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWrite} from '../../hooks/useWrite';
 import Button from '../ui/Button';
 import ConfirmButton from '../ui/Confirm';
 
 /** Locks every filled compartment, after a warning for any that could not open by itself. */
 export default function LockAllButton({tone, onDone}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household} = useSenior();
   const write = useWrite();
   const lids = unlockedFilledLids(household);

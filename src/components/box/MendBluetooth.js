@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {useShowProblem} from '../../context/ProblemProvider';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 /** The button that mends a problem with the phone's Bluetooth, if there is one. */
 export default function MendBluetooth({link, problem}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const showProblem = useShowProblem();
   if (problem === 'off') {
     return link.canTurnOn ? (

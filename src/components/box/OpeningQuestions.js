@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {surplusOf} from '../../../domain/box/pieces';
 import {openQuestions} from '../../../domain/box/questions';
 import {amountText} from '../../../domain/wording/amounts';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useIsAtBox} from '../../hooks/useIsAtBox';
 import {useWrite} from '../../hooks/useWrite';
 import {questionText} from '../../utils/openingText';
@@ -21,7 +21,7 @@ export function useOwnQuestions() {
 }
 
 export default function OpeningQuestions({onLeave}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {household, now} = useSenior();
   const {isAtBox} = useIsAtBox();

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useWords} from '../../context/WordsProvider';
 import {useRouteName} from '../../hooks/useRouteName';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
@@ -11,7 +11,7 @@ const SHOWS_THEM_ITSELF = ['Tabs', 'Today', 'Handling'];
 
 /** Brings a question about an opening to any screen, and leaves that screen as it is. */
 export default function QuestionBanner() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {bottom} = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
   const count = useOwnQuestions().length;

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import {useScan} from '../../hooks/useScan';
 import {problemText} from '../../utils/problemText';
 import Button from '../ui/Button';
@@ -11,7 +11,7 @@ const strengthOf = rssi =>
   (rssi > -65 && 'strong') || (rssi > -80 ? 'fair' : 'weak');
 
 export default function ScanStep({link, via, onChoose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {boxes, error, isOver, restart} = useScan(link);
   const progress =
     (boxes.length > 0 && 'tapIt') || (isOver ? 'noneFound' : 'looking');

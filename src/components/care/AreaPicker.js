@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {text} from '../../../domain/input/fields';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {currentCell} from '../../services/device/location';
 import Field from '../form/Field';
@@ -16,7 +16,7 @@ import Text from '../ui/Text';
 const placeEntry = z.object({q: text(100, {required: true})});
 
 function AreaSheet({title, onChoose, onClose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {account} = useRuntime().phone;
   const [places, setPlaces] = useState(null);
   const entry = useEntry(placeEntry, {q: ''}, async ({q}) =>
@@ -58,7 +58,7 @@ function AreaSheet({title, onChoose, onClose}) {
 }
 
 export default function AreaPicker({label, area, error, onChange}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const [isOpen, setOpen] = useState(false);
   const choose = chosen => {
     setOpen(false);

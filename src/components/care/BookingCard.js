@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {spanText} from '../../../domain/wording/clock';
 import {useShowProblem} from '../../context/ProblemProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useServerChange} from '../../hooks/useServer';
 import Card from '../ui/Card';
@@ -11,7 +11,7 @@ import BookingFacts from './BookingFacts';
 import {BookingBadge, useBookingTitle} from './BookingRow';
 
 export default function BookingCard({booking}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const change = useServerChange();
   const showProblem = useShowProblem();
   const {id, state, actions, town, contact, contactName, rating, review} =

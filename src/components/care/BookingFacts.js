@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {hoursOf} from '../../../domain/care/bookings';
 import {spanText} from '../../../domain/wording/clock';
+import {useWords} from '../../context/WordsProvider';
 import {rateText, servicesText} from '../../utils/careText';
 import {moneyText, numberText} from '../../utils/numberText';
 import Row from '../ui/Row';
 
 export default function BookingFacts({booking}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const hours = hoursOf(booking);
   return (
     <>

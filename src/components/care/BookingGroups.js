@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import Card from '../ui/Card';
 import BookingRow from './BookingRow';
 
 const AHEAD = ['requested', 'accepted'];
 
 export default function BookingGroups({bookings, states}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return states.map(state => {
     const group = bookings.filter(booking => booking.state === state);
     // What lies ahead is listed soonest first, and the past latest first.

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {spanText} from '../../../domain/wording/clock';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {distanceText} from '../../utils/careText';
 import Badge from '../ui/Badge';
@@ -17,12 +17,12 @@ const LOOKS = {
 };
 
 export function BookingBadge({booking: {state}}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return <Badge {...LOOKS[state]} label={t(`booking.state.${state}`)} />;
 }
 
 export function useBookingTitle(booking) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {user} = useAccount();
   const {seniorName: senior, caretakerName} = booking;
   if (user?.role === 'caretaker') return senior ?? distanceText(booking);

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import {
   distanceText,
   rateText,
@@ -13,7 +13,7 @@ import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 
 export function Portrait({uri, side = 72}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   const size = {width: side, height: side, borderRadius: side / 2};
   return uri ? (
@@ -34,7 +34,7 @@ const STATUS_LOOKS = {
 };
 
 export default function CaretakerCard({caretaker, children}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {displayName, photo, status, distanceKm} = caretaker;
   return (
     <Card testID="caretaker">

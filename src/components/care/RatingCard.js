@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {bookingRating} from '../../../domain/input/care';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {useServerChange} from '../../hooks/useServer';
 import {ChoiceField} from '../form/Choices';
@@ -8,7 +8,7 @@ import Submit from '../form/Submit';
 import Card from '../ui/Card';
 
 export default function RatingCard({booking}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const change = useServerChange();
   const entry = useEntry(bookingRating, {rating: null, review: ''}, rating =>
     change('actOnBooking', booking.id, 'rate', rating),

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {requireBookableTimes} from '../../../domain/care/bookings';
 import {searchWith} from '../../../domain/input/care';
 import {wallMoment} from '../../../domain/input/fields';
@@ -9,6 +8,7 @@ import {Refusal} from '../../../domain/refusal';
 import {DAY, localDate} from '../../../domain/time';
 import {isElsewhere, zoneText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useEntry} from '../../hooks/useEntry';
 import {useWrite} from '../../hooks/useWrite';
@@ -39,7 +39,7 @@ function useComingDates(form, today, tomorrow) {
 }
 
 export default function SearchCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {link} = useAccount();
   const {

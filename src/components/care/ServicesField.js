@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {SERVICES} from '../../../domain/input/care';
+import {useWords} from '../../context/WordsProvider';
 import {ChoiceField} from '../form/Choices';
 
 export default function ServicesField(props) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const options = SERVICES.map(value => ({
     value,
     label: t(`service.${value}`),

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import Row from '../ui/Row';
 
 /** A caretaker's visit, in the timeline of a `day` that it may begin before or outlast. */
 export default function VisitRow({visit, day}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {zone, now, manages} = useSenior();
   const {id, start, end, caretakerName: name} = visit;

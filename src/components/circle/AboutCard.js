@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
 
 export default function AboutCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {
     household: {profile},

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 
 export default function AddSeniorButtons({isMain}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   return (
     <>

@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 
 /** Calls the senior or, for the senior, their family. Nothing if there is no number. */
 export default function CallButton({tone}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, isOwn} = useSenior();
   const showProblem = useShowProblem();
   const {name, phone, familyPhone} = household.profile;

@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {hasOwnAccount} from '../../../domain/circle';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useCircleChange} from '../../hooks/useCircleChange';
 import ConfirmButton from '../ui/Confirm';
 
 export default function DeleteProfileButton() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, manages} = useSenior();
   const change = useCircleChange('removeSenior');
   if (!manages || hasOwnAccount(household)) return null;

@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {hasOwnAccount} from '../../../domain/circle';
 import {momentText} from '../../../domain/wording/clock';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 
 export default function InviteButtons() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {phone} = useRuntime();
   const {id, household, zone, now} = useSenior();
   const showProblem = useShowProblem();

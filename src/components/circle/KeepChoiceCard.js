@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import Card from '../ui/Card';
 import ConfirmButton from '../ui/Confirm';
 import Text from '../ui/Text';
 
 /** Asks a senior which of two profiles is to be theirs. */
 export default function KeepChoiceCard({offer, busy, onKeep}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {choice, invitedBy} = offer;
   const fate = choice.deletesOwn ? 'deletesOwn' : 'leavesOwn';
   const button = (keep, outcome, count) => (

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 
 export default function LeftCircleCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {leftCircleOf: name, remember} = useAccount();
   return (
     name && (

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {removalRefusal} from '../../../domain/circle';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useCircleChange} from '../../hooks/useCircleChange';
 import Card from '../ui/Card';
@@ -9,7 +9,7 @@ import Row from '../ui/Row';
 import InviteButtons from './InviteButtons';
 
 function RemoveButton({member}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {user} = useAccount();
   const {household} = useSenior();
   const change = useCircleChange('removeMember', member.id);
@@ -33,7 +33,7 @@ function RemoveButton({member}) {
 }
 
 export default function MembersCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {members} = useSenior().household;
   return (
     <Card title={t('circle.subtitle')}>

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import SyncCards from '../today/SyncCards';
 import Card from '../ui/Card';
@@ -6,7 +6,7 @@ import Text from '../ui/Text';
 import AddSeniorButtons from './AddSeniorButtons';
 
 export default function NobodyYet() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {user, seniors} = useAccount();
   const isLoading = user?.role === 'senior' || seniors.length > 0;
   return (

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -6,7 +6,7 @@ import Text from '../ui/Text';
 
 /** Whose circle a code is for, and in what role. */
 export default function OfferCard({offer, busy, onAgree, onDecline}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {user} = useAccount();
   const key = `join.${offer.role}`;
   return (

@@ -1,14 +1,14 @@
-import {useTranslation} from 'react-i18next';
 import {SENIOR} from '../../../domain/notices';
 import {worryAbout} from '../../../domain/rounds';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import Choices from '../form/Choices';
 import Text from '../ui/Text';
 
 /** With `isNamed`, the screen's title already says whose it is. */
 export default function SeniorSwitcher({isNamed}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {seniors, user, remember} = useAccount();
   const {id, household, now} = useSenior();
   if (seniors.length < 2) {

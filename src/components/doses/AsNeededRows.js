@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {lastTaken} from '../../../domain/doses/timeline';
 import {
   asItStands,
@@ -8,6 +7,7 @@ import {
 import {DAY} from '../../../domain/time';
 import {nameText} from '../../../domain/wording/amounts';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {UNIT_ICONS} from '../../utils/doseText';
 import {asNeededText} from '../../utils/medicineText';
 import Row from '../ui/Row';
@@ -15,7 +15,7 @@ import Sheet from '../ui/Sheet';
 import ExtraDoseForm from './ExtraDoseForm';
 
 export default function AsNeededRows() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const [openId, setOpenId] = useState(null);
   const medicines = currentMedicines(household, now)

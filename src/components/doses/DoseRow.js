@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {isTakenAlong} from '../../../domain/box/pocket';
 import {amountText, nameText} from '../../../domain/wording/amounts';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {UNIT_ICONS, doseBadge, historyText} from '../../utils/doseText';
 import LidBadge from '../box/LidBadge';
 import Row from '../ui/Row';
@@ -10,7 +10,7 @@ import Text from '../ui/Text';
 
 /** A dose in its round. One that `isAtHand` shows its lid, and any other its state. */
 export default function DoseRow({dose, isAtHand, caution, onPress}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors, isCramped} = useLook();
   const {household, now} = useSenior();
   const {label, ...look} = doseBadge(dose, now);

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {extraDoseEntry} from '../../../domain/input/doseEntries';
 import {limitPassed} from '../../../domain/medicines/asNeeded';
 import {usualAmount} from '../../../domain/medicines/prescriptions';
@@ -9,6 +8,7 @@ import {quantityText, sentenceText} from '../../../domain/wording/amounts';
 import {dosingText} from '../../../domain/wording/prescription';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useDates} from '../../hooks/useDates';
 import {useEntry} from '../../hooks/useEntry';
 import {asNeededText} from '../../utils/medicineText';
@@ -22,7 +22,7 @@ import Text from '../ui/Text';
 
 /** Records a dose outside the schedules. One past a limit is warned against first. */
 export default function ExtraDoseForm({medicine, onDone}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {now: clock} = useRuntime();
   const {copy, household, zone, now} = useSenior();
   const {earliest} = useDates();

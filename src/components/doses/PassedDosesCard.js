@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {byTime} from '../../../domain/doses/schedule';
 import {dosesBeforeSaving} from '../../../domain/doses/today';
 import {amountText, nameText} from '../../../domain/wording/amounts';
 import {timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
 import Sheet from '../ui/Sheet';
@@ -15,7 +15,7 @@ import WhenTaken from './WhenTaken';
 /** Offers to record today's doses whose time had passed when they were saved. With `isBrief`, several are one row. */
 export default function PassedDosesCard({isBrief}) {
   const {navigate} = useNavigation();
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, zone, now} = useSenior();
   const [open, setOpen] = useState(null);
   const doses = Object.values(household.medicines)

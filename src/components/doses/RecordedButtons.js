@@ -1,13 +1,13 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isTaken} from '../../../domain/doses/timeline';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWrite} from '../../hooks/useWrite';
 import Button, {ButtonRow} from '../ui/Button';
 import {TakenTimeForm} from './WhenTaken';
 
 export default function RecordedButtons({dose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {copy} = useSenior();
   const write = useWrite();
   const [isCorrecting, setCorrecting] = useState(false);

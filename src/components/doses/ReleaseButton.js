@@ -1,14 +1,14 @@
-import {useTranslation} from 'react-i18next';
 import {doseToRelease} from '../../../domain/box/locks';
 import {compartmentView} from '../../../domain/box/view';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWrite} from '../../hooks/useWrite';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 /** A basic box stays locked until the phone unlocks it for these doses. */
 export default function ReleaseButton({doses}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now, manages} = useSenior();
   const write = useWrite();
   if (!household.box?.basic || !manages) return null;

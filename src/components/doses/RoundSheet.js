@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {lookUpDose} from '../../../domain/doses/timeline';
 import {nameText} from '../../../domain/wording/amounts';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import DoseDetails from '../today/DoseDetails';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
@@ -10,7 +10,7 @@ import DoseRow from './DoseRow';
 
 /** Some doses, each of which opens with its actions. A single one opens at once. */
 export default function RoundSheet({title, doses: given, onClose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household} = useSenior();
   const [chosenId, setChosenId] = useState(null);
   const doses = given.flatMap(({id}) => lookUpDose(household, id) ?? []);

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   isSnoozed,
   snoozeEnd,
@@ -8,13 +7,14 @@ import {stateOf} from '../../../domain/doses/timeline';
 import {MINUTE} from '../../../domain/time';
 import {timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWrite} from '../../hooks/useWrite';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 /** It stays in place while they are snoozed, so that nothing else comes under the finger. */
 export default function SnoozeButton({doses}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {zone, now} = useSenior();
   const write = useWrite();
   const due = doses.filter(dose => stateOf(dose, now) === 'due');

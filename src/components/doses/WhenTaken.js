@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {takenEntry} from '../../../domain/input/doseEntries';
 import {toWall} from '../../../domain/time';
 import {momentText} from '../../../domain/wording/clock';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useDates} from '../../hooks/useDates';
 import {useEntry} from '../../hooks/useEntry';
 import MomentField from '../form/MomentField';
@@ -14,7 +14,7 @@ import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 export function TakenTimeForm({at, onSave}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {zone} = useSenior();
   const {earliest} = useDates();
   const entry = useEntry(
@@ -32,7 +32,7 @@ export function TakenTimeForm({at, onSave}) {
 
 /** Marks a dose taken at the time that the person gives, its due time offered first. */
 export default function WhenTaken({dose, onDone}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {now: clock} = useRuntime();
   const {copy, zone, now} = useSenior();
   const showProblem = useShowProblem();

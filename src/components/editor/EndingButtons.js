@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   isCurrent,
   plannedChange,
@@ -6,11 +5,12 @@ import {
 } from '../../../domain/medicines/prescriptions';
 import {labelFieldsOf} from '../../../domain/medicines/revising';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import ConfirmButton from '../ui/Confirm';
 
 /** Ways to end a medicine, or a change that is planned for it. */
 export default function EndingButtons({editor: {opened, change, remove}}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {now} = useSenior();
   const inForce = prescriptionInForce(opened, now);
   const {name, compartment: no} = inForce;

@@ -1,9 +1,9 @@
 import {useFieldArray, useFormState, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {COMPARTMENTS} from '../../../domain/box/compartments';
 import {UNITS} from '../../../domain/input/amount';
 import {MOST_SCHEDULES} from '../../../domain/input/medicine';
 import {blankPattern} from '../../../domain/input/scheduleForm';
+import {useWords} from '../../context/WordsProvider';
 import AmountField from '../form/AmountField';
 import {ChoiceField} from '../form/Choices';
 import Disclosure from '../form/Disclosure';
@@ -16,7 +16,7 @@ import PatternCard from './PatternCard';
 const RARE = ['refillAt', 'spare', 'form', 'rxcui'];
 
 export default function MedicineFields({form, isNew, needsDates}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {control} = form;
   const patterns = useFieldArray({control, name: 'patterns'});
   const [unit, repeat] = useWatch({

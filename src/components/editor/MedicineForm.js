@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   hasEnded,
   isCurrent,
@@ -7,6 +6,7 @@ import {
   plannedChange,
 } from '../../../domain/medicines/prescriptions';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useDates} from '../../hooks/useDates';
 import {useMedicineEditor} from '../../hooks/useMedicineEditor';
 import ConflictSheet from '../form/ConflictSheet';
@@ -23,7 +23,7 @@ import ReadBack from './ReadBack';
 import SaveQuestion from './SaveQuestion';
 
 function LaterStart({form, isPlanned}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {today} = useDates();
   return (
     <Disclosure label={t('editor.startLater')} isOpen={isPlanned}>
@@ -42,7 +42,7 @@ function LaterStart({form, isPlanned}) {
 
 /** The whole form. `onAddAnother` gets the name of one saved to go on to the next. */
 export default function MedicineForm({id, onAddAnother}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {now} = useSenior();
   const [isSaved, setSaved] = useState(false);
   const editor = useMedicineEditor(id, {

@@ -1,11 +1,11 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {EVERY_DAY} from '../../../domain/input/medicine';
 import {
   REPEATS,
   countsFromStart,
   hasAmountPerTime,
 } from '../../../domain/input/scheduleForm';
+import {useWords} from '../../context/WordsProvider';
 import {useDates} from '../../hooks/useDates';
 import DateField from '../form/DateField';
 import Disclosure from '../form/Disclosure';
@@ -24,7 +24,7 @@ export default function PatternCard({
   needsDates,
   children,
 }) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {today} = useDates();
   const name = `patterns.${index}`;
   const {repeat, startDate, endDate} = useWatch({control: form.control, name});

@@ -1,6 +1,5 @@
 import {useDeferredValue} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {dosesOn} from '../../../domain/doses/timeline';
 import {dosesBeforeSaving} from '../../../domain/doses/today';
@@ -11,13 +10,14 @@ import {amountText, sentenceText} from '../../../domain/wording/amounts';
 import {dateText, timeText} from '../../../domain/wording/clock';
 import {changeText} from '../../../domain/wording/prescription';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 function DayLine({medicine, day}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, zone, now} = useSenior();
   const isToday = day === localDay(now, zone);
   const line = (key, dose) =>
@@ -39,7 +39,7 @@ function DayLine({medicine, day}) {
 }
 
 function Result({medicine, typedStock}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {zone, now} = useSenior();
   const {asNeeded, instructions, unit} = latestOf(medicine);
   const today = localDay(now, zone);
@@ -74,7 +74,7 @@ function attempt(preview, typed) {
 
 /** The form as one sentence and the next seven days, to hold against the label. */
 export default function ReadBack({form, preview}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const typed = useDeferredValue(useWatch({control: form.control}));
   const {medicine, problem} = attempt(preview, typed);
   return (

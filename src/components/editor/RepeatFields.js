@@ -1,6 +1,6 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {weekdayText} from '../../../domain/wording/clock';
+import {useWords} from '../../context/WordsProvider';
 import AmountField from '../form/AmountField';
 import {ChoiceField} from '../form/Choices';
 import Field from '../form/Field';
@@ -12,7 +12,7 @@ const WEEK = [1, 2, 3, 4, 5, 6, 0];
 const WEEK_IN_PAIRS = [[1, 2], [3, 4], [5, 6], [0]];
 
 function Weekdays({form, name}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <ChoiceField
       form={form}
@@ -25,7 +25,7 @@ function Weekdays({form, name}) {
 }
 
 function WeekAmounts({form, name}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return WEEK_IN_PAIRS.map(days => (
     <FieldRow key={days[0]}>
       {days.map(day => (
@@ -42,7 +42,7 @@ function WeekAmounts({form, name}) {
 }
 
 function Interval({form, name, repeat}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Field
       form={form}
@@ -56,7 +56,7 @@ function Interval({form, name, repeat}) {
 }
 
 function Limits({form, name}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const unit = useWatch({control: form.control, name: 'unit'});
   return (
     <>

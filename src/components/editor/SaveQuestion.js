@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {saveQuestionText} from '../../utils/saveQuestionText';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 
 export default function SaveQuestion({question, onAnswer, onClose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {zone, now} = useSenior();
   const {title, text, choices} = saveQuestionText(question, zone, now);
   return (

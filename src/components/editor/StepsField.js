@@ -1,16 +1,16 @@
 import {useEffect} from 'react';
 import {useFieldArray, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {isBlank} from '../../../domain/input/fields';
 import {MOST_SCHEDULES} from '../../../domain/input/medicine';
 import {BLANK_STEP} from '../../../domain/input/scheduleForm';
+import {useWords} from '../../context/WordsProvider';
 import Field from '../form/Field';
 import FieldRow from '../form/FieldRow';
 import DoseAmountField from './DoseAmountField';
 
 /** A taper. A blank step always waits at the end, so none has to be added. */
 export default function StepsField({form, name}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {fields, append} = useFieldArray({control: form.control, name});
   const steps = useWatch({control: form.control, name});
   const needsMore =

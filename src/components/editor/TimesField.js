@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MOST_TIMES} from '../../../domain/input/medicine';
+import {useWords} from '../../context/WordsProvider';
 import FieldRow from '../form/FieldRow';
 import {TimeField} from '../form/MomentField';
 import Button from '../ui/Button';
 import DoseAmountField from './DoseAmountField';
 
 export default function TimesField({form, name, hasAmounts}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {fields, append, remove} = useFieldArray({control: form.control, name});
   const [addedAt, setAddedAt] = useState(null);
   const numbered = (key, index) =>

@@ -1,9 +1,9 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {sixDigits} from '../../../domain/input/fields';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import Text from '../ui/Text';
 import Touch from '../ui/Touch';
 import Field from './Field';
@@ -17,7 +17,7 @@ const ROWS = [
 
 /** Six digits, typed, pasted or tapped on a big keypad. The sixth submits. */
 export default function CodeField({entry: {form, submit}, label}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   const code = useWatch({control: form.control, name: 'code'});
   const onComplete = useEffectEvent(submit);

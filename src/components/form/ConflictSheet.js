@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 
 /** Shows both sides of a refused edit. `edited` is from useEditedVersion. */
 export default function ConflictSheet({edited, onSave, onLeave}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   if (!edited.conflict) return null;
   return (
     <Sheet

@@ -2,13 +2,13 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 
 export default function DatePicker({label, date, onPick}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {isDark} = useLook();
   // Made once, as it opens: Android's dialog starts again if any of these changes.
   const [opened, setOpened] = useState(null);

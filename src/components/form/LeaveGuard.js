@@ -1,13 +1,13 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useWords} from '../../context/WordsProvider';
 import {ConfirmSheet} from '../ui/Confirm';
 
 /** Asks before typed text is lost, and goes back once the form is saved. */
 export default function LeaveGuard({form, isSaved}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const navigation = useNavigation();
   const {isDirty} = useFormState({control: form.control});
   const [leaving, setLeaving] = useState(null);

@@ -1,8 +1,8 @@
 import {useFormState, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {timeOfDay} from '../../../domain/input/fields';
 import {wallTimeText} from '../../../domain/wording/clock';
+import {useWords} from '../../context/WordsProvider';
 import DateField from './DateField';
 import Field from './Field';
 import {ErrorText} from './Labelled';
@@ -16,7 +16,7 @@ const PARTS_OF_DAY = [
 
 /** A time is read back with its part of the day, so that "8" cannot mislead. */
 export function TimeField({form, name, label, blankHint, ...field}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {data: time} = timeOfDay.safeParse(
     useWatch({control: form.control, name}),
   );
@@ -44,7 +44,7 @@ export default function MomentField({
   timeHint,
   earliest,
 }) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {errors} = useFormState({control: form.control, name});
   return (
     <View className="gap-3">

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Sheet from '../ui/Sheet';
@@ -8,7 +8,7 @@ import Labelled from './Labelled';
 
 /** One row that shows a choice, and opens the others: {value, label, detail}. */
 export default function PickField({icon, label, options, value, onChange}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find(option => option.value === value);

@@ -1,11 +1,11 @@
 import {useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 import {ErrorText} from './Labelled';
 
 /** With `isLong`, it says that a field out of sight needs correcting. */
 export default function Submit({entry: {form, submit}, isLong, ...button}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {errors, isSubmitting} = useFormState({control: form.control});
   const above = isLong &&
     Object.keys(errors).length > 0 && {message: t('common.seeAbove')};

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
 import {zoneText} from '../../../domain/wording/clock';
+import {useWords} from '../../context/WordsProvider';
 import {findZones} from '../../utils/zones';
 import Row from '../ui/Row';
 import Sheet from '../ui/Sheet';
@@ -11,7 +11,7 @@ import {useInputStyle} from './Field';
 import Labelled from './Labelled';
 
 export default function ZoneField({form, name}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {field, fieldState} = useController({control: form.control, name});
   const [search, setSearch] = useState(null);
   const inputStyle = useInputStyle();

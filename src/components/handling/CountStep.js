@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {medicineIn} from '../../../domain/box/compartments';
 import {stockEntry} from '../../../domain/input/doseEntries';
 import {asItStands} from '../../../domain/medicines/prescriptions';
 import {amountText, nameText} from '../../../domain/wording/amounts';
 
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import Field from '../form/Field';
 import LeaveGuard from '../form/LeaveGuard';
@@ -16,7 +16,7 @@ import OpenLids from './OpenLids';
 
 /** Filling and counting one lid. With `leaves`, the screen closes afterwards. */
 export default function CountStep({no, leaves, onDone}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {copy, household, now} = useSenior();
   const [medicine] = useState(() => asItStands(medicineIn(household, no), now));
   const [isSaved, setSaved] = useState(false);

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {medicineIn} from '../../../domain/box/compartments';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import LockAllButton from '../box/LockAllButton';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -11,7 +11,7 @@ import CountStep from './CountStep';
 
 /** Each filled lid in turn, and then an offer to lock them all. */
 export default function LoadSteps({lids}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {goBack} = useNavigation();
   const {household} = useSenior();
   const [lastDone, setLastDone] = useState(0);

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import {useHandling} from '../../hooks/useHandling';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
@@ -6,7 +6,7 @@ import Card from '../ui/Card';
 
 /** Releases lids, and shows what to do with them only once the box has confirmed it. */
 export default function OpenLids({lids, purpose, children}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {stage, wasOpen, restart} = useHandling(lids, purpose);
   return (
     <>

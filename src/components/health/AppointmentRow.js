@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {capitalised} from '../../utils/doseText';
 
 import Row from '../ui/Row';
 
 export default function AppointmentRow({appointment, isOfDay}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {zone, now, manages} = useSenior();
   const {at, title, place, kind} = appointment;

@@ -1,14 +1,14 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 export default function CalendarButton({appointment}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {calendar} = useRuntime();
   const senior = useSenior();
   const showProblem = useShowProblem();

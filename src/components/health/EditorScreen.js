@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import ConflictSheet from '../form/ConflictSheet';
 import LeaveGuard from '../form/LeaveGuard';
 import Submit from '../form/Submit';
@@ -13,7 +13,7 @@ export default function EditorScreen({
   editor: {entry, form, isSaved, edited, leave, remove},
   children,
 }) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {profile} = useSenior().household;
   return (
     <Screen

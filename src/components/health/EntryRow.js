@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {momentText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {capitalised} from '../../utils/doseText';
 import {flagBadge, valueText} from '../../utils/readingText';
@@ -11,7 +11,7 @@ import Text from '../ui/Text';
 
 /** A line of the log, with its author. One's own leads to its editor. */
 export default function EntryRow({entry, editor, children, ...row}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {user} = useAccount();
   const {household, zone, now} = useSenior();
@@ -34,7 +34,7 @@ export default function EntryRow({entry, editor, children, ...row}) {
 }
 
 export function ReadingRow({reading}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const flag = flagBadge(reading);
   return (
     <EntryRow

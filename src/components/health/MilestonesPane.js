@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {newestFirst} from '../../../domain/health/log';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
@@ -20,7 +20,7 @@ const rowOf = entry => (
 );
 
 export default function MilestonesPane() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const milestones = newestFirst(useSenior().household.milestones);
   return (

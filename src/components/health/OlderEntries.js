@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {PHONE_HISTORY} from '../../../domain/household';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useServerList} from '../../hooks/useServer';
 import Fetched from '../ui/Fetched';
@@ -27,7 +27,7 @@ function FromServer({kind, isWanted = () => true, rowOf, none}) {
  * has this phone's changes, so that it never shows what was edited or deleted.
  */
 export default function OlderEntries(props) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {waiting} = useSenior();
   const {link} = useAccount();
   if (link !== 'online')

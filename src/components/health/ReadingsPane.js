@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {newestFirst} from '../../../domain/health/log';
 import {READING_TYPES} from '../../../domain/health/readings';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import PickField from '../form/PickField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -17,7 +17,7 @@ const PAGE = 15;
 const rowOf = reading => <ReadingRow key={reading.id} reading={reading} />;
 
 export default function ReadingsPane() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const all = newestFirst(useSenior().household.readings);
   // The list turns to whatever was just added.

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {READING_TYPES, valuesIn} from '../../../domain/health/readings';
 import {localDay} from '../../../domain/time';
 import {shortDateText} from '../../../domain/wording/clock';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {numberText} from '../../utils/numberText';
 import {valueText} from '../../utils/readingText';
 import Card from '../ui/Card';
@@ -24,7 +24,7 @@ function roundRange(lowest, highest) {
 
 /** The axes' labels are real text, so that they follow the text size. */
 export default function TrendCard({readings}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors, textScale} = useLook();
   const {zone} = useSenior();
   const shown = readings.slice(0, MOST_POINTS).reverse();

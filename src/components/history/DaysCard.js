@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {DAYS_TO_CORRECT, stateOf} from '../../../domain/doses/timeline';
 import {outcomeOfAll, roundsOf} from '../../../domain/rounds';
@@ -8,6 +7,7 @@ import {dateText} from '../../../domain/wording/clock';
 import {listText} from '../../../domain/wording/prescription';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {DOSE_LOOKS, tallyText} from '../../utils/doseText';
 import RoundRow from '../doses/RoundRow';
 import Card, {Divider} from '../ui/Card';
@@ -16,7 +16,7 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 
 function Day({day, doses}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   const {zone, now} = useSenior();
   const [isOpen, setOpen] = useState(false);

@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {localDay} from '../../../domain/time';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {sharePage} from '../../services/device/sharePage';
 import {DAYS_FOR_DOCTOR, doctorPage} from '../../utils/doctorPage';
 import {pastDoses} from '../../utils/pastDoses';
 import Button from '../ui/Button';
 
 export default function ShareButton() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {account} = useRuntime().phone;
   const {id, household, zone, now} = useSenior();
   const showProblem = useShowProblem();

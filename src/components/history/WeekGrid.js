@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {plannedOn} from '../../../domain/doses/schedule';
 import {isPaused} from '../../../domain/doses/timeline';
@@ -7,6 +6,7 @@ import {nameText} from '../../../domain/wording/amounts';
 import {shortWeekdayText} from '../../../domain/wording/clock';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {DOSE_LOOKS} from '../../utils/doseText';
 import {byMedicine} from '../../utils/pastDoses';
 import Card from '../ui/Card';
@@ -31,7 +31,7 @@ function Cell({outcome}) {
 
 /** Each medicine by day. Those with a missed dose come first. */
 export default function WeekGrid({days, doses}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {isCramped} = useLook();
   const {household, now} = useSenior();
   const hasMiss = own => outcomeOfAll(own, now) === 'missed';

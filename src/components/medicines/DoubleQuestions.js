@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {possibleDoubles} from '../../../domain/medicines/namesakes';
 import {latestOf} from '../../../domain/medicines/prescriptions';
 import {prescriptionText} from '../../../domain/wording/prescription';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWrite} from '../../hooks/useWrite';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
@@ -10,7 +10,7 @@ import ConfirmButton from '../ui/Confirm';
 
 /** Two medicines with one name, as when two phones each added it while offline. */
 export default function DoubleQuestions() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now, manages} = useSenior();
   const write = useWrite();
   return possibleDoubles(household, now).map(pair => {

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isPaused} from '../../../domain/doses/timeline';
 import {stockNeed} from '../../../domain/medicines/forecast';
 import {plannedChange, statusOf} from '../../../domain/medicines/prescriptions';
 import {nameText} from '../../../domain/wording/amounts';
 import {dosingText} from '../../../domain/wording/prescription';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {UNIT_ICONS} from '../../utils/doseText';
 import {leftText} from '../../utils/medicineText';
 import Badge from '../ui/Badge';
@@ -14,7 +14,7 @@ import Text from '../ui/Text';
 import MedicineSheet from './MedicineSheet';
 
 export default function MedicineRow({medicine}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const [isOpen, setOpen] = useState(false);
   const {id, unit, stock, compartment: no} = medicine;

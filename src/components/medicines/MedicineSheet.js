@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {statusOf} from '../../../domain/medicines/prescriptions';
 import {nameText, sentenceText} from '../../../domain/wording/amounts';
 import {dosingText, plannedText} from '../../../domain/wording/prescription';
 import {useSenior} from '../../context/SeniorProvider';
 
+import {useWords} from '../../context/WordsProvider';
 import {stockText} from '../../utils/medicineText';
 import ExtraDoseForm from '../doses/ExtraDoseForm';
 import Button, {ButtonRow} from '../ui/Button';
@@ -14,7 +14,7 @@ import Text from '../ui/Text';
 import StockForm from './StockForm';
 
 function Overview({medicine, onChoose, onClose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {household, now} = useSenior();
 

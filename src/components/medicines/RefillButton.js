@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
 
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
 import StockForm from './StockForm';
@@ -13,7 +13,7 @@ export default function RefillButton({
   kind = 'refill',
   tone = 'info',
 }) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {box} = useSenior().household;
   const {navigate} = useNavigation();
   const [isAdding, setAdding] = useState(false);

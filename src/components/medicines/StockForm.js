@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {stockEntry} from '../../../domain/input/doseEntries';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {stockText} from '../../utils/medicineText';
 import AmountField from '../form/AmountField';
@@ -9,7 +9,7 @@ import Text from '../ui/Text';
 
 /** Adds to a medicine's stock, as a "refill", or to its spare, as a "delivery". */
 export default function StockForm({medicine, kind, onDone}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {copy, household, now} = useSenior();
   const {id: medicineId, unit} = medicine;
   const entry = useEntry(stockEntry(unit), {amount: ''}, async ({amount}) => {

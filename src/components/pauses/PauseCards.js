@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {openPauses} from '../../../domain/doses/pauses';
 import {latestOf} from '../../../domain/medicines/prescriptions';
 import {momentText} from '../../../domain/wording/clock';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWrite} from '../../hooks/useWrite';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 import ConfirmButton from '../ui/Confirm';
 
 export default function PauseCards() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {now: clock} = useRuntime();
   const {household, zone, now, manages} = useSenior();

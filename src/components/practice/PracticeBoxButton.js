@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useIsWide} from '../../hooks/usePracticeBox';
 import Button from '../ui/Button';
 
 export default function PracticeBoxButton() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {hasPracticeBox} = useAccount();
   if (useIsWide() || !hasPracticeBox) return null;

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import Choices from '../form/Choices';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -13,7 +13,7 @@ const SWITCHES = {
 const BATTERY_LEVELS = [90, 15, 3];
 
 export default function PracticeControls({box, room, handle, commands}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
 
   return (
     <>

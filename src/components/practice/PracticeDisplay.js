@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import {usePracticeBox} from '../../hooks/usePracticeBox';
 import Text from '../ui/Text';
 
 export default function PracticeDisplay() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   const {data} = usePracticeBox().box;
   return (

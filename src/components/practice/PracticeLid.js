@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {amountText} from '../../../domain/wording/amounts';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touch from '../ui/Touch';
@@ -22,7 +22,7 @@ function stateOf(box, no) {
 }
 
 export default function PracticeLid({box, no, onPress}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors, textScale} = useLook();
   const state = stateOf(box, no);
   const {ink, tint} = colors[LOOKS[state].tone];

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {COMPARTMENTS} from '../../../domain/box/compartments';
 import {doseToRelease} from '../../../domain/box/locks';
 import {useLook} from '../../context/LookProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useWords} from '../../context/WordsProvider';
 import {usePracticeBox} from '../../hooks/usePracticeBox';
 import Button, {ButtonRow} from '../ui/Button';
 import Card from '../ui/Card';
@@ -14,7 +14,7 @@ import PracticeDisplay from './PracticeDisplay';
 import PracticeLid from './PracticeLid';
 
 export default function PracticePanel() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   const practice = usePracticeBox();
   const {box, handle} = practice;

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useIsWide} from '../../hooks/usePracticeBox';
 import {PHONE_WIDTH} from '../../theme/sizes';
@@ -10,7 +10,7 @@ import PracticeSound from './PracticeSound';
 
 /** Keeps the app phone-sized in a wide window, with the practice box beside it. */
 export default function Stage({children}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   const {hasPracticeBox} = useAccount();
   const isBeside = useIsWide() && hasPracticeBox;

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
 import NameSheet from './NameSheet';
 
 export default function AccountCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {user} = useAccount();
   const [isRenaming, setRenaming] = useState(false);

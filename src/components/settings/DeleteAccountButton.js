@@ -1,14 +1,14 @@
-import {useTranslation} from 'react-i18next';
 import {hostsOf} from '../../../domain/circle';
 import {SENIOR} from '../../../domain/notices';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import ConfirmButton from '../ui/Confirm';
 
 export default function DeleteAccountButton() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {phone, signOut} = useRuntime();
   const {user, seniors} = useAccount();
   const shown = useSenior().household;

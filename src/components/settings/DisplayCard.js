@@ -1,13 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {TEXT_SCALES} from '../../../domain/input/people';
 import {useLook} from '../../context/LookProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useWords} from '../../context/WordsProvider';
 import Choices from '../form/Choices';
 import Card from '../ui/Card';
 import SwitchRow from '../ui/SwitchRow';
 
 export default function DisplayCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {choosePreferences, chooseDark} = useRuntime();
   const look = useLook();
   return (

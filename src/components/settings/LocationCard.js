@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {useShowProblem} from '../../context/ProblemProvider';
+import {useWords} from '../../context/WordsProvider';
 import {
   askForLocation,
   locationPermission,
@@ -16,7 +16,7 @@ import Text from '../ui/Text';
 const CHECK_EVERY = 3000;
 
 export default function LocationCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const showProblem = useShowProblem();
   const {data, refetch} = useQuery({
     queryKey: ['location'],

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {newUser} from '../../../domain/input/people';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import Field from '../form/Field';
 import Submit from '../form/Submit';
@@ -9,7 +9,7 @@ import Sheet from '../ui/Sheet';
 const schema = newUser.pick({displayName: true});
 
 export default function NameSheet({user: {displayName, role}, onClose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {choosePreferences} = useRuntime();
   const entry = useEntry(schema, {displayName}, changes =>
     choosePreferences(changes).then(onClose),

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {remindsByDefault} from '../../../domain/reminders';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useSignal} from '../../hooks/useSignal';
 import {SettingsProblem} from '../today/ReminderProblem';
@@ -12,7 +12,7 @@ import SwitchRow from '../ui/SwitchRow';
 import Text from '../ui/Text';
 
 function RingSwitch({copy}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {user, reminds, remember} = useAccount();
   const {household} = useSignal(copy.state);
   if (!household.profile) return null;
@@ -28,7 +28,7 @@ function RingSwitch({copy}) {
 }
 
 export default function RemindersCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {reminders, choosePreferences} = useRuntime();
   const {user, seniors} = useAccount();
   const showProblem = useShowProblem();

@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import ConfirmButton from '../ui/Confirm';
 
 export default function SignOutButton() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {signOut} = useRuntime();
   const {seniors} = useAccount();
   const shown = useSenior();

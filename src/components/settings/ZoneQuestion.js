@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {movedToZone} from '../../../domain/circle';
 import {nextDose} from '../../../domain/doses/timeline';
 import {asItStands} from '../../../domain/medicines/prescriptions';
 import {momentText, zoneText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 import Sheet from '../ui/Sheet';
@@ -11,7 +11,7 @@ import Text from '../ui/Text';
 
 /** A new zone moves every dose, so each medicine's next one is shown first. */
 export default function ZoneQuestion({zone, onAnswer, onClose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const when = dose => dose && momentText(dose.dueAt, zone, now);
   const moves = Object.values(household.medicines)

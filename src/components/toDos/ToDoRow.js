@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
 import {useToDos} from './useToDos';
 
 export default function ToDoRow() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const [first, ...others] = useToDos();
   if (!first) return null;

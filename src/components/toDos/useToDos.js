@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {stockNeed} from '../../../domain/medicines/forecast';
 import {asItStands} from '../../../domain/medicines/prescriptions';
 import {standingWarnings} from '../../../domain/reminderReach';
 import {noticeText} from '../../../domain/wording/notices';
 
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useBoxToDos} from '../../hooks/useBoxToDos';
 import {useNoticeToDos} from '../../hooks/useNoticeToDos';
@@ -14,7 +13,7 @@ import {stockText} from '../../utils/medicineText';
 import RefillButton from '../medicines/RefillButton';
 
 function useStockToDos() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   return Object.values(household.medicines).flatMap(stored => {
     const need = stockNeed(household, stored, now);

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {visitsDuring} from '../../../domain/care/visits';
 import {isExtra, isTaken} from '../../../domain/doses/timeline';
 import {eventsOfDay} from '../../../domain/doses/today';
 import {roundsOf} from '../../../domain/rounds';
 import {localDay, startOfDay} from '../../../domain/time';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import VisitRow from '../care/VisitRow';
 import RoundRow from '../doses/RoundRow';
 import AppointmentRow from '../health/AppointmentRow';
@@ -17,7 +17,7 @@ const momentOf = ({dueAt, at, start}) => dueAt ?? at ?? start;
 
 /** The timeline of the senior's today (0) or tomorrow (1), by round. */
 export default function DayCard({daysAhead}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {household, zone, now, manages} = useSenior();
   const day = daysAhead === 0 ? 'today' : 'tomorrow';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {needsItsTime} from '../../../domain/doses/reports';
 import {windowOf} from '../../../domain/doses/timeline';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWrite} from '../../hooks/useWrite';
 import SnoozeButton from '../doses/SnoozeButton';
 import WhenTaken from '../doses/WhenTaken';
@@ -10,7 +10,7 @@ import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 
 export default function DoseButtons({dose, children}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const write = useWrite();
   const [isAskingWhen, setAskingWhen] = useState(false);

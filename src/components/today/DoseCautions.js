@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {extraBefore} from '../../../domain/doses/extras';
 import {lastTaken} from '../../../domain/doses/timeline';
 import {momentText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useMayBeOpened} from '../../hooks/useMayBeOpened';
 import {cautionsFor} from '../../utils/doseText';
 import CallButton from '../circle/CallButton';
@@ -11,7 +11,7 @@ import Text from '../ui/Text';
 
 /** What keeps a dose from being taken twice. */
 export default function DoseCautions({dose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, zone, now} = useSenior();
   const mayBeOpened = useMayBeOpened();
   const last = lastTaken(household, dose.medicineId);

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {stateOf} from '../../../domain/doses/timeline';
 import {localDay} from '../../../domain/time';
 import {sentenceText} from '../../../domain/wording/amounts';
 import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {doseBadge, historyText, portionText} from '../../utils/doseText';
 import RecordedButtons from '../doses/RecordedButtons';
 import ReleaseButton from '../doses/ReleaseButton';
@@ -17,7 +17,7 @@ import DoseCautions from './DoseCautions';
 
 /** One dose, with all that can be done about it. */
 export default function DoseDetails({dose}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, zone, now} = useSenior();
 
   const {label, ...look} = doseBadge(dose, now);

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isExtra, isTaken, stateOf} from '../../../domain/doses/timeline';
 import {
   eventsOfDay,
@@ -17,6 +16,7 @@ import {
 } from '../../../domain/wording/clock';
 import {noticeText} from '../../../domain/wording/notices';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {capitalised} from '../../utils/doseText';
 import {questionText} from '../../utils/openingText';
@@ -57,7 +57,7 @@ function wordsOf(
 }
 
 function StatusCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {link} = useAccount();
   const senior = useSenior();
@@ -109,7 +109,7 @@ function StatusCard() {
 }
 
 function FamilyFigures() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, zone, now} = useSenior();
   const soFar = eventsOfDay(household, now, 0).filter(
     dose => dose.dueAt && !isExtra(dose) && stateOf(dose, now) !== 'pending',

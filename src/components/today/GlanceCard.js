@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {eventsOfDay} from '../../../domain/doses/today';
 import {appointmentsBetween, newestFirst} from '../../../domain/health/log';
 import {roundsOf} from '../../../domain/rounds';
 import {momentText, timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useBoxStatus} from '../../hooks/useBoxStatus';
 import {capitalised, roundText} from '../../utils/doseText';
 import {valueText} from '../../utils/readingText';
@@ -13,7 +13,7 @@ import Card from '../ui/Card';
 import Row from '../ui/Row';
 
 function TomorrowRow() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {household, zone, now} = useSenior();
   const doses = eventsOfDay(household, now, 1).filter(({dueAt}) => dueAt);
@@ -32,7 +32,7 @@ function TomorrowRow() {
 }
 
 function BoxRow() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {line, isConnected} = useBoxStatus();
   return (
@@ -48,7 +48,7 @@ function BoxRow() {
 
 /** Tomorrow, the box, the next appointment and the latest reading, a row each. */
 export default function GlanceCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {household, zone, now} = useSenior();
   const [next] = appointmentsBetween(household, now);

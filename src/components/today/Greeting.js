@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {localDay, toWall, weekdayOf} from '../../../domain/time';
 import {
   dateText,
@@ -8,6 +7,7 @@ import {
 } from '../../../domain/wording/clock';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 
 const PARTS_OF_DAY = [
   ['04', 'evening'],
@@ -17,12 +17,13 @@ const PARTS_OF_DAY = [
 ];
 
 export function Greeting() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {isCramped} = useLook();
   const {household, zone, now, isOwn} = useSenior();
   if (!household.profile || (isOwn && isCramped)) return t('tab.Today');
   const {name} = household.profile;
-  const [, part] = PARTS_OF_DAY.find(([end]) => toWall(now, zone).time < end);
+  const {time} = toWall(now, zone);
+  const [, part] = PARTS_OF_DAY.find(([end]) => time < end);
   return isOwn ? t(`today.greeting.${part}`, {name}) : name;
 }
 

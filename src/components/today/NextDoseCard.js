@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {openQuestions} from '../../../domain/box/questions';
 
@@ -8,6 +7,7 @@ import {amountText, nameText} from '../../../domain/wording/amounts';
 import {momentText} from '../../../domain/wording/clock';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWrite} from '../../hooks/useWrite';
 import ReleaseButton from '../doses/ReleaseButton';
 import Button from '../ui/Button';
@@ -19,7 +19,7 @@ const MOST_NAMED = 2;
 
 /** For when there is nothing to take: that all is done, and what comes next. */
 export default function NextDoseCard() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors, isCramped} = useLook();
   const {household, zone, now} = useSenior();
   const write = useWrite();

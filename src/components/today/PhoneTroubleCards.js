@@ -1,13 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {momentText} from '../../../domain/wording/clock';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useSignal} from '../../hooks/useSignal';
 import {phoneZone} from '../../services/device/locale';
 import Callout from '../ui/Callout';
 
 export default function PhoneTroubleCards() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {clock} = useRuntime().phone;
   const {offset, isBehind} = useSignal(clock.state);
   const {isFull, isLost} = useSenior();

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {IconCircle} from '../ui/Icon';
 import Text from '../ui/Text';
 import Touch from '../ui/Touch';
 
 const Actions = memo(function Actions({hasBox}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {colors, isCramped} = useLook();
   const actions = [

@@ -1,8 +1,8 @@
 import {NavigationContainerRefContext} from '@react-navigation/native';
 import {useContext, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useRouteName} from '../../hooks/useRouteName';
 import {useSignal} from '../../hooks/useSignal';
@@ -21,7 +21,7 @@ const goHome = (navigation, role) =>
  * a browser, and over an unsaved form. Today shows the same by itself.
  */
 export default function ReminderBanner() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {reminders} = useRuntime();
   const {shown} = useSignal(reminders.state);
   const {id} = useSenior();

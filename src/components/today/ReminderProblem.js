@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {remindsByDefault} from '../../../domain/reminders';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useSignal} from '../../hooks/useSignal';
 import Button from '../ui/Button';
@@ -11,7 +11,7 @@ import UnreadNotices from './UnreadNotices';
 
 /** What the phone's settings do to reminders, with the way to mend it. */
 export function SettingsProblem() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {reminders} = useRuntime();
   const {problem} = useSignal(reminders.state);
   const showProblem = useShowProblem();
@@ -33,7 +33,7 @@ export function SettingsProblem() {
 
 /** No app can see the switch, so it is told of once, when there is a medicine to ring for. */
 function MuteSwitchNote() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {notifier} = useRuntime().reminders;
   const {id, household} = useSenior();
   const {user, reminds} = useAccount();

@@ -1,16 +1,16 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {needsItsTime} from '../../../domain/doses/reports';
 import {leftOf, roundsAtHand} from '../../../domain/rounds';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useIsAtBox} from '../../hooks/useIsAtBox';
 import {useWrite} from '../../hooks/useWrite';
 import Button from '../ui/Button';
 
 /** One tap for all that remain of a round. A dose that must be asked its time is left out. */
 export default function RoundButton({round}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {isCramped} = useLook();
   const {household, now, isOwn} = useSenior();
   const write = useWrite();

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isTakenAlong} from '../../../domain/box/pocket';
 import {leftOf} from '../../../domain/rounds';
 import {timeText} from '../../../domain/wording/clock';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useMayBeOpened} from '../../hooks/useMayBeOpened';
 import {cautionsFor, doseBadge} from '../../utils/doseText';
 import BoxPicture from '../box/BoxPicture';
@@ -18,7 +18,7 @@ import RoundButton from './RoundButton';
 
 /** A round to take now. With `isPinned`, its button is in the screen's footer. */
 export default function RoundCard({round, isPinned, onOpen}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {isCramped} = useLook();
   const {household, zone, now} = useSenior();
   const mayBeOpened = useMayBeOpened();

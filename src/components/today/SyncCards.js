@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import {useSignIn} from '../../hooks/useSignIn';
 import Button from '../ui/Button';
@@ -10,7 +10,7 @@ import PhoneTroubleCards from './PhoneTroubleCards';
 import WarningCards from './WarningCards';
 
 export default function SyncCards() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {link, user} = useAccount();
   const {copy, waiting, refusals, isLost} = useSenior();

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
@@ -7,7 +7,7 @@ const MOST_SHOWN = 3;
 
 /** Notices as cards, each until it is read on this phone. */
 export default function UnreadNotices({source, notices, lookOf}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {readNotices, remember} = useAccount();
   const read = notices
     .map(({id}) => id)

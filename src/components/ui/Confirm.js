@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import Button from './Button';
 import Sheet from './Sheet';
 import Text from './Text';
@@ -13,7 +13,7 @@ export function ConfirmSheet({
   onClose,
   closeLabel,
 }) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Sheet
       title={title}

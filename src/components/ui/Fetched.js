@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import {problemText} from '../../utils/problemText';
 import Button from './Button';
 import Callout from './Callout';
@@ -6,7 +6,7 @@ import Text from './Text';
 
 /** The loading, offline, error and "more" states of something from the server. */
 export default function Fetched({query, offline, children}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {data, error, isLoading, hasNextPage, isFetchingNextPage} = query;
   return (
     <>

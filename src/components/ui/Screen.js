@@ -3,16 +3,16 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import Icon from './Icon';
 import Text from './Text';
 import Touch from './Touch';
 
 function BackButton() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   const navigation = useNavigation();
   return (

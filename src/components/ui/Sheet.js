@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import {PHONE_WIDTH} from '../../theme/sizes';
 import Button from './Button';
 import {SheetAbove} from './SheetStack';
@@ -11,7 +11,7 @@ import {AllSteady} from './Touch';
 
 /** A bottom sheet. It is shown for as long as it is rendered. */
 export default function Sheet({title, closeLabel, onClose, children}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   const {top, bottom} = useSafeAreaInsets();
   return (

@@ -1,11 +1,11 @@
 import {Fragment} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import Text from './Text';
 
 export default function Steps({step, total}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors, textScale} = useLook();
   const side = 36 * textScale;
   return (

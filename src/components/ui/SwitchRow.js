@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import Icon from './Icon';
 import Row from './Row';
 
 /** The whole row is the switch, and says On or Off in words. */
 export default function SwitchRow({value, onChange, ...row}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors} = useLook();
   return (
     <Row

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLook} from '../../context/LookProvider';
+import {useWords} from '../../context/WordsProvider';
 import Icon from './Icon';
 import Text from './Text';
 import Touch from './Touch';
@@ -9,7 +9,7 @@ import Touch from './Touch';
 const ROOM_FOR_ONE_ROW = 235;
 
 export default function TabBar({state, descriptors, navigation, insets}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors, room} = useLook();
   const inTwoRows = room < ROOM_FOR_ONE_ROW;
   return (

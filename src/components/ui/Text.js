@@ -28,6 +28,8 @@ function Text({variant = 'body', muted, color, style, children, ...rest}) {
   const ink = color ?? (muted ? colors.muted : colors.text);
   return (
     <NativeText
+      // It takes no classes, so it can do without NativeWind's wrapper.
+      cssInterop={false}
       {...(level && {role: 'heading', 'aria-level': level})}
       style={[type, {color: ink, flexShrink: 1}, style]}
       android_hyphenationFrequency={isCramped ? 'normal' : 'none'}

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../context/WordsProvider';
 import {useBookings} from '../../hooks/useBookings';
 import BookingCard from '../care/BookingCard';
 import BookingGroups from '../care/BookingGroups';
@@ -7,7 +7,7 @@ import Text from '../ui/Text';
 
 /** A caretaker who is not `isListed` in searches expects no requests. */
 export default function OpenBookings({isListed}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Fetched query={useBookings()} offline={t('booking.offline')}>
       {bookings => {

@@ -1,10 +1,10 @@
 import {Camera, CameraView} from 'expo-camera';
 import {useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isBlack} from '../../../domain/input/photo';
 import {Refusal} from '../../../domain/refusal';
+import {useWords} from '../../context/WordsProvider';
 import {DeviceError} from '../../services/device/deviceError';
 import {keptPhoto} from '../../services/device/keptPhoto';
 import {pixelsOf} from '../../services/device/pixels';
@@ -16,7 +16,7 @@ import Button from '../ui/Button';
 const PICTURE = {quality: 0.5, exif: false, imageType: 'jpg'};
 
 export default function PhotoField({form, stored}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const camera = useRef(null);
   const {field} = useController({control: form.control, name: 'newPhoto'});
   const [stage, setStage] = useState('closed');

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {caretakerProfile} from '../../../domain/input/care';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {useServerChange} from '../../hooks/useServer';
 import {keptPhoto} from '../../services/device/keptPhoto';
@@ -32,7 +32,7 @@ const blankProfile = () => ({
 
 /** A caretaker's profile in numbered steps: a new one, or `caretaker` to edit. */
 export default function ProfileSteps({caretaker}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {account} = useRuntime().phone;
   const change = useServerChange();
   const [index, setIndex] = useState(0);

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useVisitedSenior} from '../../hooks/useVisitedSenior';
 import AboutCard from '../circle/AboutCard';
 import SeniorSwitcher from '../circle/SeniorSwitcher';
 import Button, {ButtonRow} from '../ui/Button';
 
 export default function SeniorsInCare() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {navigate} = useNavigation();
   const {profile} = useSenior().household;
   useVisitedSenior();

@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {EVERY_DAY} from '../../../domain/input/medicine';
 import {weekdayText} from '../../../domain/wording/clock';
+import {useWords} from '../../context/WordsProvider';
 import AreaPicker from '../care/AreaPicker';
 import ServicesField from '../care/ServicesField';
 import {ChoiceField} from '../form/Choices';
@@ -11,7 +11,7 @@ import Text from '../ui/Text';
 import PhotoField from './PhotoField';
 
 function AboutFields({form, photo}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <>
       <PhotoField form={form} stored={photo} />
@@ -29,7 +29,7 @@ function AboutFields({form, photo}) {
 }
 
 function OfferFields({form}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <>
       <ServicesField form={form} label={t('setup.services')} />
@@ -51,7 +51,7 @@ function OfferFields({form}) {
 }
 
 function ReachFields({form}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {field, fieldState} = useController({
     control: form.control,
     name: 'area',

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {COMPARTMENTS} from '../../../domain/box/compartments';
 import {compartmentView} from '../../../domain/box/view';
 import BoxActions, {ForgetButton} from '../../components/box/BoxActions';
@@ -13,12 +12,13 @@ import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useBoxStatus} from '../../hooks/useBoxStatus';
 import {useWhose} from '../../hooks/useWhose';
 import {LOCK_LOOKS} from '../../utils/lidText';
 
 export default function BoxScreen({navigation, route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const whose = useWhose();
   const views = household.box

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import CountStep from '../../components/handling/CountStep';
 import LoadSteps from '../../components/handling/LoadSteps';
 import OpenLids from '../../components/handling/OpenLids';
@@ -9,12 +8,13 @@ import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWhose} from '../../hooks/useWhose';
 import {useWrite} from '../../hooks/useWrite';
 import {handlingPlan} from '../../utils/handlingPlans';
 
 function Steps({params, onDone}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const write = useWrite();
   const {purpose, lids} = params;
@@ -56,7 +56,7 @@ function Steps({params, onDone}) {
 
 /** The one guided flow for opening lids to handle pills, which is never a dose. */
 export default function HandlingScreen({navigation, route: {params}}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {box} = useSenior().household;
   const whose = useWhose();
   return (

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import BluetoothStep from '../../components/box/BluetoothStep';
 import CodeStep from '../../components/box/CodeStep';
 import ScanStep from '../../components/box/ScanStep';
@@ -8,10 +7,11 @@ import Button from '../../components/ui/Button';
 import Screen from '../../components/ui/Screen';
 import Steps from '../../components/ui/Steps';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {usePairing} from '../../hooks/usePairing';
 
 export default function PairingScreen({navigation}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const [found, setFound] = useState(null);
   const {via, link, readiness, choosePractice} = usePairing();
   const [isNew] = useState(!useSenior().household.box);

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {estimateCost, isOpen} from '../../../domain/care/bookings';
 import {overlaps} from '../../../domain/care/visits';
 import {bookingRequest} from '../../../domain/input/care';
@@ -12,12 +11,13 @@ import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useBookings} from '../../hooks/useBookings';
 import {useEntry} from '../../hooks/useEntry';
 import {useServerChange} from '../../hooks/useServer';
 
 export default function BookingReviewScreen({navigation, route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {id: seniorId, zone: timezone} = useSenior();
   const change = useServerChange();
   const [key] = useState(useRuntime().newId);

@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import BookingCard from '../../components/care/BookingCard';
 import RatingCard from '../../components/care/RatingCard';
 import Fetched from '../../components/ui/Fetched';
 import Screen from '../../components/ui/Screen';
+import {useWords} from '../../context/WordsProvider';
 import {useBooking} from '../../hooks/useBookings';
 
 export default function BookingScreen({route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Screen title={t('booking.title')}>
       <Fetched

@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import BookingNotices from '../../components/care/BookingNotices';
 import SearchCard from '../../components/care/SearchCard';
 import SeniorScreen from '../../components/circle/SeniorScreen';
 import Button, {ButtonRow} from '../../components/ui/Button';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 
 export default function CareScreen({navigation: {navigate}}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {id} = useSenior();
   return (
     <SeniorScreen title={t('tab.Care')} subtitle={t('search.subtitle')}>

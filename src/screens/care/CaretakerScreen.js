@@ -1,13 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import CaretakerCard from '../../components/care/CaretakerCard';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
+import {useWords} from '../../context/WordsProvider';
 import {availabilityText} from '../../utils/careText';
 
 export default function CaretakerScreen({navigation, route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {caretaker, search} = route.params;
   return (
     <Screen title={t('caretaker.title')}>

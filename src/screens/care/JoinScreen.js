@@ -1,6 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {invitationEntry} from '../../../domain/input/people';
 import KeepChoiceCard from '../../components/circle/KeepChoiceCard';
 import OfferCard from '../../components/circle/OfferCard';
@@ -10,10 +9,11 @@ import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 
 export default function JoinScreen({navigation}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {phone} = useRuntime();
   const showProblem = useShowProblem();
   const [offer, setOffer] = useState(null);

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import CaretakerCard from '../../components/care/CaretakerCard';
 import Button from '../../components/ui/Button';
 import Callout from '../../components/ui/Callout';
@@ -6,10 +5,11 @@ import Fetched from '../../components/ui/Fetched';
 import Screen from '../../components/ui/Screen';
 import {spanText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useServerList} from '../../hooks/useServer';
 
 export default function ResultsScreen({navigation, route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {id, zone} = useSenior();
   const {search} = route.params;
   // The needs are for the caretaker who is asked, and stay out of the address.

@@ -1,16 +1,16 @@
-import {useTranslation} from 'react-i18next';
 import {APPOINTMENT_KINDS, appointmentWith} from '../../../domain/input/health';
 import {ChoiceField} from '../../components/form/Choices';
 import Field from '../../components/form/Field';
 import MomentField from '../../components/form/MomentField';
 import EditorScreen from '../../components/health/EditorScreen';
+import {useWords} from '../../context/WordsProvider';
 import {useLogEditor} from '../../hooks/useLogEditor';
 
 const OFFSETS = [15, 60, 180, 1440];
 const NEW = {title: '', kind: 'doctor', place: '', remindMin: 60};
 
 export default function AppointmentEditorScreen({route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const stored = route.params?.entry;
   const {at, id, version, ...fields} = stored ?? NEW;
   const editor = useLogEditor({

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {appointmentsBetween} from '../../../domain/health/log';
 import AppointmentRow from '../../components/health/AppointmentRow';
 import CalendarButton from '../../components/health/CalendarButton';
@@ -6,10 +5,11 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWhose} from '../../hooks/useWhose';
 
 export default function AppointmentsScreen({navigation}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const whose = useWhose();
   const coming = appointmentsBetween(household, now);

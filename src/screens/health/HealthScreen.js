@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import AboutCard from '../../components/circle/AboutCard';
 import SeniorScreen from '../../components/circle/SeniorScreen';
 import Choices from '../../components/form/Choices';
 import MilestonesPane from '../../components/health/MilestonesPane';
 import ReadingsPane from '../../components/health/ReadingsPane';
 import SyncCards from '../../components/today/SyncCards';
+import {useWords} from '../../context/WordsProvider';
 
 const PANES = {readings: ReadingsPane, milestones: MilestonesPane};
 
 export default function HealthScreen() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const [pane, setPane] = useState('readings');
   const Pane = PANES[pane];
   return (

@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {milestoneWith} from '../../../domain/input/health';
 import Field from '../../components/form/Field';
 import MomentField from '../../components/form/MomentField';
 import EditorScreen from '../../components/health/EditorScreen';
+import {useWords} from '../../context/WordsProvider';
 import {useLogEditor} from '../../hooks/useLogEditor';
 
 export default function MilestoneEditorScreen({route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const stored = route.params?.entry;
   const editor = useLogEditor({
     kind: 'milestones',

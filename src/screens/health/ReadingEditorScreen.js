@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {newestFirst} from '../../../domain/health/log';
 import {
   READING_TYPES,
@@ -13,10 +12,11 @@ import MomentField from '../../components/form/MomentField';
 import PickField from '../../components/form/PickField';
 import EditorScreen from '../../components/health/EditorScreen';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useLogEditor} from '../../hooks/useLogEditor';
 
 export default function ReadingEditorScreen({route: {params}}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {readings} = useSenior().household;
   const {entry: stored, type: firstType = stored.type} = params;
   const lastUnitOf = type =>

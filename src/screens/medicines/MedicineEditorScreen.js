@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import MedicineForm from '../../components/editor/MedicineForm';
 import Callout from '../../components/ui/Callout';
 import Screen from '../../components/ui/Screen';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 
 export default function MedicineEditorScreen({route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {profile} = useSenior().household;
   const [saved, setSaved] = useState([]);
   const id = route.params?.id;

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {prescriptionInForce} from '../../../domain/medicines/prescriptions';
 import {nameText} from '../../../domain/wording/amounts';
 import Callout from '../../components/ui/Callout';
@@ -6,10 +5,11 @@ import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useServerData} from '../../hooks/useServer';
 
 export default function MedicineInfoScreen({route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const medicine = household.medicines[route.params.id];
   const name = medicine ? nameText(prescriptionInForce(medicine, now)) : '';

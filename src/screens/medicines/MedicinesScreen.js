@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {asItStands, isCurrent} from '../../../domain/medicines/prescriptions';
 
 import PassedDosesCard from '../../components/doses/PassedDosesCard';
@@ -11,6 +10,7 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWhose} from '../../hooks/useWhose';
 
 const rowsOf = medicines =>
@@ -19,7 +19,7 @@ const rowsOf = medicines =>
   ));
 
 export default function MedicinesScreen({navigation}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {household, now} = useSenior();
   const whose = useWhose();
   const medicines = Object.values(household.medicines)

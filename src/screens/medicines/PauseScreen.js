@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {startOfPauseNow} from '../../../domain/doses/pauses';
 import {pauseEntry} from '../../../domain/input/doseEntries';
 import {latestOf} from '../../../domain/medicines/prescriptions';
@@ -13,13 +12,14 @@ import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useDates} from '../../hooks/useDates';
 import {useEditedVersion} from '../../hooks/useEditedVersion';
 import {useEntry} from '../../hooks/useEntry';
 
 /** A new pause, of `medicineId` or of all medicines; or a new end for `pauseId`. */
 export default function PauseScreen({route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {newId, now} = useRuntime();
   const {copy, household, zone} = useSenior();
   const {earliest} = useDates();

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {newProfile} from '../../../domain/input/people';
 import {currentMedicines} from '../../../domain/medicines/prescriptions';
 import {changedFields} from '../../../domain/versions';
@@ -14,12 +13,13 @@ import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useEditedVersion} from '../../hooks/useEditedVersion';
 import {useEntry} from '../../hooks/useEntry';
 import {phoneZone} from '../../services/device/locale';
 
 export default function ProfileScreen({route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {phone, newId} = useRuntime();
   const {household, copy, now} = useSenior();
   const isNew = route.name === 'NewProfile';

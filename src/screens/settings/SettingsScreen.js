@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import AccountCard from '../../components/settings/AccountCard';
 import DeleteAccountButton from '../../components/settings/DeleteAccountButton';
 import DisplayCard from '../../components/settings/DisplayCard';
@@ -6,9 +5,10 @@ import LocationCard from '../../components/settings/LocationCard';
 import RemindersCard from '../../components/settings/RemindersCard';
 import SignOutButton from '../../components/settings/SignOutButton';
 import Screen from '../../components/ui/Screen';
+import {useWords} from '../../context/WordsProvider';
 
 export default function SettingsScreen() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Screen title={t('tab.Settings')} subtitle={t('settings.subtitle')}>
       <DisplayCard />

@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {codeEntry} from '../../../domain/input/people';
 import CodeField from '../../components/form/CodeField';
 import Submit from '../../components/form/Submit';
 import Button from '../../components/ui/Button';
 import Callout from '../../components/ui/Callout';
 import Screen from '../../components/ui/Screen';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {useSignIn} from '../../hooks/useSignIn';
 
 export default function CodeScreen({navigation, route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   // `person` is what a new user had already said when their first code ran out.
   const {contact, codesInTerminal, person} = route.params;
   const {requestCode, signIn} = useSignIn();

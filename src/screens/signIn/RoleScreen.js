@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {ROLES, newUser} from '../../../domain/input/people';
 import {ChoiceField} from '../../components/form/Choices';
 import Field from '../../components/form/Field';
@@ -10,12 +9,13 @@ import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {useSignIn} from '../../hooks/useSignIn';
 import {phoneZone} from '../../services/device/locale';
 
 export default function RoleScreen({navigation, route}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {requestCode, signIn} = useSignIn();
   // Set once the code has run out, with what was asked for then.
   const [expired, setExpired] = useState(null);

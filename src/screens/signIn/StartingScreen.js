@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Text from '../../components/ui/Text';
 import {useRuntime} from '../../context/RuntimeProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useSignal} from '../../hooks/useSignal';
 
 export default function StartingScreen() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {isSecondTab, failure} = useSignal(useRuntime().device);
   const reason =
     (failure && 'failed') || (isSecondTab && 'secondTab') || 'opening';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {text} from '../../../domain/input/fields';
 import BoxPicture from '../../components/box/BoxPicture';
@@ -7,13 +6,14 @@ import Submit from '../../components/form/Submit';
 import WarningCards from '../../components/today/WarningCards';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
+import {useWords} from '../../context/WordsProvider';
 import {useEntry} from '../../hooks/useEntry';
 import {useSignIn} from '../../hooks/useSignIn';
 
 const schema = z.object({contact: text(254, {required: true})});
 
 export default function WelcomeScreen({navigation}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {requestCode} = useSignIn();
   const entry = useEntry(schema, {contact: ''}, async ({contact}) =>
     navigation.navigate('Code', await requestCode(contact)),

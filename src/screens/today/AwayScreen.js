@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import OutingCards from '../../components/away/OutingCards';
 import TakeAlongCard from '../../components/away/TakeAlongCard';
 import PauseCards from '../../components/pauses/PauseCards';
@@ -7,10 +6,11 @@ import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useWhose} from '../../hooks/useWhose';
 
 export default function AwayScreen({navigation}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {box} = useSenior().household;
   const whose = useWhose();
   return (

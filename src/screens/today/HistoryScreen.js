@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {tallyOf} from '../../../domain/rounds';
 import {localDay} from '../../../domain/time';
 import {dayText} from '../../../domain/wording/clock';
@@ -12,12 +11,13 @@ import Figures from '../../components/ui/Figures';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {useSenior} from '../../context/SeniorProvider';
+import {useWords} from '../../context/WordsProvider';
 import {useServerData} from '../../hooks/useServer';
 import {useWhose} from '../../hooks/useWhose';
 import {pastDoses} from '../../utils/pastDoses';
 
 function Week({days, doses}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const tally = tallyOf(doses, useSenior().now);
   if (doses.length === 0) return <Text>{t('history.none')}</Text>;
   return (
@@ -36,7 +36,7 @@ function Week({days, doses}) {
 }
 
 export default function HistoryScreen() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {id, household, zone, now} = useSenior();
   const whose = useWhose();
   const [weeksAgo, setWeeksAgo] = useState(0);

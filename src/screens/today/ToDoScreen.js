@@ -1,11 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import ToDoCards from '../../components/toDos/ToDoCards';
 import {useToDos} from '../../components/toDos/useToDos';
 import Screen from '../../components/ui/Screen';
+import {useWords} from '../../context/WordsProvider';
 import {useWhose} from '../../hooks/useWhose';
 
 export default function ToDoScreen() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const toDos = useToDos();
   const whose = useWhose();
   return (

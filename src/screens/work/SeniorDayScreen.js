@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import SeniorScreen from '../../components/circle/SeniorScreen';
 import AsNeededRows from '../../components/doses/AsNeededRows';
 import PauseCards from '../../components/pauses/PauseCards';
@@ -6,9 +5,10 @@ import DayCard from '../../components/today/DayCard';
 import {TheirDay} from '../../components/today/Greeting';
 import NowCards from '../../components/today/NowCards';
 import SyncCards from '../../components/today/SyncCards';
+import {useWords} from '../../context/WordsProvider';
 
 export default function SeniorDayScreen() {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <SeniorScreen title={t('tab.Today')} subtitle={<TheirDay />}>
       <NowCards />

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import BookingNotices from '../../components/care/BookingNotices';
 import CaretakerCard from '../../components/care/CaretakerCard';
 import LeftCircleCard from '../../components/circle/LeftCircleCard';
@@ -10,10 +9,11 @@ import Text from '../../components/ui/Text';
 import OpenBookings from '../../components/work/OpenBookings';
 import ProfileSteps from '../../components/work/ProfileSteps';
 import SeniorsInCare from '../../components/work/SeniorsInCare';
+import {useWords} from '../../context/WordsProvider';
 import {useServerData} from '../../hooks/useServer';
 
 export default function WorkScreen({navigation}) {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const query = useServerData(['myCaretaker']);
   if (query.data === null) {
     return (
