@@ -89,7 +89,11 @@ export const queryInstant = z
   .transform(text => text.replace(/ (\d\d:\d\d)$/, '+$1'))
   .pipe(
     z.union(
-      [z.iso.datetime({offset: true}), z.iso.date()],
+      [
+        z.iso.datetime({offset: true}),
+        z.iso.datetime({offset: true, precision: z.TimePrecision.Minute}),
+        z.iso.date(),
+      ],
       say('input.instant'),
     ),
   )

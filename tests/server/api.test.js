@@ -47,6 +47,12 @@ test('a medicine has the spec’s fields, and doses for the next 48 hours', asyn
     'doses?from=2027-02-01T00:00:00+01:00&to=2027-03-01',
   );
   expect(doses).toHaveLength(4);
+  expect(
+    await listOf(
+      rose,
+      'doses?from=2027-02-01T08:01+01:00&to=2027-03-01T00:00Z',
+    ),
+  ).toEqual(doses.slice(1));
   expect(doses[0]).toMatchObject({
     medicineId: medicine.id,
     dueAt: '2027-02-01T07:00:00.000Z',
