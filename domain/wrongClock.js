@@ -1,4 +1,4 @@
-import {readDoseId} from './doses/schedule.js';
+import {MISSED_AFTER, readDoseId} from './doses/schedule.js';
 import {DOSE_HORIZON, isRecorded, medicineDoses} from './doses/timeline.js';
 import {lookUp} from './household.js';
 import {Refusal} from './refusal.js';
@@ -13,9 +13,10 @@ const HALF_WEEK = 3.5 * DAY;
 export const isPossibleTime = (at, {heardAt = 0, now}) =>
   at >= heardAt - CLOCK_TOLERANCE && at <= now + CLOCK_TOLERANCE;
 
-/** A screen that was drawn before the clock went back may show tomorrow's dose as due. */
+/** A screen that was drawn before the clock jumped may show another day's dose as due. */
 export function requireSameClock(drawnAt, now) {
-  if (!isPossibleTime(drawnAt, {now})) throw new Refusal('timeChanged');
+  if (!isPossibleTime(drawnAt, {now}) || drawnAt < now - MISSED_AFTER)
+    throw new Refusal('timeChanged');
 }
 
 /** Times that were read off the clock move. An appointment's, say, was chosen. */

@@ -1,6 +1,6 @@
 import {test} from 'node:test';
 import {expect} from 'expect';
-import {DAY} from '../../domain/time.js';
+import {DAY, MINUTE} from '../../domain/time.js';
 import {stageForTests} from '../support/browser.js';
 import {addMedicine, listOf} from '../support/client.js';
 import {eventually} from '../support/eventually.js';
@@ -56,4 +56,31 @@ test('a tap on tomorrow’s dose, just as the clock is put back, records nothing
   await rose.sees('Monday 1 February');
   await rose.tap('I took it');
   await onlyTodayIsTaken(account);
+});
+
+test('a tap on yesterday’s dose, just as the clock leaps ahead, records nothing and says so', async () => {
+  const account = await stage.senior();
+  await addMedicine(account);
+  const rose = await stage.arrive(account);
+  await stage.jumpTo('08:02');
+  await rose.control('I took it').waitFor();
+  await rose.context.setOffline(true);
+  await rose.context.clock.pauseAt(stage.server.clock.now() + MINUTE);
+  stage.server.clock.advance(DAY);
+  await rose.context.clock.setSystemTime(stage.server.clock.now());
+  await rose.tap('I took it');
+  await rose.context.clock.resume();
+  await rose.sees('This phone’s time has just changed');
+  await rose.tap('Close');
+  await stage.jumpTo('08:04', 1);
+  await rose.context.setOffline(false);
+  await rose.sees('Tuesday 2 February');
+  await rose.tap('I took it');
+  await eventually(async () => {
+    const [monday, tuesday] = await listOf(
+      account,
+      'doses?from=2027-02-01T00:00Z&to=2027-02-03T00:00Z',
+    );
+    expect([monday.state, tuesday.state]).toEqual(['missed', 'taken']);
+  });
 });
