@@ -1,6 +1,7 @@
 import './global.css';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import Stage from './src/components/practice/Stage';
+import SecondTapCover from './src/components/ui/SecondTapCover';
 import {LookProvider} from './src/context/LookProvider';
 import {ProblemProvider} from './src/context/ProblemProvider';
 import {RuntimeProvider} from './src/context/RuntimeProvider';
@@ -28,6 +29,7 @@ export default function App() {
           </ServerDataProvider>
         </RuntimeProvider>
       </WordsProvider>
+      <SecondTapCover />
     </SafeAreaProvider>
   );
 }

@@ -2,6 +2,7 @@ import {test} from 'node:test';
 import {expect} from 'expect';
 import {stageForTests} from '../support/browser.js';
 import {addMedicine} from '../support/client.js';
+import {seniorWithDischargeList} from '../support/dischargeList.js';
 
 const stage = stageForTests();
 
@@ -64,4 +65,27 @@ test('a control that waits out a second tap keeps the keyboard’s focus', async
       .control(/^Snoozed until/, 'doses-now')
       .evaluate(button => button.matches(':focus')),
   ).toBe(true);
+});
+
+test('a second tap opens nothing where the first one’s button was', async () => {
+  const {account} = await seniorWithDischargeList(stage);
+  const rose = await stage.arrive(account, {
+    viewport: {width: 390, height: 844},
+  });
+  await stage.jumpTo('18:01');
+  const {
+    page,
+    context: {clock},
+  } = rose;
+  const {x, y} = await rose.control('I took these 3').boundingBox();
+  const tapThere = () => page.mouse.click(x + 100, y + 60);
+  await clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  for (let taps = 0; taps < 2; taps++) {
+    await tapThere();
+    await clock.runFor(400);
+  }
+  expect(await page.getByTestId('sheet').count()).toBe(0);
+  await clock.resume();
+  await tapThere();
+  await rose.part('sheet').waitFor();
 });

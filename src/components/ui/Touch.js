@@ -1,5 +1,5 @@
-import {createContext, useContext} from 'react';
-import {noteTap, useJustTapped} from '../../hooks/useJustTapped';
+import {createContext, useContext, useEffect, useId} from 'react';
+import {noteGone, noteTap, useJustTapped} from '../../hooks/useJustTapped';
 import {CONTROL_RADIUS, TOUCH_TARGET} from '../../theme/sizes';
 import Pressed from './Pressed';
 
@@ -19,13 +19,15 @@ export const AllSteady = createContext(false);
  */
 export default function Touch({style, onPress, steady, disabled, ...rest}) {
   const isHeld = useJustTapped(useContext(AllSteady) || Boolean(steady));
+  const id = useId();
+  useEffect(() => () => noteGone(id), [id]);
   return (
     <Pressed
       role="button"
       style={[base, style]}
       disabled={disabled || isHeld}
-      onPress={() => {
-        noteTap();
+      onPress={event => {
+        noteTap(id, event?.nativeEvent);
         onPress();
       }}
       {...rest}
