@@ -45,6 +45,11 @@ export function useNoticeToDos() {
     .flatMap(notice => notice.doses)
     .filter(({doseId}) => household.doses[doseId]?.alertedIds)
     .sort((a, b) => a.dueAt - b.dueAt);
+  // What the alert said of silence holds only until the box is heard again.
+  const heardAt = household.box?.lastSyncAt;
+  const news = heardAt > missed[0]?.at && {
+    heard: [{device: 'box', at: heardAt}],
+  };
   const questions = (isPresent ? [] : openQuestions(household, now)).filter(
     ({opening, kind}) =>
       !read.includes(opening.id) &&
@@ -59,7 +64,7 @@ export function useNoticeToDos() {
       ? [
           item(
             missed.map(({id}) => id),
-            noticeText({...missed[0], doses}, profile),
+            noticeText({...missed[0], ...news, doses}, profile),
           ),
         ]
       : []),
