@@ -1,6 +1,5 @@
 import {isTakenAlong} from './box/pocket.js';
 import {openingFor} from './box/questions.js';
-import {extraBefore} from './doses/extras.js';
 import {MISSED_AFTER} from './doses/schedule.js';
 import {dosesAhead, stateOf} from './doses/timeline.js';
 import {dosesToTake} from './doses/today.js';
@@ -10,7 +9,8 @@ import {SENIOR} from './notices.js';
 import {canManage, hasOwnAccount, hostsOf} from './circle.js';
 import {MINUTE, localDay} from './time.js';
 import {amountText, nameText, sentenceText} from './wording/amounts.js';
-import {momentText, timeText} from './wording/clock.js';
+import {otherTakingsText} from './wording/cautions.js';
+import {timeText} from './wording/clock.js';
 import {say} from './wording/say.js';
 
 const USUAL_CAPACITY = 60;
@@ -27,7 +27,6 @@ function doseLine(household, dose, at) {
   const opening = openingFor(household, dose);
   const isAlong = isTakenAlong(household, dose);
   const isBoxed = household.box && dose.compartment && !isAlong;
-  const extra = extraBefore(household, dose);
   const values = {
     name: nameText(dose),
     amount: amountText(dose),
@@ -39,11 +38,7 @@ function doseLine(household, dose, at) {
     say(isBoxed ? 'reminder.boxed' : 'reminder.loose', values),
     isAlong && say('reminder.takenAlong'),
     sentenceText(dose.instructions),
-    extra &&
-      say('reminder.extra', {
-        amount: amountText(extra),
-        when: momentText(extra.dueAt, zone, at),
-      }),
+    ...otherTakingsText(household, dose, at),
     opening
       ? say('reminder.opened', values)
       : isBoxed && say('reminder.mayBeOpened'),

@@ -1,18 +1,19 @@
-import {troublesOf} from './box/health.js';
-import {openQuestions} from './box/questions.js';
+import {WINDOW_LONGEST} from './doses/schedule.js';
 import {
+  WINDOW_LEAD,
   dosesBetween,
   isExtra,
   isRecorded,
   outcomeOf,
   stateOf,
 } from './doses/timeline.js';
-import {dosesToTake} from './doses/today.js';
-import {isCorrected, isDanger} from './notices.js';
-import {standingWarnings} from './reminderReach.js';
-import {DAY} from './time.js';
+import {dosesToTake, isJustRecorded} from './doses/today.js';
+import {SECOND} from './time.js';
 
 // People take medicines in rounds: the doses that are due at one moment.
+
+// The reports of one tap are made one after another.
+const ONE_TAP = 2 * SECOND;
 
 const byLid = (a, b) =>
   (a.compartment ?? Infinity) - (b.compartment ?? Infinity) ||
@@ -51,36 +52,68 @@ export function tallyOf(doses, now) {
 export const outcomeOfAll = (doses, now) =>
   Object.entries(tallyOf(doses, now)).find(([, count]) => count > 0)?.[0];
 
-/** The rounds to take now: those that are due, or else one that is late or about to be. */
-export function roundsAtHand(household, now) {
-  const open = roundsOf(dosesToTake(household, now));
-  const stateIs = state => round => stateOf(round.doses[0], now) === state;
-  const due = open.filter(stateIs('due'));
-  const other = open.findLast(stateIs('missed')) ?? open[0];
-  return (due.length > 0 ? due : [other].filter(Boolean)).flatMap(({dueAt}) =>
-    roundsOf(dosesBetween(household, dueAt, dueAt + 1)),
-  );
-}
-
 export const leftOf = ({doses}) => doses.filter(dose => !isRecorded(dose));
 
-/** What family should look at first, of the last 24 hours; null if all is well. */
-export function worryAbout(household, now) {
-  const notice = Object.values(household.notices)
-    .filter(one => isDanger(one) && one.at > now - DAY)
-    .sort((a, b) => b.at - a.at)
-    .find(one => !isCorrected(household, one));
-  if (notice) return {kind: 'notice', notice};
-  const missed = dosesBetween(household, now - DAY, now).filter(
-    dose => stateOf(dose, now) === 'missed',
+/** Of a round with doses left: "pending", "due" or "missed". */
+export const stateOfRound = (round, now) => stateOf(leftOf(round)[0], now);
+
+/** The rounds with a dose that can be taken now, late ones included. */
+export const openRounds = (household, now) =>
+  roundsOf(dosesToTake(household, now)).flatMap(({dueAt}) =>
+    roundsOf(dosesBetween(household, dueAt, dueAt + 1)),
   );
-  if (missed.length > 0)
-    return {kind: 'missed', round: roundsOf(missed).at(-1)};
-  const [ending] = standingWarnings(household);
-  if (ending) return {kind: 'notice', notice: ending};
-  if (!household.box) return null;
-  const [question] = openQuestions(household, now);
-  if (question) return {kind: 'question', question};
-  const {battery, contact} = troublesOf(household, now);
-  return contact || battery ? {kind: 'box', trouble: contact ?? battery} : null;
+
+/** The rounds to take now: those that are due or just begun, or else one that is late or about to be due. */
+export function roundsAtHand(household, now) {
+  const open = openRounds(household, now);
+  const stateIs = state => round => stateOfRound(round, now) === state;
+  const isBegun = ({doses}) => doses.some(dose => isJustRecorded(dose, now));
+  const first = new Set([
+    ...open.filter(stateIs('due')),
+    ...open.filter(isBegun),
+  ]);
+  const other = open.findLast(stateIs('missed')) ?? open[0];
+  return first.size > 0 ? [...first] : [other].filter(Boolean);
+}
+
+const dosesAround = (household, now) =>
+  dosesBetween(
+    household,
+    now - WINDOW_LONGEST - WINDOW_LEAD,
+    now + WINDOW_LEAD + 1,
+  );
+
+const lastRecordedFirst = (doses, now) =>
+  doses
+    .filter(dose => isJustRecorded(dose, now))
+    .sort((a, b) => b.report.at - a.report.at);
+
+/** The round that was last finished, unless one of those `atHand` has fallen due since. */
+export function roundJustFinished(household, atHand, now) {
+  const finished = roundsOf(dosesAround(household, now)).filter(
+    round => leftOf(round).length === 0,
+  );
+  const [last] = lastRecordedFirst(
+    finished.flatMap(({doses}) => doses),
+    now,
+  );
+  const isDueSince = ({dueAt}) => last.report.at < dueAt && dueAt <= now;
+  return last && !atHand.some(isDueSince)
+    ? finished.find(({doses}) => doses.includes(last))
+    : undefined;
+}
+
+/** The doses that one person's last tap recorded, but for any whose lid has been opened. */
+export function lastTapOf(household, userId, now) {
+  const own = lastRecordedFirst(dosesAround(household, now), now).filter(
+    ({report}) => report.by === userId,
+  );
+  return own
+    .filter(
+      ({dueAt, report, openedAt}) =>
+        dueAt === own[0].dueAt &&
+        report.at > own[0].report.at - ONE_TAP &&
+        !openedAt,
+    )
+    .sort(byLid);
 }

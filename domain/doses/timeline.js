@@ -44,6 +44,10 @@ export function stateOf(dose, now) {
 
 export const isTaken = dose => dose.report?.state === 'taken';
 
+/** Left out by a person. One that was taken on its old day is skipped too, but was had. */
+export const isLeftOut = ({report}) =>
+  report?.state === 'skipped' && !report.takenAs;
+
 /** A dose outside the schedules: as needed, or taken by mistake. */
 export const isExtra = dose => dose.scheduleId === null;
 

@@ -6,6 +6,7 @@ import {
   WINDOW_LONGEST,
   dosesOfPrescription,
   matchDoses,
+  plannedOn,
 } from './schedule.js';
 import {
   WINDOW_LEAD,
@@ -67,6 +68,8 @@ const dosesInWindow = (household, now) =>
 export const dosesToTake = (household, now) =>
   dosesInWindow(household, now).filter(dose => !isRecorded(dose));
 
+export const isJustRecorded = ({report}, now) => report?.at > now - WINDOW_LEAD;
+
 /**
  * Those, and any just recorded, so that no row moves under a second tap. One
  * taken before its window stays through its hour, so that it is not taken again.
@@ -75,7 +78,7 @@ export const dosesAtHand = (household, now) =>
   dosesInWindow(household, now).filter(
     ({report, dueAt}) =>
       !report ||
-      report.at > now - WINDOW_LEAD ||
+      isJustRecorded({report}, now) ||
       (report.state === 'taken' &&
         report.at < dueAt - WINDOW_LEAD &&
         now < dueAt + MISSED_AFTER),
@@ -96,7 +99,13 @@ export function lastSevenDays(household, now) {
   const tally = {taken: 0, late: 0, skipped: 0, missed: 0};
   for (const dose of dosesBetween(household, from, now + DAY)) {
     const outcome = outcomeOf(dose, now);
-    if (outcome in tally) tally[outcome] += 1;
+    // One that was taken on its old day has been counted there.
+    if (outcome in tally && !dose.report?.takenAs) tally[outcome] += 1;
   }
   return tally;
 }
+
+export const hasPausedDose = (household, medicine, day) =>
+  plannedOn(medicine, day).some(({dueAt}) =>
+    isPaused(household, medicine.id, dueAt),
+  );

@@ -11,6 +11,7 @@ export default {
       'Its compartment was opened at {{time}}. If the dose was taken then, do not take more.',
     takenAlong: 'It was taken along, so do not use the box.',
     extra: 'An extra dose of {{amount}} was taken {{when}}.',
+    near: 'Another dose of it was taken {{when}}. Do not double up. If in doubt, ask a pharmacist.',
     double: 'It is on the list twice. Check before taking both.',
     lastTitle: 'Medicine is due. Please open the app',
     last: 'This is the last reminder until the app is opened.',

@@ -2,10 +2,11 @@ import {isSnoozed} from '../../domain/doses/snoozing';
 import {isExtra, outcomeOf} from '../../domain/doses/timeline';
 import {isTakenAlong} from '../../domain/box/pocket';
 import {openingFor} from '../../domain/box/questions';
-import {extraBefore} from '../../domain/doses/extras';
 import {namesakesOf} from '../../domain/medicines/namesakes';
 import {tallyOf} from '../../domain/rounds';
+import {localDay} from '../../domain/time';
 import {amountText, nameText} from '../../domain/wording/amounts';
+import {otherTakingsText} from '../../domain/wording/cautions';
 import {momentText, timeText} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
 
@@ -18,6 +19,7 @@ export const DOSE_LOOKS = {
   skipped: {tone: 'plain', icon: 'minus'},
   missed: {tone: 'bad', icon: 'close'},
   paused: {tone: 'plain', icon: 'pause'},
+  unknown: {tone: 'plain', icon: 'cloud-off-outline'},
 };
 
 export const UNIT_ICONS = {
@@ -32,6 +34,16 @@ export const UNIT_ICONS = {
 };
 
 export const capitalised = text => text[0].toUpperCase() + text.slice(1);
+
+/** A round's time, with its day unless that is today. */
+export const roundTitle = ({dueAt}, zone, now) =>
+  localDay(dueAt, zone) === localDay(now, zone)
+    ? timeText(dueAt, zone)
+    : capitalised(momentText(dueAt, zone, now));
+
+/** "Metformin and 2 more". */
+export const namesText = doses =>
+  say('round.names', {name: doses[0].name, count: doses.length - 1});
 
 export function doseBadge(dose, now) {
   const outcome = isExtra(dose) ? 'extra' : outcomeOf(dose, now);
@@ -63,16 +75,11 @@ export function roundText(doses, now) {
 export function cautionsFor(household, dose, now) {
   const when = at => momentText(at, household.profile.timezone, now);
   const opening = openingFor(household, dose);
-  const extra = extraBefore(household, dose);
   const medicine = household.medicines[dose.medicineId];
   return [
     opening &&
       say('dose.caution.wasOpened', {no: opening.no, when: when(opening.at)}),
-    extra &&
-      say('reminder.extra', {
-        amount: amountText(extra),
-        when: when(extra.dueAt),
-      }),
+    ...otherTakingsText(household, dose, now),
     namesakesOf(household, medicine, now).length > 0 && say('reminder.double'),
   ].filter(Boolean);
 }

@@ -79,7 +79,7 @@ test('acceptance 4: a dose 61 minutes late is missed, and family is told', async
     expect(alerts()).toMatchObject([{subject: 'Rose may have missed a dose'}]),
   );
 
-  await rose.tap('I took it');
+  await rose.tap('I took the 8:00 dose');
   await tom.sees('Nothing is waiting');
   await tom.tap('Back');
   await tom.sees('All is well', 'status');

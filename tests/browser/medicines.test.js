@@ -167,7 +167,7 @@ test('an expired sign-in keeps the queue, and Today leads back in', async () => 
   const rose = await stage.arrive(account);
   await rose.sees('Aspirin', 'today');
   await stage.jumpTo('08:05', 182);
-  await rose.tap('I took it');
+  await rose.tap('I took the 8:00 dose');
   await rose.sees('Please sign in again');
   await rose.tap('Send me a code');
   await rose.sees('Enter your code');

@@ -1,7 +1,7 @@
 import {test} from 'node:test';
 import {expect} from 'expect';
 import {review} from '../../domain/review.js';
-import {worryAbout} from '../../domain/rounds.js';
+import {worryAbout} from '../../domain/worries.js';
 import {Home} from '../support/home.js';
 
 /** Runs the review at a time, and returns the warnings so far. */

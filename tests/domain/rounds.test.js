@@ -1,11 +1,12 @@
 import {test} from 'node:test';
 import {expect} from 'expect';
 import {
+  lastTapOf,
   outcomeOfAll,
+  roundJustFinished,
   roundsAtHand,
   roundsOf,
   tallyOf,
-  worryAbout,
 } from '../../domain/rounds.js';
 import {
   dateText,
@@ -57,16 +58,73 @@ test('one missed dose outweighs those that were taken', () => {
   expect(outcomeOfAll(home.doses(), home.now)).toBe('missed');
 });
 
-test('family’s worry is too many pills, then a missed dose, then the box', () => {
-  const home = new Home().add('a', {compartment: 1}).withBox('counts').obey();
-  const worry = () => home.notices() && worryAbout(home.household, home.now);
-  expect(worry()).toBeNull();
-  home.status({batt: 10, 1: 30});
-  expect(worry()).toEqual({kind: 'box', trouble: 'lowBattery'});
-  home.go('09:30');
-  expect(worry().kind).toBe('missed');
-  home.go('15:00').open(1, {out: 3});
-  expect(worry().notice.kind).toBe('tooMuch');
+test('a round that has just been begun shows, early or late, after what is due', () => {
+  const home = morning().add('early', {times: ['06:30']});
+  const eight = ['zinc', 'aspirin', 'drops'];
+  expect(atHand(home.go('07:45'))).toEqual([['early']]);
+  expect(atHand(home.take(doseOf(home, 'zinc')))).toEqual([eight]);
+  home.go('09:05').take(doseOf(home, 'drops'));
+  expect(atHand(home)).toEqual([['statin'], eight]);
+  expect(atHand(home.go('09:35'))).toEqual([['statin']]);
+});
+
+test('a finished round holds its place for 30 minutes, or until another falls due', () => {
+  const home = morning().add('early', {times: ['06:30']});
+  const finishedAt = time => {
+    const {household, now} = home.go(time);
+    return roundJustFinished(household, roundsAtHand(household, now), now)
+      ?.doses[0].time;
+  };
+  home.go('08:20').take(doseOf(home, 'zinc')).take(doseOf(home, 'aspirin'));
+  expect(finishedAt('08:20')).toBeUndefined();
+  home.skip(doseOf(home, 'drops'));
+  expect(['08:39', '08:40'].map(finishedAt)).toEqual(['08:00', undefined]);
+  home.take(doseOf(home, 'statin'));
+  expect(['08:40', '09:09', '09:10'].map(finishedAt)).toEqual([
+    '08:40',
+    '08:40',
+    undefined,
+  ]);
+});
+
+test('a last tap is one person’s, of one round, whichever round is due later', () => {
+  const home = morning().add('early', {times: ['06:30']});
+  const lastOf = who =>
+    lastTapOf(home.household, who, home.now).map(({name}) => name);
+  const mark = (time, name, who) =>
+    home
+      .go(time)
+      .write(
+        'reportDose',
+        {doseId: doseOf(home, name).id, state: 'taken'},
+        who,
+      );
+  mark('08:41:00', 'drops', 'tom');
+  mark('08:41:00', 'aspirin');
+  mark('08:41:01', 'zinc');
+  expect([lastOf('rose'), lastOf('tom')]).toEqual([
+    ['zinc', 'aspirin'],
+    ['drops'],
+  ]);
+  mark('08:41:02', 'statin');
+  expect(lastOf('rose')).toEqual(['statin']);
+  mark('08:42', 'early');
+  expect(lastOf('rose')).toEqual(['early']);
+  home.go('09:12');
+  expect(lastOf('rose')).toEqual([]);
+});
+
+test('a last tap leaves out earlier taps on its round, and a dose whose lid was opened', () => {
+  const home = morning().withBox('counts').obey();
+  const last = () =>
+    lastTapOf(home.household, 'rose', home.now).map(({name}) => name);
+  home.go('08:01:00').take(doseOf(home, 'drops'));
+  home.go('08:01:02').take(doseOf(home, 'zinc')).take(doseOf(home, 'aspirin'));
+  expect(last()).toEqual(['zinc', 'aspirin']);
+  home.go('08:02').open(2, {out: 1});
+  expect(last()).toEqual(['aspirin']);
+  home.open(5, {out: 1});
+  expect(last()).toEqual([]);
 });
 
 test('a time names its zone, and a date its year, only where they are not the reader’s', t => {

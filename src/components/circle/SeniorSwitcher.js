@@ -1,5 +1,5 @@
 import {SENIOR} from '../../../domain/notices';
-import {worryAbout} from '../../../domain/rounds';
+import {worryAbout} from '../../../domain/worries';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';

@@ -1,8 +1,11 @@
 import {memo, useState} from 'react';
+import {stateOf} from '../../../domain/doses/timeline';
 import {outcomeOfAll} from '../../../domain/rounds';
 import {timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
-import {DOSE_LOOKS, roundText} from '../../utils/doseText';
+import {useWords} from '../../context/WordsProvider';
+import {useNewsAt} from '../../hooks/useNewsAt';
+import {DOSE_LOOKS, roundText, roundTitle} from '../../utils/doseText';
 import Row from '../ui/Row';
 import RoundSheet from './RoundSheet';
 
@@ -17,21 +20,31 @@ export default function RoundRow({
   title: given,
   isPastCorrecting,
 }) {
+  const {t} = useWords();
   const {zone, now} = useSenior();
+  const newsAt = useNewsAt();
   const [isOpen, setOpen] = useState(false);
   const title = given ?? timeText(dueAt, zone);
   const groups = isPastCorrecting ? doses.map(dose => [dose]) : [doses];
+  const isUnknown = doses.some(
+    dose =>
+      stateOf(dose, now) === 'missed' && stateOf(dose, newsAt) !== 'missed',
+  );
   return (
     <>
       <Line
-        {...DOSE_LOOKS[outcomeOfAll(doses, now)]}
+        {...DOSE_LOOKS[isUnknown ? 'unknown' : outcomeOfAll(doses, now)]}
         title={title}
-        detail={groups.map(group => roundText(group, now)).join('\n')}
+        detail={
+          isUnknown
+            ? t('family.stale')
+            : groups.map(group => roundText(group, now)).join('\n')
+        }
         setOpen={isPastCorrecting ? undefined : setOpen}
       />
       {isOpen && (
         <RoundSheet
-          title={title}
+          title={given ?? roundTitle({dueAt}, zone, now)}
           doses={doses}
           onClose={() => setOpen(false)}
         />

@@ -1,6 +1,5 @@
 import {View} from 'react-native';
-import {plannedOn} from '../../../domain/doses/schedule';
-import {isPaused} from '../../../domain/doses/timeline';
+import {hasPausedDose} from '../../../domain/doses/today';
 import {outcomeOfAll} from '../../../domain/rounds';
 import {nameText} from '../../../domain/wording/amounts';
 import {shortWeekdayText} from '../../../domain/wording/clock';
@@ -38,11 +37,7 @@ export default function WeekGrid({days, doses}) {
   const rows = byMedicine(doses).sort((a, b) => hasMiss(b) - hasMiss(a));
   function outcomeOn(own, day) {
     const medicine = household.medicines[own[0].medicineId];
-    const wasPaused =
-      medicine &&
-      plannedOn(medicine, day).some(({dueAt}) =>
-        isPaused(household, medicine.id, dueAt),
-      );
+    const wasPaused = medicine && hasPausedDose(household, medicine, day);
     return (
       outcomeOfAll(
         own.filter(dose => dose.day === day),

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {visitsDuring} from '../../../domain/care/visits';
 import {isExtra, isTaken} from '../../../domain/doses/timeline';
-import {eventsOfDay} from '../../../domain/doses/today';
+import {eventsOfDay, hasPausedDose} from '../../../domain/doses/today';
 import {roundsOf} from '../../../domain/rounds';
 import {localDay, startOfDay} from '../../../domain/time';
 import {useSenior} from '../../context/SeniorProvider';
@@ -13,13 +13,37 @@ import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
 
+function EmptyDay({day}) {
+  const {t} = useWords();
+  const {navigate} = useNavigation();
+  const {household, manages} = useSenior();
+  // Offering a schedule then would invite entering the same medicines again.
+  if (
+    Object.values(household.medicines).some(one =>
+      hasPausedDose(household, one, day),
+    )
+  )
+    return <Text>{t('today.paused')}</Text>;
+  return (
+    <>
+      <Text>{t('today.nothing')}</Text>
+      {manages && (
+        <Button
+          icon="plus"
+          label={t('today.addSchedule')}
+          onPress={() => navigate('MedicineEditor')}
+        />
+      )}
+    </>
+  );
+}
+
 const momentOf = ({dueAt, at, start}) => dueAt ?? at ?? start;
 
 /** The timeline of the senior's today (0) or tomorrow (1), by round. */
 export default function DayCard({daysAhead}) {
   const {t} = useWords();
-  const {navigate} = useNavigation();
-  const {household, zone, now, manages} = useSenior();
+  const {household, zone, now} = useSenior();
   const day = daysAhead === 0 ? 'today' : 'tomorrow';
   const events = eventsOfDay(household, now, daysAhead);
   const doses = events.filter(({dueAt}) => dueAt);
@@ -50,14 +74,7 @@ export default function DayCard({daysAhead}) {
           <AppointmentRow key={row.id} appointment={row} isOfDay />
         ),
       )}
-      {rows.length === 0 && <Text>{t('today.nothing')}</Text>}
-      {rows.length === 0 && manages && (
-        <Button
-          icon="plus"
-          label={t('today.addSchedule')}
-          onPress={() => navigate('MedicineEditor')}
-        />
-      )}
+      {rows.length === 0 && <EmptyDay day={localDay(now, zone) + daysAhead} />}
     </Card>
   );
 }

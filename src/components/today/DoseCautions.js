@@ -1,5 +1,5 @@
-import {extraBefore} from '../../../domain/doses/extras';
 import {lastTaken} from '../../../domain/doses/timeline';
+import {otherTakingsText} from '../../../domain/wording/cautions';
 import {momentText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWords} from '../../context/WordsProvider';
@@ -25,7 +25,9 @@ export default function DoseCautions({dose}) {
       {cautionsFor(household, dose, now).map(text => (
         <Callout key={text} text={text} />
       ))}
-      {extraBefore(household, dose) && <CallButton tone="info" />}
+      {otherTakingsText(household, dose, now).length > 0 && (
+        <CallButton tone="info" />
+      )}
       {mayBeOpened(dose) && (
         <Text variant="strong">
           {t('dose.caution.opened', {no: dose.compartment})}

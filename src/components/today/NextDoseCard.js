@@ -1,6 +1,5 @@
 import {View} from 'react-native';
 import {openQuestions} from '../../../domain/box/questions';
-
 import {WINDOW_LEAD, isTaken, stateOf} from '../../../domain/doses/timeline';
 import {dosesAtHand, eventsOfDay, nextDoses} from '../../../domain/doses/today';
 import {amountText, nameText} from '../../../domain/wording/amounts';
@@ -8,12 +7,11 @@ import {momentText} from '../../../domain/wording/clock';
 import {useLook} from '../../context/LookProvider';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWords} from '../../context/WordsProvider';
-import {useWrite} from '../../hooks/useWrite';
 import ReleaseButton from '../doses/ReleaseButton';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
+import UndoLastTap from './UndoLastTap';
 
 const MOST_NAMED = 2;
 
@@ -22,24 +20,21 @@ export default function NextDoseCard() {
   const {t} = useWords();
   const {colors, isCramped} = useLook();
   const {household, zone, now} = useSenior();
-  const write = useWrite();
   const when = at => momentText(at, zone, now);
   const next = nextDoses(household, now);
   const states = eventsOfDay(household, now, 0).flatMap(dose =>
     dose.dueAt ? stateOf(dose, now) : [],
   );
-  const isDone = states.includes('taken') && !states.includes('missed');
+  const asked = openQuestions(household, now).map(({kind}) => kind);
+  const isDone =
+    states.includes('taken') &&
+    !states.includes('missed') &&
+    !asked.includes('surplus');
   const justTaken = dosesAtHand(household, now).filter(isTaken);
-  const tapped = justTaken.filter(
-    ({report, openedAt}) => report.source === 'app' && !openedAt,
-  );
   const takenEarly = justTaken.filter(
     ({report, dueAt}) => report.at < dueAt - WINDOW_LEAD,
   );
-  const isPartLeft = openQuestions(household, now).some(
-    ({kind}) => kind === 'short',
-  );
-  if (isPartLeft || (next.length === 0 && !isDone)) return null;
+  if (asked.includes('short') || (next.length === 0 && !isDone)) return null;
   const tone = isDone ? 'good' : 'info';
   const {ink} = colors[tone];
   return (
@@ -60,7 +55,7 @@ export default function NextDoseCard() {
             <Text>{t('today.next', {when: when(next[0].dueAt)})}</Text>
           )}
           {next.length > MOST_NAMED ? (
-            <Text>{t('round.tally.pending', {count: next.length})}</Text>
+            <Text>{t('round.size', {count: next.length})}</Text>
           ) : (
             next.map(dose => (
               <Text
@@ -78,21 +73,7 @@ export default function NextDoseCard() {
         </Text>
       ))}
       <ReleaseButton doses={justTaken} />
-      {tapped.length > 0 && (
-        <Button
-          steady
-          tone="plain"
-          icon="undo"
-          label={t('dose.action.undo')}
-          onPress={() =>
-            tapped
-              .filter(({dueAt}) => dueAt === tapped.at(-1).dueAt)
-              .forEach(({id, report}) =>
-                write('undoReport', {doseId: id, reportId: report.id}),
-              )
-          }
-        />
-      )}
+      <UndoLastTap />
     </Card>
   );
 }

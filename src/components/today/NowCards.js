@@ -1,24 +1,22 @@
 import {useState} from 'react';
-import {roundsAtHand} from '../../../domain/rounds';
-import {useLook} from '../../context/LookProvider';
-import {useSenior} from '../../context/SeniorProvider';
+import {useRoundsAtHand} from '../../hooks/useRoundsAtHand';
 import RoundSheet from '../doses/RoundSheet';
+import FinishedCard from './FinishedCard';
 import NextDoseCard from './NextDoseCard';
 import RoundCard from './RoundCard';
 
 /** What to take now, or else that there is nothing. `hasFooter` if the screen has a RoundFooter. */
 export default function NowCards({hasFooter}) {
-  const {isCramped} = useLook();
-  const {household, now} = useSenior();
+  const {rounds, finished, pinned} = useRoundsAtHand();
   const [open, setOpen] = useState(null);
-  const rounds = roundsAtHand(household, now);
   return (
     <>
-      {rounds.map((round, index) => (
+      {finished && <FinishedCard round={finished} others={rounds} />}
+      {rounds.map(round => (
         <RoundCard
           key={round.id}
           round={round}
-          isPinned={hasFooter && isCramped && index === 0}
+          isPinned={hasFooter && round === pinned}
           onOpen={setOpen}
         />
       ))}

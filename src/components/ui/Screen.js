@@ -28,7 +28,14 @@ function BackButton() {
 }
 
 /** The header scrolls with the page, so that large text leaves room to read. */
-export default function Screen({title, subtitle, header, footer, children}) {
+export default function Screen({
+  title,
+  subtitle,
+  header,
+  footer,
+  scrollRef,
+  children,
+}) {
   const {key} = useRoute();
   const isRoot = useNavigationState(
     ({type, routes}) => type === 'tab' || routes[0].key === key,
@@ -41,7 +48,10 @@ export default function Screen({title, subtitle, header, footer, children}) {
       <View style={[white, {paddingTop: top}]}>
         {!isRoot && <BackButton />}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}>
         <View
           className={`${isCramped ? 'px-3 pb-1' : 'px-5 pb-3'} ${isRoot && !isCramped ? 'pt-3' : ''}`}
           style={white}>

@@ -19,12 +19,18 @@ import {pastDoses} from '../../utils/pastDoses';
 function Week({days, doses}) {
   const {t} = useWords();
   const tally = tallyOf(doses, useSenior().now);
+  const outcomes = [
+    'taken',
+    'late',
+    'missed',
+    ...(tally.skipped > 0 ? ['skipped'] : []),
+  ];
   if (doses.length === 0) return <Text>{t('history.none')}</Text>;
   return (
     <>
       <Figures
         testID="week"
-        figures={['taken', 'late', 'missed'].map(key => ({
+        figures={outcomes.map(key => ({
           label: t(`history.figure.${key}`),
           value: tally[key],
         }))}

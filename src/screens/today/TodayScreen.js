@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import OutingCards from '../../components/away/OutingCards';
 import OpeningQuestions from '../../components/box/OpeningQuestions';
 import BookingNotices from '../../components/care/BookingNotices';
@@ -14,7 +15,7 @@ import {Greeting, TheirDay} from '../../components/today/Greeting';
 import NowCards from '../../components/today/NowCards';
 import QuickActions from '../../components/today/QuickActions';
 import ReminderProblem from '../../components/today/ReminderProblem';
-import {RoundFooter} from '../../components/today/RoundButton';
+import RoundFooter from '../../components/today/RoundFooter';
 import SyncCards from '../../components/today/SyncCards';
 import Text from '../../components/ui/Text';
 import {useLook} from '../../context/LookProvider';
@@ -44,6 +45,8 @@ export default function TodayScreen() {
   const {isCramped} = useLook();
   // Coming from a reminder, it starts afresh: at the top, where the dose is.
   const {count} = useSignal(useRuntime().reminders.visits);
+  const scroll = useRef(null);
+  const showTop = () => scroll.current.scrollTo({y: 0, animated: false});
   const header = (
     <>
       <SeniorSwitcher isNamed />
@@ -56,7 +59,8 @@ export default function TodayScreen() {
       title={<Greeting />}
       subtitle={!isCramped && <TheirDay />}
       header={header}
-      footer={<RoundFooter />}>
+      scrollRef={scroll}
+      footer={<RoundFooter onTaken={showTop} />}>
       <OpeningQuestions />
       <FirstCards />
       <Deferred>
