@@ -25,6 +25,9 @@ export function noteGone(control) {
   if (last?.control === control) taps.update({vacated: last});
 }
 
+/** The old screen's controls stay mounted under the new one. */
+export const noteNewScreen = () => last && noteGone(last.control);
+
 /** Where the finger was, if the control that it tapped a moment ago has gone. */
 export const useVacatedSpot = () =>
   useSyncExternalStore(taps.subscribe, () => taps.get().vacated);

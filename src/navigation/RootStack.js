@@ -7,6 +7,7 @@ import {useLook} from '../context/LookProvider';
 import {SeniorProvider, useSenior} from '../context/SeniorProvider';
 import {useWords} from '../context/WordsProvider';
 import {useAccount} from '../hooks/useAccount';
+import {noteNewScreen} from '../hooks/useJustTapped';
 import BoxScreen from '../screens/box/BoxScreen';
 import PairingScreen from '../screens/box/PairingScreen';
 import PracticeBoxScreen from '../screens/box/PracticeBoxScreen';
@@ -119,6 +120,7 @@ export default function RootStack() {
     <SeniorProvider>
       <NavigationContainer
         theme={navigationTheme(look)}
+        onStateChange={noteNewScreen}
         documentTitle={{formatter: () => t('appName')}}>
         <ReminderBanner />
         <ScreensOfSenior />

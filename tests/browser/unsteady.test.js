@@ -89,3 +89,25 @@ test('a second tap opens nothing where the first one’s button was', async () =
   await tapThere();
   await rose.part('sheet').waitFor();
 });
+
+test('a second tap opens nothing on the screen that the first one led to', async () => {
+  const {account} = await seniorWithDischargeList(stage);
+  const rose = await stage.arrive(account, {
+    viewport: {width: 390, height: 844},
+  });
+  const {page} = rose;
+  const {clock} = rose.context;
+  await rose.control('Medicines').click({trial: true});
+  const {x, y, height} = await rose.control('Medicines').boundingBox();
+  const tapThere = () => page.mouse.click(x + 40, y + height - 10);
+  await clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  for (let taps = 0; taps < 2; taps++) {
+    await tapThere();
+    await clock.runFor(400);
+  }
+  expect(await rose.field('Name').count()).toBe(0);
+  await clock.resume();
+  await rose.sees('Levothyroxine', 'current');
+  await tapThere();
+  await rose.field('Name').waitFor();
+});

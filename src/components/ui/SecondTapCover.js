@@ -26,6 +26,7 @@ export default function SecondTapCover() {
     <View style={styles.screen}>
       {/* A phone would leave out a view that draws nothing. */}
       <View
+        testID="second-tap-cover"
         collapsable={false}
         style={[styles.spot, {left: spot.pageX, top: spot.pageY}]}
       />
