@@ -15,6 +15,7 @@ export default {
     low: 'Running low',
     left: '{{amount}} left.',
     noneLeft: 'None left.',
+    lid: 'Lid\u00a0{{no}}.',
     uncounted: 'Its stock is not counted.',
     spare: '{{amount}} spare at home.',
     runsOut: 'Runs out {{date}}.',

@@ -5,10 +5,16 @@ import {amountText} from '../../domain/wording/amounts';
 import {dateText, momentText} from '../../domain/wording/clock';
 import {say} from '../../domain/wording/say';
 
-export const leftText = ({stock, unit}) =>
+const leftText = ({stock, unit}) =>
   say(stock > 0 ? 'medicine.left' : 'medicine.noneLeft', {
     amount: amountText({amount: stock, unit}),
   });
+
+/** The lid comes last: "Lid 7 · 8 pills" reads as one number. */
+export const supplyText = ({stock, unit, compartment: no}) =>
+  [stock !== null && leftText({stock, unit}), no && say('medicine.lid', {no})]
+    .filter(Boolean)
+    .join(' ');
 
 export function stockText(household, medicine, now) {
   const {stock, spare} = medicine;

@@ -7,7 +7,7 @@ import {dosingText} from '../../../domain/wording/prescription';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWords} from '../../context/WordsProvider';
 import {UNIT_ICONS} from '../../utils/doseText';
-import {leftText} from '../../utils/medicineText';
+import {supplyText} from '../../utils/medicineText';
 import Badge from '../ui/Badge';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -17,7 +17,7 @@ export default function MedicineRow({medicine}) {
   const {t} = useWords();
   const {household, now} = useSenior();
   const [isOpen, setOpen] = useState(false);
-  const {id, unit, stock, compartment: no} = medicine;
+  const {id, unit, stock, compartment} = medicine;
   const status = statusOf(medicine, now);
   const isCurrent = status === 'current';
   const badge = (tone, icon, key) => (
@@ -32,15 +32,8 @@ export default function MedicineRow({medicine}) {
         title={nameText(medicine)}
         detail={isCurrent ? dosingText(medicine, now) : t(`medicine.${status}`)}
         onPress={() => setOpen(true)}>
-        {isCurrent && (no || stock !== null) && (
-          <Text muted>
-            {[
-              no && t('box.compartment', {no}),
-              stock !== null && leftText(medicine),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
+        {isCurrent && (compartment || stock !== null) && (
+          <Text muted>{supplyText(medicine)}</Text>
         )}
         {stockNeed(household, medicine, now) && badge('warn', 'alert', 'low')}
         {isCurrent &&
