@@ -42,6 +42,10 @@ export function stateOf(dose, now) {
   return now < dose.dueAt + MISSED_AFTER ? 'due' : 'missed';
 }
 
+/** It looks missed, but only since the last news, at `newsAt`. */
+export const isUnheard = (dose, newsAt, now) =>
+  stateOf(dose, now) === 'missed' && stateOf(dose, newsAt) !== 'missed';
+
 export const isTaken = dose => dose.report?.state === 'taken';
 
 /** Left out by a person. One that was taken on its old day is skipped too, but was had. */

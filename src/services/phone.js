@@ -20,8 +20,18 @@ const LINK_AFTER = {
  * tests and the fault simulation run this same code.
  */
 export class Phone {
-  /** `link` is "online", "offline", or one of LINK_AFTER's reasons not to sync. */
-  state = createSignal({isOpen: false, seniors: [], link: 'online'});
+  /**
+   * `link` is "online", "offline", or one of LINK_AFTER's reasons not to sync.
+   * `isCaughtUp` from a whole exchange until a failure, or the app's next opening.
+   */
+  state = createSignal({
+    isOpen: false,
+    seniors: [],
+    link: 'online',
+    isCaughtUp: false,
+  });
+  /** When the copies last had all that the server had. */
+  caughtUpAt = 0;
   #held;
   #arranging = new Mutex();
 
@@ -43,6 +53,7 @@ export class Phone {
 
   async open() {
     await Promise.all([this.clock.open(), this.account.open()]);
+    this.caughtUpAt = this.clock.heardAt;
     await this.#held.open();
     await this.keepTime();
     this.state.update({isOpen: true});
@@ -73,7 +84,14 @@ export class Phone {
         newsVersion,
         this.clock.now() - PHONE_HISTORY.notices,
       );
+      this.caughtUpAt = this.clock.heardAt;
+      this.state.update({isCaughtUp: true});
     });
+  }
+
+  /** An app in the background hears nothing, so its copies may be old. */
+  noteReopened() {
+    this.state.update({isCaughtUp: false});
   }
 
   async signIn(details) {
@@ -140,7 +158,8 @@ export class Phone {
     } catch (error) {
       if (error.code === 'signedOut') await this.#checkAccount();
       if (error.name !== 'CanceledError') {
-        this.state.update({link: LINK_AFTER[error.code] ?? 'offline'});
+        const link = LINK_AFTER[error.code] ?? 'offline';
+        this.state.update({link, isCaughtUp: false});
       }
       throw error;
     }
@@ -157,7 +176,7 @@ export class Phone {
     const {account, clock} = this;
     const {user, newsVersion} = account.state.get();
     const isBusy = this.#held.all.some(({copy}) => copy.hasQueue);
-    const waits = signal && !isBusy && this.state.get().link === 'online';
+    const waits = signal && !isBusy && this.state.get().isCaughtUp;
     const unless = waits
       ? signatureOf({circles: known, newsVersion})
       : undefined;

@@ -105,6 +105,7 @@ export function createRuntime() {
 
   function onForeground() {
     keepTime();
+    phone.noteReopened();
     syncing.hurry();
     retryBoxes();
     keepRadioAlive();

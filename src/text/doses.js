@@ -82,8 +82,10 @@ export default {
   family: {
     allWell: 'All is well',
     stale: 'No news while offline',
-    missed: '{{when}} not recorded',
+    checking: 'Checking for news…',
     staleSince: 'Last news {{when}}. Doses may have been taken since.',
+    unheard: 'No news yet',
+    missed: '{{when}} not recorded',
     skipped: '{{when}} skipped',
     doubled: 'Two doses of {{name}} close together',
     inAll: '{{names}}. In all, {{count}} in the last 24 hours',
@@ -120,6 +122,10 @@ export default {
     made: 'Made on {{date}}. Times are {{place}} time.',
     offline:
       'The phone had no connection, so this page has only the last {{count}} days, and may lack recent changes made on other phones.',
+    unheard_one:
+      '1 recent dose is left out, since the phone had no news of it.',
+    unheard_other:
+      '{{count}} recent doses are left out, since the phone had no news of them.',
     list: 'Present list',
     record: 'The last {{count}} days',
     medicine: 'Medicine',

@@ -3,6 +3,7 @@ import {
   DAYS_TO_CORRECT,
   isExtra,
   isTaken,
+  isUnheard,
   stateOf,
 } from '../../domain/doses/timeline';
 import {
@@ -63,7 +64,9 @@ function recordRow(doses, now) {
  * One plain page to print: the present list, and what was recorded in `doses`.
  * With `isOffline`, those are only the days that the phone keeps.
  */
-export function doctorPage(household, doses, now, {isOffline}) {
+export function doctorPage(household, doses, now, {isOffline, newsAt}) {
+  const heard = doses.filter(dose => !isUnheard(dose, newsAt, now));
+  const unheard = doses.length - heard.length;
   const days = isOffline ? DAYS_TO_CORRECT + 1 : DAYS_FOR_DOCTOR;
   const {name, birthYear, conditions, emergencyNote, timezone} =
     household.profile;
@@ -93,6 +96,7 @@ export function doctorPage(household, doses, now, {isOffline}) {
       place: zoneText(timezone),
     }),
     ...(isOffline ? [say('doctor.offline', {count: days})] : []),
+    ...(unheard > 0 ? [say('doctor.unheard', {count: unheard})] : []),
     ...Object.entries({birthYear, conditions, emergencyNote})
       .filter(([, value]) => value)
       .map(([key, value]) => `${say(`field.${key}`)}: ${value}`),
@@ -107,7 +111,7 @@ export function doctorPage(household, doses, now, {isOffline}) {
     tag('h2', say('doctor.record', {count: days})),
     table(
       ['medicine', 'taken', 'late', 'skipped', 'missed', 'extra'],
-      byMedicine(doses).map(own => recordRow(own, now)),
+      byMedicine(heard).map(own => recordRow(own, now)),
     ),
     tag('p', say('doctor.note')),
   ].join('\n');

@@ -1,7 +1,7 @@
 import {test} from 'node:test';
 import {expect} from 'expect';
 import {stageForTests} from '../support/browser.js';
-import {addFamily, listOf} from '../support/client.js';
+import {addFamily, listOf, recordAll} from '../support/client.js';
 import {seniorWithDischargeList} from '../support/dischargeList.js';
 import {eventually} from '../support/eventually.js';
 import {axeFaults, layoutFaults, settled} from '../support/layout.js';
@@ -19,13 +19,6 @@ const hasTaken = (account, names) =>
   });
 
 /** Records every dose that is due or missed, but for those named. */
-async function recordAll(account, state, except = []) {
-  for (const dose of await listOf(account, 'doses')) {
-    if (['due', 'missed'].includes(dose.state) && !except.includes(dose.name))
-      await account.post(`/doses/${dose.id}/reports`, {state});
-  }
-}
-
 async function roseWithLargeText() {
   const {account} = await seniorWithDischargeList(stage);
   await account.patch('/me', {textScale: 1.6, highContrast: true});
@@ -101,7 +94,7 @@ test('family’s Today tells what is due or skipped, and offline calls nothing m
   await tom.sees('Doses may have been taken since', 'status');
   await recordAll(account, 'taken');
   await stage.jumpTo('11:10');
-  await tom.sees('No news while offline', 'today');
+  await tom.sees('No news yet', 'today');
   await tom.seesNo(/not recorded|missed/i);
   await tom.context.setOffline(false);
   await stage.jumpTo('11:12');

@@ -65,6 +65,14 @@ export async function addMedicine(person, fields = {}) {
 export const listOf = async (person, what) =>
   (await person.get(`${person.home}/${what}`)).body.items;
 
+/** Records every dose that is due or missed, but for the medicines named in `except`. */
+export async function recordAll(account, state, except = []) {
+  for (const dose of await listOf(account, 'doses')) {
+    if (['due', 'missed'].includes(dose.state) && !except.includes(dose.name))
+      await account.post(`/doses/${dose.id}/reports`, {state});
+  }
+}
+
 /** What a phone that holds `knownVersion` would be sent. */
 export const fetchChanges = (person, knownVersion = 0) =>
   person.post(`${person.home}/sync`, {

@@ -1,8 +1,10 @@
+import {mayAnswer} from '../../../domain/box/questions';
 import {SENIOR} from '../../../domain/notices';
 import {worryAbout} from '../../../domain/worries';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWords} from '../../context/WordsProvider';
 import {useAccount} from '../../hooks/useAccount';
+import {useCaughtUpAt} from '../../hooks/useNewsAt';
 import Choices from '../form/Choices';
 import Text from '../ui/Text';
 
@@ -11,6 +13,7 @@ export default function SeniorSwitcher({isNamed}) {
   const {t} = useWords();
   const {seniors, user, remember} = useAccount();
   const {id, household, now} = useSenior();
+  const caughtUpAt = useCaughtUpAt();
   if (seniors.length < 2) {
     const isOwn =
       !household.profile || SENIOR(household.members[user?.id] ?? {});
@@ -29,8 +32,9 @@ export default function SeniorSwitcher({isNamed}) {
       onChange={chosenId => remember({chosenId})}
       options={seniors.map(({id: value, copy: {household: theirs}}) => {
         const label = theirs.profile?.name ?? t('common.loading');
+        const newsAt = mayAnswer(theirs, user?.id) ? now : caughtUpAt;
         const hasTrouble =
-          value !== id && theirs.profile && worryAbout(theirs, now);
+          value !== id && theirs.profile && worryAbout(theirs, newsAt);
         return hasTrouble
           ? {
               value,

@@ -1,5 +1,5 @@
 import {memo, useState} from 'react';
-import {stateOf} from '../../../domain/doses/timeline';
+import {isUnheard} from '../../../domain/doses/timeline';
 import {outcomeOfAll} from '../../../domain/rounds';
 import {timeText} from '../../../domain/wording/clock';
 import {useSenior} from '../../context/SeniorProvider';
@@ -26,10 +26,7 @@ export default function RoundRow({
   const [isOpen, setOpen] = useState(false);
   const title = given ?? timeText(dueAt, zone);
   const groups = isPastCorrecting ? doses.map(dose => [dose]) : [doses];
-  const isUnknown = doses.some(
-    dose =>
-      stateOf(dose, now) === 'missed' && stateOf(dose, newsAt) !== 'missed',
-  );
+  const isUnknown = doses.some(dose => isUnheard(dose, newsAt, now));
   return (
     <>
       <Line
@@ -37,7 +34,7 @@ export default function RoundRow({
         title={title}
         detail={
           isUnknown
-            ? t('family.stale')
+            ? t('family.unheard')
             : groups.map(group => roundText(group, now)).join('\n')
         }
         setOpen={isPastCorrecting ? undefined : setOpen}

@@ -4,6 +4,7 @@ import {useShowProblem} from '../../context/ProblemProvider';
 import {useRuntime} from '../../context/RuntimeProvider';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWords} from '../../context/WordsProvider';
+import {useNewsAt} from '../../hooks/useNewsAt';
 import {sharePage} from '../../services/device/sharePage';
 import {DAYS_FOR_DOCTOR, doctorPage} from '../../utils/doctorPage';
 import {pastDoses} from '../../utils/pastDoses';
@@ -13,6 +14,7 @@ export default function ShareButton() {
   const {t} = useWords();
   const {account} = useRuntime().phone;
   const {id, household, zone, now} = useSenior();
+  const newsAt = useNewsAt();
   const showProblem = useShowProblem();
   const [isBusy, setBusy] = useState(false);
 
@@ -29,7 +31,10 @@ export default function ShareButton() {
       if (!error.isAxiosError) throw error;
     });
     await sharePage(
-      doctorPage(household, merge(older?.items), now, {isOffline: !older}),
+      doctorPage(household, merge(older?.items), now, {
+        isOffline: !older,
+        newsAt,
+      }),
       t('history.share'),
     );
   }

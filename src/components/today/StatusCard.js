@@ -17,6 +17,7 @@ import RoundSheet from '../doses/RoundSheet';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
+import NoNewsRow from './NoNewsRow';
 
 function wordsOf(worry, {t, household, zone, now}) {
   const {kind, notice, doses, count, question, trouble} = worry;
@@ -70,26 +71,16 @@ function AllWellRow() {
 export default function StatusCard() {
   const {t} = useWords();
   const {navigate} = useNavigation();
-  const isOnline = useAccount().link === 'online';
+  const {isCaughtUp} = useAccount();
   const senior = useSenior();
-  const {household, zone, now} = senior;
+  const {household} = senior;
   const newsAt = useNewsAt();
   const [open, setOpen] = useState(null);
   const worry = worryAbout(household, newsAt);
   const words = worry && wordsOf(worry, {...senior, t});
   return (
     <Card testID="status">
-      {!isOnline && (
-        <Row
-          icon="cloud-off-outline"
-          tone="plain"
-          title={t('family.stale')}
-          detail={
-            newsAt < now &&
-            t('family.staleSince', {when: momentText(newsAt, zone, now)})
-          }
-        />
-      )}
+      {!isCaughtUp && <NoNewsRow />}
       {worry && (
         <Row
           icon="alert"
@@ -102,7 +93,7 @@ export default function StatusCard() {
           }
         />
       )}
-      {isOnline && !worry && <AllWellRow />}
+      {isCaughtUp && !worry && <AllWellRow />}
       <CallButton tone={worry ? undefined : 'info'} />
       {!household.profile.phone && (
         <Button

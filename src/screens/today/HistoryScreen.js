@@ -1,22 +1,26 @@
 import {useState} from 'react';
+import {isUnheard} from '../../../domain/doses/timeline';
 import {tallyOf} from '../../../domain/rounds';
 import {localDay} from '../../../domain/time';
 import {dayText} from '../../../domain/wording/clock';
 import DaysCard from '../../components/history/DaysCard';
 import ShareButton from '../../components/history/ShareButton';
 import WeekGrid from '../../components/history/WeekGrid';
+import NoNewsRow from '../../components/today/NoNewsRow';
 import Button, {ButtonRow} from '../../components/ui/Button';
+import Card from '../../components/ui/Card';
 import Fetched from '../../components/ui/Fetched';
 import Figures from '../../components/ui/Figures';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWords} from '../../context/WordsProvider';
+import {useNewsAt} from '../../hooks/useNewsAt';
 import {useServerData} from '../../hooks/useServer';
 import {useWhose} from '../../hooks/useWhose';
 import {pastDoses} from '../../utils/pastDoses';
 
-function Week({days, doses}) {
+function Tables({days, doses}) {
   const {t} = useWords();
   const tally = tallyOf(doses, useSenior().now);
   const outcomes = [
@@ -25,7 +29,6 @@ function Week({days, doses}) {
     'missed',
     ...(tally.skipped > 0 ? ['skipped'] : []),
   ];
-  if (doses.length === 0) return <Text>{t('history.none')}</Text>;
   return (
     <>
       <Figures
@@ -37,6 +40,25 @@ function Week({days, doses}) {
       />
       <WeekGrid days={days} doses={doses} />
       <DaysCard days={days} doses={doses} />
+    </>
+  );
+}
+
+function Week({days, doses}) {
+  const {t} = useWords();
+  const {now} = useSenior();
+  const newsAt = useNewsAt();
+  const heard = doses.filter(dose => !isUnheard(dose, newsAt, now));
+  const isPartial = heard.length < doses.length;
+  return (
+    <>
+      {isPartial && (
+        <Card isList>
+          <NoNewsRow />
+        </Card>
+      )}
+      {heard.length > 0 && <Tables days={days} doses={heard} />}
+      {doses.length === 0 && <Text>{t('history.none')}</Text>}
     </>
   );
 }
