@@ -84,7 +84,7 @@ test('family’s Today tells what is due or skipped, and offline calls nothing m
   const {account} = await seniorWithDischargeList(stage);
   await stage.jumpTo('08:01');
   const tom = await stage.arrive(await addFamily(stage.server, account));
-  await tom.sees(/Due now: \w+ and 4 more/, 'status');
+  await tom.sees('Due now: Metformin and 4 more', 'status');
   await recordAll(account, 'taken', ['Prednisone']);
   await recordAll(account, 'skipped');
   await tom.sees('8:00 skipped', 'status');

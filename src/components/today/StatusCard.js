@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {stateOf} from '../../../domain/doses/timeline';
 import {dosesToTake, nextDoses} from '../../../domain/doses/today';
+import {roundsOf} from '../../../domain/rounds';
 import {momentText} from '../../../domain/wording/clock';
 import {noticeText} from '../../../domain/wording/notices';
 import {listText} from '../../../domain/wording/prescription';
@@ -49,9 +50,9 @@ function wordsOf(worry, {t, household, zone, now}) {
 function AllWellRow() {
   const {t} = useWords();
   const {household, zone, now} = useSenior();
-  const due = dosesToTake(household, now).filter(
-    dose => stateOf(dose, now) === 'due',
-  );
+  const due = roundsOf(dosesToTake(household, now))
+    .flatMap(({doses}) => doses)
+    .filter(dose => stateOf(dose, now) === 'due');
   const [next] = nextDoses(household, now);
   return (
     <Row
