@@ -5,5 +5,7 @@ module.exports = api => {
       ['babel-preset-expo', {jsxImportSource: 'nativewind'}],
       'nativewind/babel',
     ],
+    // Bundles only the parts of Paper that are imported.
+    env: {production: {plugins: ['react-native-paper/babel']}},
   };
 };

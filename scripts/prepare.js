@@ -18,7 +18,8 @@ const STEPS = {
     message: 'Building the app (about a minute)',
     sources: [
       ...['src', 'domain', 'App.js', 'index.js', 'app.json', 'global.css'],
-      ...['package-lock.json', 'metro.config.js', 'tailwind.config.js'],
+      ...['babel.config.js', 'metro.config.js', 'tailwind.config.js'],
+      'package-lock.json',
     ],
     stamp: 'dist/.built',
     command: 'npx expo export --platform web',

@@ -1,21 +1,10 @@
 import {DefaultTheme} from '@react-navigation/native';
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
 
-export function paperTheme({colors, isDark}) {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...base,
-    colors: {
-      ...base.colors,
-      primary: colors.primary,
-      onPrimary: colors.onPrimary,
-      background: colors.page,
-      surface: colors.card,
-      onSurface: colors.text,
-      outline: colors.outline,
-    },
-  };
-}
+/** What Paper's ripple and spinner use. Importing one of its own themes would bundle all of Paper. */
+export const paperTheme = ({colors, isDark}) => ({
+  dark: isDark,
+  colors: {primary: colors.primary, onSurface: colors.text},
+});
 
 export const navigationTheme = ({colors, isDark}) => ({
   ...DefaultTheme,
