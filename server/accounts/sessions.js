@@ -57,13 +57,14 @@ export async function createSessions({db, secret, now}) {
     },
 
     async identify(token) {
+      const askedAt = now();
       const session = await sessionOf(token);
       const row = await userOfSession(session);
       if (!row) signedOut();
-      if (row.seenAt < now() - MINUTE) {
+      if (row.seenAt < askedAt - MINUTE) {
         await db
           .updateTable('sessions')
-          .set({seenAt: now()})
+          .set({seenAt: askedAt})
           .where('hash', '=', session)
           .execute()
           // Reading goes on when the disk is full.
