@@ -18,7 +18,6 @@ const hasTaken = (account, names) =>
     expect(taken.map(({name}) => name).sort()).toEqual(names);
   });
 
-/** Records every dose that is due or missed, but for those named. */
 async function roseWithLargeText() {
   const {account} = await seniorWithDischargeList(stage);
   await account.patch('/me', {textScale: 1.6, highContrast: true});

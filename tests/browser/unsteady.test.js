@@ -25,6 +25,15 @@ async function doubleTap(person, first, second) {
   await clock.resume();
 }
 
+/** Leaves the clock paused, so that what the taps opened can be counted. */
+async function twiceInHaste({page, context: {clock}}, tap) {
+  await clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  for (let taps = 0; taps < 2; taps++) {
+    await tap();
+    await clock.runFor(400);
+  }
+}
+
 test('a second tap does not undo the first', async () => {
   const rose = await roseAtEight();
   await doubleTap(rose, 'I took it', 'Undo');
@@ -73,19 +82,12 @@ test('a second tap opens nothing where the first one’s button was', async () =
     viewport: {width: 390, height: 844},
   });
   await stage.jumpTo('18:01');
-  const {
-    page,
-    context: {clock},
-  } = rose;
+  const {page, context} = rose;
   const {x, y} = await rose.control('I took these 3').boundingBox();
   const tapThere = () => page.mouse.click(x + 100, y + 60);
-  await clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
-  for (let taps = 0; taps < 2; taps++) {
-    await tapThere();
-    await clock.runFor(400);
-  }
+  await twiceInHaste(rose, tapThere);
   expect(await page.getByTestId('sheet').count()).toBe(0);
-  await clock.resume();
+  await context.clock.resume();
   await tapThere();
   await rose.part('sheet').waitFor();
 });
@@ -95,18 +97,13 @@ test('a second tap opens nothing on the screen that the first one led to', async
   const rose = await stage.arrive(account, {
     viewport: {width: 390, height: 844},
   });
-  const {page} = rose;
-  const {clock} = rose.context;
+  const {page, context} = rose;
   await rose.control('Medicines').click({trial: true});
   const {x, y, height} = await rose.control('Medicines').boundingBox();
   const tapThere = () => page.mouse.click(x + 40, y + height - 10);
-  await clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
-  for (let taps = 0; taps < 2; taps++) {
-    await tapThere();
-    await clock.runFor(400);
-  }
+  await twiceInHaste(rose, tapThere);
   expect(await rose.field('Name').count()).toBe(0);
-  await clock.resume();
+  await context.clock.resume();
   await rose.sees('Levothyroxine', 'current');
   await tapThere();
   await rose.field('Name').waitFor();
