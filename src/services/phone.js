@@ -174,7 +174,7 @@ export class Phone {
   /** Also learns the time, before anything that depends on it is sent. */
   async #askForNews(known, signal) {
     const {account, clock} = this;
-    const {user, newsVersion} = account.state.get();
+    const {user, newsVersion, signedInAt} = account.state.get();
     const isBusy = this.#held.all.some(({copy}) => copy.hasQueue);
     const waits = signal && !isBusy && this.state.get().isCaughtUp;
     const unless = waits
@@ -194,6 +194,9 @@ export class Phone {
       clock.check(),
     ]);
     if (account.user?.id !== user.id) return news;
+    // Nothing before the sign-in is announced, and a wrong clock may have dated it.
+    if (signedInAt > news.serverAt)
+      await account.save({signedInAt: news.serverAt});
     if (news.seal)
       await account.save({sealedUser: {user: news.user, seal: news.seal}});
     await noteUndelivered(account, news, clock.now());

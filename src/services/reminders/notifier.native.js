@@ -91,7 +91,7 @@ export function createNotifier({now, toPhoneTime = at => at}) {
     registerEndpoint,
     presented,
 
-    /** `sound` is "dose" or "appointment". A notice has none of its own. */
+    /** With no `at` it rings at once. `sound` is "dose" or "appointment"; a notice has none. */
     async scheduleLocal({id, at, title, body, seniorId, doseIds, sound}) {
       await ready();
       const channelId = CHANNELS[sound] ?? NOTICES;

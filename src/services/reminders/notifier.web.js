@@ -15,8 +15,10 @@ export function createNotifier({now}) {
     },
     async onReceive(handler) {
       setInterval(() => {
-        const due = [...pending.values()].filter(({at}) => at <= now());
-        for (const reminder of due.sort((a, b) => a.at - b.at)) {
+        const present = now();
+        const timeOf = ({at = present}) => at;
+        const due = [...pending.values()].filter(one => timeOf(one) <= present);
+        for (const reminder of due.sort((a, b) => timeOf(a) - timeOf(b))) {
           pending.delete(reminder.id);
           handler({action: 'shown', reminder});
         }

@@ -163,7 +163,6 @@ export class Reminders {
   }
 
   async #catchUps(cared, now) {
-    (await this.notifier.presented()).forEach(one => this.#noteReminded(one));
     const rung = await this.#notes.read(this.phone.account.storage, 'rung');
     const remindedAt = id =>
       this.#reminded.has(id) ? Infinity : (rung?.[id] ?? 0);
@@ -171,6 +170,11 @@ export class Reminders {
   }
 
   async #schedule() {
+    const presented = await this.notifier.presented();
+    presented.forEach(one => this.#noteReminded(one));
+    // Any of these that is still in the plan rang early, and must ring again.
+    const onShow = [...presented, ...this.state.get().shown].map(({id}) => id);
+    onShow.forEach(id => this.#scheduled.delete(id));
     const now = this.now();
     const {storage} = this.phone.account;
     const known = (await this.#notes.read(storage, 'appointments')) ?? [];
@@ -186,7 +190,7 @@ export class Reminders {
     const isObsolete = ({id, at, seniorId, doseIds}) => {
       // Until a damaged copy is fetched again, its reminders are all that is left.
       if (!seniorId || this.#isLost(seniorId)) return false;
-      if (at > now) return !plan.has(id);
+      if (at > now) return !plan.has(id) || onShow.includes(id);
       if (appointments.isStale(id)) return true;
       if (!doseIds) return !this.#seniors.some(one => one.id === seniorId);
       return !doseIds.every(doseId => ringing.some(dose => dose.id === doseId));
@@ -197,7 +201,10 @@ export class Reminders {
     this.#scheduled = new Map();
     for (const [id, reminder] of plan) {
       const json = JSON.stringify(reminder);
-      if (before.get(id) !== json) await this.notifier.scheduleLocal(reminder);
+      // Given a time, one for now would seem to lie ahead if the clock went back.
+      const at = reminder.at > now ? reminder.at : undefined;
+      if (before.get(id) !== json)
+        await this.notifier.scheduleLocal({...reminder, at});
       this.#scheduled.set(id, json);
       this.#noteReminded(reminder);
     }
@@ -259,7 +266,6 @@ export class Reminders {
       await this.notifier.scheduleLocal({
         ...content,
         id: `notice-${content.seniorId}-${notice.id}`,
-        at: this.now(),
       });
     }
     await this.#notes.save(
