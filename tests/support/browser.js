@@ -91,7 +91,9 @@ export class Person {
   }
 
   text(text, within) {
-    return this.part(within).getByText(text).filter({visible: true});
+    // A tab that lies beneath another still counts as visible.
+    const onTop = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.part(within).getByText(text).and(onTop).filter({visible: true});
   }
 
   sees(text, within) {
