@@ -84,7 +84,6 @@ export default {
     stale: 'No news while offline',
     checking: 'Checking for news…',
     staleSince: 'Last news {{when}}. Doses may have been taken since.',
-    unheard: 'No news yet',
     missed: '{{when}} not recorded',
     skipped: '{{when}} skipped',
     doubled: 'Two doses of {{name}} close together',
@@ -151,6 +150,7 @@ export default {
       extra: 'Extra dose',
       skipped: 'Skipped',
       missed: 'Missed',
+      unknown: 'No news yet',
     },
     when: {
       title: 'When was it taken?',

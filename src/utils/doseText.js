@@ -1,5 +1,5 @@
 import {isSnoozed} from '../../domain/doses/snoozing';
-import {isExtra, outcomeOf} from '../../domain/doses/timeline';
+import {isExtra, isUnheard, outcomeOf} from '../../domain/doses/timeline';
 import {isTakenAlong} from '../../domain/box/pocket';
 import {openingFor} from '../../domain/box/questions';
 import {namesakesOf} from '../../domain/medicines/namesakes';
@@ -45,8 +45,10 @@ export const roundTitle = ({dueAt}, zone, now) =>
 export const namesText = doses =>
   say('round.names', {name: doses[0].name, count: doses.length - 1});
 
-export function doseBadge(dose, now) {
-  const outcome = isExtra(dose) ? 'extra' : outcomeOf(dose, now);
+export function doseBadge(dose, now, newsAt = now) {
+  const outcome =
+    (isExtra(dose) && 'extra') ||
+    (isUnheard(dose, newsAt, now) ? 'unknown' : outcomeOf(dose, now));
   return {...DOSE_LOOKS[outcome], label: say(`dose.state.${outcome}`)};
 }
 

@@ -25,10 +25,16 @@ async function tomLeftBehind(cutOff) {
   return tom;
 }
 
-test('offline, History, the doctor’s page and the switcher call no unheard dose missed', async () => {
+test('offline, a round, History, the doctor’s page and the switcher call no unheard dose missed', async () => {
   const tom = await tomLeftBehind(({context}) => context.setOffline(true));
   await tom.sees('No news while offline', 'status');
   expect(await tom.control(/needs attention/).count()).toBe(0);
+  await tom.openRound('8:00');
+  await tom.sees(/1 pill · No news yet/);
+  expect(await tom.text(/missed/i).count()).toBe(0);
+  await tom.tap(/^Metformin/);
+  await tom.sees(/No news yet · 0?8:00/);
+  await tom.tap('Close');
   await tom.tap('History');
   await tom.sees('Doses may have been taken since');
   expect(await tom.text(/missed/i, 'days').count()).toBe(0);

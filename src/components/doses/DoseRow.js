@@ -9,11 +9,11 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 
 /** A dose in its round. One that `isAtHand` shows its lid, and any other its state. */
-export default function DoseRow({dose, isAtHand, caution, onPress}) {
+export default function DoseRow({dose, newsAt, isAtHand, caution, onPress}) {
   const {t} = useWords();
   const {colors, isCramped} = useLook();
   const {household, now} = useSenior();
-  const {label, ...look} = doseBadge(dose, now);
+  const {label, ...look} = doseBadge(dose, now, newsAt);
   const isToTake = isAtHand && !dose.report;
   const isAlong = isTakenAlong(household, dose);
   const no = household.box && !isAlong && dose.compartment;

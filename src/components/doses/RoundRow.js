@@ -34,7 +34,7 @@ export default function RoundRow({
         title={title}
         detail={
           isUnknown
-            ? t('family.unheard')
+            ? t('dose.state.unknown')
             : groups.map(group => roundText(group, now)).join('\n')
         }
         setOpen={isPastCorrecting ? undefined : setOpen}

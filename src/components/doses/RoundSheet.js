@@ -3,6 +3,7 @@ import {lookUpDose} from '../../../domain/doses/timeline';
 import {nameText} from '../../../domain/wording/amounts';
 import {useSenior} from '../../context/SeniorProvider';
 import {useWords} from '../../context/WordsProvider';
+import {useNewsAt} from '../../hooks/useNewsAt';
 import DoseDetails from '../today/DoseDetails';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
@@ -12,6 +13,7 @@ import DoseRow from './DoseRow';
 export default function RoundSheet({title, doses: given, onClose}) {
   const {t} = useWords();
   const {household} = useSenior();
+  const newsAt = useNewsAt();
   const [chosenId, setChosenId] = useState(null);
   const doses = given.flatMap(({id}) => lookUpDose(household, id) ?? []);
   const chosen =
@@ -20,12 +22,13 @@ export default function RoundSheet({title, doses: given, onClose}) {
   return (
     <Sheet title={chosen ? nameText(chosen) : title} onClose={onClose}>
       {chosen ? (
-        <DoseDetails dose={chosen} />
+        <DoseDetails dose={chosen} newsAt={newsAt} />
       ) : (
         doses.map(dose => (
           <DoseRow
             key={dose.id}
             dose={dose}
+            newsAt={newsAt}
             onPress={() => setChosenId(dose.id)}
           />
         ))

@@ -9,18 +9,17 @@ import {doseBadge, historyText, portionText} from '../../utils/doseText';
 import RecordedButtons from '../doses/RecordedButtons';
 import ReleaseButton from '../doses/ReleaseButton';
 import Badge from '../ui/Badge';
-
 import Callout from '../ui/Callout';
 import Text from '../ui/Text';
 import DoseButtons from './DoseButtons';
 import DoseCautions from './DoseCautions';
 
 /** One dose, with all that can be done about it. */
-export default function DoseDetails({dose}) {
+export default function DoseDetails({dose, newsAt}) {
   const {t} = useWords();
   const {household, zone, now} = useSenior();
 
-  const {label, ...look} = doseBadge(dose, now);
+  const {label, ...look} = doseBadge(dose, now, newsAt);
   const isToday = localDay(dose.dueAt, zone) === localDay(now, zone);
   const history = historyText(household, dose, now);
 
