@@ -64,8 +64,13 @@ async function moveTo(trx, booking, state, {caretaker, by}, now) {
   await announce(trx, {...booking, state}, change, now);
 }
 
-export const requestBooking = ({db, now}, {id, requesterId, senior, request}) =>
-  db.transaction().execute(async trx => {
+export async function requestBooking(
+  {db, now},
+  {id, requesterId, senior, request},
+) {
+  // Found first, so that no lock waits for it.
+  const town = senior.area && (await townOf(senior.area));
+  await db.transaction().execute(async trx => {
     const caretaker = await lockCaretaker(trx, request.caretakerId);
     if (
       await trx
@@ -89,11 +94,12 @@ export const requestBooking = ({db, now}, {id, requesterId, senior, request}) =>
       start,
       end,
       expiresAt,
-      terms: {...terms, town: townOf(senior.area)},
+      terms: {...terms, town},
     };
     await trx.insertInto('bookings').values(row).execute();
     await announce(trx, toBooking(row), {caretaker}, now());
   });
+}
 
 async function rate(trx, booking, {rating, review}, now) {
   await trx

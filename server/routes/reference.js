@@ -13,7 +13,7 @@ export const referenceRoutes = [
     path: '/places',
     summary: 'Find a city or postcode; each match has {name, geohash}',
     query: placeQuery,
-    answer: ({query}) => ({items: findPlaces(query.q)}),
+    answer: async ({query}) => ({items: await findPlaces(query.q)}),
   },
   {
     method: 'get',

@@ -62,7 +62,9 @@ test('acceptance 9: a caretaker is listed only once the console has approved the
   await carla.sees('Pending review');
   expect(sent.join()).not.toMatch(/48\.137|11\.575/);
 
-  const rose = await stage.arrive(await stage.senior(), {permissions: []});
+  const account = await stage.senior();
+  await stage.loadPlaces(account);
+  const rose = await stage.arrive(account, {permissions: []});
   await rose.tap('Care');
   await rose.tap('Choose an area');
   await rose.tap('This phone is there now');

@@ -36,6 +36,7 @@ async function furnish() {
   const {server} = stage;
   staff ??= await openConsole(server);
   const senior = await seniorAt(server);
+  await stage.loadPlaces(senior);
   await addMedicine(senior, {
     name: 'Hydrochlorothiazide',
     strength: '12.5 mg',

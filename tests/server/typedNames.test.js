@@ -19,6 +19,15 @@ async function expectAnswers(expected, ask) {
   expect(answers).toEqual(expected);
 }
 
+test('others are answered while the first search loads the list of places', async () => {
+  let isFound = false;
+  const search = rose.get('/places?q=munich').finally(() => (isFound = true));
+  for (let count = 0; count < 10; count++)
+    await fetch(`${server.url}/none`, {method: 'HEAD'});
+  expect(isFound).toBe(false);
+  expect((await search).body.items[0].name).toBe('Munich, Bavaria, Germany');
+});
+
 test('a place is found as people write it, and a wrong region finds nothing', () => {
   const newYork = 'New York City, New York, United States';
   const washington = 'Washington, D.C., District of Columbia, United States';

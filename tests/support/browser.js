@@ -227,6 +227,8 @@ export function stageForTests(serverOptions) {
       await person.control('Settings').waitFor();
       return person;
     },
+    /** On a busy machine, the first search can outlast the app's patience. */
+    loadPlaces: account => account.get('/places?q=rome'),
     senior: details => signUp(stage.server, 'senior', details),
     /** Moves every clock to a time in Berlin, on the Monday or days after it. */
     async jumpTo(time, days = 0) {
