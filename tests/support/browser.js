@@ -91,13 +91,13 @@ export class Person {
   }
 
   text(text, within) {
-    // A tab that lies beneath another still counts as visible.
-    const onTop = this.page.locator(':not([aria-hidden="true"] *)');
-    return this.part(within).getByText(text).and(onTop).filter({visible: true});
+    return this.part(within).getByText(text).filter({visible: true});
   }
 
   sees(text, within) {
-    return this.text(text, within).first().waitFor();
+    // A tab that lies beneath another still counts as visible.
+    const onTop = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.text(text, within).and(onTop).first().waitFor();
   }
 
   seesNo(text, within) {
